@@ -1,0 +1,70 @@
+import type { CatalogClient } from '../catalog/catalog-client';
+import type { MidiPort } from '../instruments/midi-port';
+import type { OutgoingFile } from '../library/exports';
+import type { IncomingFile } from '../library/importer';
+import type { Cancel, Clock } from '../runtime/clock';
+import type { Mixer } from '../sampler/mixer';
+import type { DatabasePorts } from '../storage/database';
+import type { FileStore } from '../storage/file-store';
+
+export interface NowPlayingInfo {
+  readonly title: string;
+  readonly composer?: string;
+  readonly durationMs: number;
+  readonly positionMs: number;
+  /** How fast the position moves while playing: 1 at the written tempo. */
+  readonly rate: number;
+  /**
+   * `waiting` covers a download, the pause between pieces and reconnecting: the position stands
+   * still, but the app must be kept running in the background, as it must while `playing`.
+   */
+  readonly activity: 'playing' | 'waiting' | 'paused';
+}
+
+/** Unplugged headphones and an incoming call arrive as `pause`. */
+export type RemoteCommand =
+  | { readonly kind: 'play' | 'pause' | 'toggle' | 'stop' | 'next' | 'previous' }
+  | { readonly kind: 'seek'; readonly positionMs: number };
+
+/** The lock screen, the control center, headphone buttons and media keys. */
+export interface MediaControls {
+  /** Called on each change, the first time within the tap on Play. Undefined clears the display. */
+  show(info: NowPlayingInfo | undefined): void;
+  onCommand(listener: (command: RemoteCommand) => void): Cancel;
+}
+
+/** Files that come from and go to other apps. */
+export interface Documents {
+  /** Empty if the listener backs out. */
+  pick(): Promise<IncomingFile[]>;
+  /** Shares, "open in" and drops, including those that launched the app. */
+  onIncoming(listener: (files: IncomingFile[]) => void): Cancel;
+  share(file: OutgoingFile): Promise<void>;
+}
+
+export type LifecycleEvent = 'foreground' | 'background' | 'network-changed' | 'terminating';
+
+export interface System {
+  /**
+   * Resolves once no other copy of the app, such as another tab, is running. If one is, `onWait` is
+   * first handed a function that asks it to make way.
+   */
+  runAlone(onWait: (takeOver: () => void) => void): Promise<void>;
+  onLifecycle(listener: (event: LifecycleEvent) => void): Cancel;
+  /** Opens the app's page in the system's settings, where there is one. */
+  readonly openSettings?: () => void;
+}
+
+/** All that the app needs from the platform. */
+export interface Ports extends DatabasePorts {
+  readonly clock: Clock;
+  readonly files: FileStore;
+  readonly catalogClient: CatalogClient;
+  readonly midi: MidiPort;
+  readonly mixer: Mixer;
+  readonly mediaControls: MediaControls;
+  readonly documents: Documents;
+  readonly system: System;
+  /** With no address, no analytics are sent. */
+  readonly analyticsUrl?: string;
+}

@@ -1,0 +1,32 @@
+export interface Transfer {
+  readonly signal?: AbortSignal;
+  /** From 0 to 1. */
+  onProgress?(fraction: number): void;
+}
+
+export type IndexReply =
+  | { readonly status: 'unchanged' }
+  | { readonly status: 'changed'; readonly body: unknown; readonly etag?: string };
+
+/** What `sounds/grand-v<n>.json` says of the pack beside it. */
+export interface SoundPackListing {
+  readonly version: number;
+  readonly sizeBytes: number;
+  /** As 16-bit PCM, which phones keep beside the pack. */
+  readonly decodedBytes: number;
+  readonly sha256: string;
+}
+
+/**
+ * The backend. Calls reject with a `Failure`: `offline` when it cannot be reached or is silent for
+ * 15 s, `piece-unavailable` for 403 and 404, `download-damaged` for a reply of the wrong size.
+ */
+export interface CatalogClient {
+  getIndex(etag?: string): Promise<IndexReply>;
+  getPiece(
+    piece: { readonly fileUrl: string; readonly sizeBytes: number },
+    transfer?: Transfer,
+  ): Promise<Uint8Array>;
+  getSoundPackListing(version: number): Promise<SoundPackListing>;
+  getSoundPack(listing: SoundPackListing, transfer?: Transfer): Promise<Uint8Array>;
+}

@@ -1,0 +1,63 @@
+import type { Message } from './message';
+
+/** One track's notes on one channel. */
+export interface Part {
+  /** Stable for a file, so it can be stored. */
+  readonly id: number;
+  /** Fit to show: the track's name, else its instrument. */
+  readonly name: string;
+  readonly kind: 'piano' | 'drums' | 'other';
+  readonly noteCount: number;
+}
+
+/** How the listener wants one song played. */
+export interface SongAdjustments {
+  /** From 50 to 200. */
+  readonly tempoPct: number;
+  /** In semitones, from -12 to 12. */
+  readonly transpose: number;
+  readonly mutedParts: readonly Part['id'][];
+}
+
+export const AS_WRITTEN: SongAdjustments = { tempoPct: 100, transpose: 0, mutedParts: [] };
+
+export interface Note {
+  readonly key: number;
+  readonly startMs: number;
+  readonly endMs: number;
+}
+
+/**
+ * A piece as one instrument is to receive it, in sending order. Times are those of the file, and
+ * velocities are as written: the feed applies tempo and volume. Every strike has a later note-off.
+ */
+export interface Arrangement {
+  readonly timesMs: Float64Array;
+  readonly messages: Uint32Array;
+  /** No event comes after this. */
+  readonly durationMs: number;
+  /** Equal to `durationMs` when nothing is struck. */
+  readonly firstStrikeMs: number;
+  readonly meanVelocity: number;
+  /** The channels that carry notes or pedals, counted from 0. */
+  readonly channels: readonly number[];
+  /**
+   * What to send to a released instrument before playing from event `index`: the pedals then down
+   * and, for General MIDI, programs and controllers. Its cost does not grow with the piece.
+   */
+  controlsAt(index: number): Message[];
+  /** The notes that sound at any time in this span. Its cost does not grow with the piece. */
+  notesBetween(fromMs: number, toMs: number): Note[];
+}
+
+/** The index of the first time at or after `timeMs`, or the length if there is none. */
+export function indexAt(timesMs: Float64Array, timeMs: number): number {
+  let low = 0;
+  let high = timesMs.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (timesMs[middle]! < timeMs) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}

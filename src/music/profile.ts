@@ -1,0 +1,48 @@
+import { HIGHEST_PIANO_KEY, LOWEST_PIANO_KEY } from './message';
+
+export type InstrumentKind =
+  'player-piano' | 'disklavier' | 'pianodisc' | 'qrs' | 'digital-piano' | 'general-midi';
+
+/** What one instrument can take. */
+export interface InstrumentProfile {
+  readonly kind: InstrumentKind;
+  /** From 1 to 16. General MIDI keeps the file's channels. */
+  readonly channel: number;
+  /** The velocities that 1 and 127 become, after Piano Volume. */
+  readonly softest: number;
+  readonly loudest: number;
+  readonly pedal: 'half' | 'on-off';
+  /** How long the piano waits before it plays what it receives. */
+  readonly delayMs: number;
+  /** Notes beyond these keys are folded in by octaves. */
+  readonly lowestKey: number;
+  readonly highestKey: number;
+  // The limits of a mechanism, which apply only where `hasMechanism` says so.
+  readonly repeatGapMs: number;
+  readonly keysAtOnce: number;
+  readonly longestHoldMs: number;
+}
+
+export function hasMechanism(kind: InstrumentKind): boolean {
+  return kind !== 'digital-piano' && kind !== 'general-midi';
+}
+
+/** A new instrument counts as a player piano. */
+export const DEFAULT_PROFILE: InstrumentProfile = {
+  kind: 'player-piano',
+  channel: 1,
+  softest: 1,
+  loudest: 127,
+  pedal: 'half',
+  delayMs: 0,
+  lowestKey: LOWEST_PIANO_KEY,
+  highestKey: HIGHEST_PIANO_KEY,
+  repeatGapMs: 80,
+  keysAtOnce: 32,
+  longestHoldMs: 30_000,
+};
+
+export const DEVICE_SOUND_PROFILE: InstrumentProfile = {
+  ...DEFAULT_PROFILE,
+  kind: 'digital-piano',
+};

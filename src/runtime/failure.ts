@@ -1,0 +1,42 @@
+const WORDING = {
+  'not-midi': "This file isn't a valid MIDI file",
+  'file-too-large': 'This file is larger than 5 MB',
+  'format-2': 'This is a format 2 MIDI file; only formats 0 and 1 can be played',
+  'no-notes': 'This MIDI file has no notes',
+  'already-imported': 'Already in My MIDI',
+  'file-unreadable': "This file couldn't be read",
+  'file-missing': 'The file for this song is gone. Import it again to bring it back',
+  'not-enough-storage': 'Not enough storage',
+  'save-failed': "That change couldn't be saved",
+  'piece-unavailable': 'Piece unavailable',
+  offline: "The catalog can't be reached. Check your connection",
+  'download-damaged': 'The download arrived damaged. Try again later',
+  'sound-failed': "The piano sound couldn't be loaded",
+  'midi-unsupported': "MIDI instruments can't be reached from here. Music plays on this device",
+  'midi-denied': 'This browser has not allowed MIDI access. Music plays on this device',
+  'bluetooth-denied': 'Bluetooth access needed to find MIDI adapters',
+  'bluetooth-off': 'Turn on Bluetooth to find MIDI adapters',
+  'network-denied': 'Local network access needed to find MIDI instruments',
+  'instrument-unreachable': "The instrument didn't answer. Check that it is on and in range",
+} as const;
+
+export type FailureReason = keyof typeof WORDING;
+
+export function wordingOf(reason: FailureReason): string {
+  return WORDING[reason];
+}
+
+/** Something that is expected to go wrong now and then. Its message is fit to show to a listener. */
+export class Failure extends Error {
+  readonly reason: FailureReason;
+
+  constructor(reason: FailureReason, options?: ErrorOptions) {
+    super(WORDING[reason], options);
+    this.reason = reason;
+  }
+}
+
+/** Keeps a known failure, and gives any other error the reason that fits where it was caught. */
+export function asFailure(error: unknown, otherwise: FailureReason): Failure {
+  return error instanceof Failure ? error : new Failure(otherwise, { cause: error });
+}

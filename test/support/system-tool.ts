@@ -1,0 +1,13 @@
+import which from 'which';
+
+/** The path of the first of these programs that is on PATH. Tests install nothing. */
+export function systemTool(...names) {
+  for (const name of names) {
+    const found = which.sync(name, { nothrow: true });
+    if (found) return found;
+  }
+  throw new Error(`This needs ${names.join(' or ')} on PATH.`);
+}
+
+export const chromiumPath = () =>
+  process.env.CHROMIUM_PATH ?? systemTool('chromium', 'chromium-browser', 'google-chrome');

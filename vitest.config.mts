@@ -1,0 +1,28 @@
+import { defineConfig } from 'vitest/config';
+
+/** Tests that need more than Node say so in their name: `reader.corpus.test.ts`. */
+const NEEDS = ['corpus', 'native', 'nginx', 'builds'];
+
+export default defineConfig({
+  test: {
+    projects: [
+      {
+        test: {
+          name: 'unit',
+          include: ['test/**/*.test.ts'],
+          exclude: NEEDS.map((need) => `test/**/*.${need}.test.ts`),
+          testTimeout: 60_000,
+          hookTimeout: 60_000,
+        },
+      },
+      ...NEEDS.map((need) => ({
+        test: {
+          name: need,
+          include: [`test/**/*.${need}.test.ts`],
+          testTimeout: 900_000,
+          hookTimeout: 900_000,
+        },
+      })),
+    ],
+  },
+});
