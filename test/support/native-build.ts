@@ -1,0 +1,67 @@
+import { spawnSync } from 'node:child_process';
+import { mkdirSync, realpathSync } from 'node:fs';
+import path from 'node:path';
+import { systemTool } from './system-tool';
+
+const C_FLAGS = ['-std=gnu11', '-g', '-pthread', '-Wall', '-Wextra', '-Wshadow', '-Werror'];
+
+export const SANITIZERS = ['address', 'undefined', 'thread'];
+
+function buildFolder(name) {
+  const folder = path.resolve('build/native', name);
+  mkdirSync(folder, { recursive: true });
+  return folder;
+}
+
+/** Returns the program's standard output as a Buffer. A sanitizer's finding makes it throw. */
+export function runProgram(program, args = [], { input = undefined, timeoutMs = 600_000 } = {}) {
+  const result = spawnSync(program, args, { input, timeout: timeoutMs, maxBuffer: 2 ** 30 });
+  if (result.status === 0) return result.stdout;
+  const cause = result.signal ?? result.status ?? result.error;
+  throw new Error(`${path.basename(program)} ended with ${cause}\n${result.stderr}`);
+}
+
+/** Builds a program, plain or under one of `SANITIZERS`, and returns its path. */
+export function compileC({ name, sources, includes = [], sanitizer = undefined, flags = [] }) {
+  const program = path.join(buildFolder(name), sanitizer ?? 'plain');
+  runProgram(systemTool('cc', 'gcc', 'clang'), [
+    ...C_FLAGS,
+    ...(sanitizer ? ['-O1', `-fsanitize=${sanitizer}`, '-fno-sanitize-recover=all'] : ['-O2']),
+    ...includes.map((folder) => `-I${folder}`),
+    ...sources,
+    ...flags,
+    ...['-lm', '-o', program],
+  ]);
+  return program;
+}
+
+/**
+ * Builds `cSources` as the JNI library that `System.loadLibrary(library)` finds, and compiles Kotlin
+ * that needs no Android import. Returns a `runProgram` for `mainClass`, with every JNI call checked.
+ */
+export function compileKotlin({
+  name,
+  library,
+  cSources,
+  includes = [],
+  flags = [],
+  kotlinSources,
+  mainClass,
+}) {
+  const folder = buildFolder(name);
+  const jdk = path.resolve(realpathSync(systemTool('javac')), '../..');
+  const jniIncludes = [path.join(jdk, 'include'), path.join(jdk, 'include', process.platform)];
+  const extension = process.platform === 'darwin' ? 'dylib' : 'so';
+  runProgram(systemTool('cc', 'gcc', 'clang'), [
+    ...[...C_FLAGS, '-O2', '-shared', '-fPIC'],
+    ...[...includes, ...jniIncludes].map((include) => `-I${include}`),
+    ...cSources,
+    ...flags,
+    ...['-lm', '-o', path.join(folder, `lib${library}.${extension}`)],
+  ]);
+  const jar = path.join(folder, 'main.jar');
+  runProgram(systemTool('kotlinc'), [...kotlinSources, '-Werror', '-include-runtime', '-d', jar]);
+  const java = ['-Xcheck:jni', `-Djava.library.path=${folder}`, '-cp', jar, mainClass];
+  return (args = [], options = {}) =>
+    runProgram(path.join(jdk, 'bin/java'), [...java, ...args], options);
+}
