@@ -4,6 +4,11 @@ export interface Transfer {
   onProgress?(fraction: number): void;
 }
 
+/** What a transfer rejects with once its signal is aborted. It is no `Failure`: show nothing. */
+export function cancelled(): Error {
+  return Object.assign(new Error('The download was cancelled'), { name: 'AbortError' });
+}
+
 export type IndexReply =
   | { readonly status: 'unchanged' }
   | { readonly status: 'changed'; readonly body: unknown; readonly etag?: string };
@@ -19,7 +24,8 @@ export interface SoundPackListing {
 
 /**
  * The backend. Calls reject with a `Failure`: `offline` when it cannot be reached or is silent for
- * 15 s, `piece-unavailable` for 403 and 404, `download-damaged` for a reply of the wrong size.
+ * 15 s, `piece-unavailable` for 403 and 404, `download-damaged` for a reply that is cut off, of
+ * the wrong size or unreadable.
  */
 export interface CatalogClient {
   getIndex(etag?: string): Promise<IndexReply>;

@@ -1,0 +1,73 @@
+const BEYOND_ASCII = /[^ -~]/;
+const ACCENTS = /[\u0300-\u036f]/g;
+/** Letters that Unicode does not take apart into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd' };
+const APOSTROPHES = /['’]/g;
+const PUNCTUATION = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027]+/g;
+/** Only where it numbers something: "Fugue IX", "Suite: IV. Gigue", but not "When I Survey". */
+const ROMAN_NUMERAL = / (?=[IVX])(X{0,3})(IX|IV|V?I{0,3})(?=[.,:)]|$| in | [-–(])/g;
+const ROMAN_UNITS = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
+
+const inDigits = (_: string, tens: string, units: string): string =>
+  ` ${tens.length * 10 + ROMAN_UNITS.indexOf(units)}`;
+
+/** A longer number is a larger one, so its length goes first. */
+const withLength = (_: string, digits: string): string =>
+  String.fromCharCode(48 + Math.min(digits.length, 40)) + digits;
+
+/**
+ * Keys that `<` puts in a listener's order: No. 2 before No. 10, whatever the case, accents and
+ * punctuation. Make one for each item and sort by it; `Intl.Collator` is far too slow on phones.
+ */
+export function sortKey(text: string): string {
+  let key = text.replace(ROMAN_NUMERAL, inDigits).toLowerCase();
+  if (BEYOND_ASCII.test(key)) {
+    key = key
+      .normalize('NFD')
+      .replace(ACCENTS, '')
+      .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter]!);
+  }
+  return key
+    .replace(APOSTROPHES, '')
+    .replace(PUNCTUATION, ' ')
+    .trim()
+    .replace(/0*(\d+)/g, withLength);
+}
+
+const AFTER_THE_NAME = /(,.*| \(.*| (Jr|Sr)\.?| II?)$/;
+const INITIALS = /^(\S{1,2}\.[ -]?)+((van|von|de|di|du) )?/;
+
+/** "R. Vaughan Williams", "L. van Beethoven", "Scott Joplin" and "Bach, J. S." all work. */
+export function surnameOf(composer: string): string {
+  const name = composer.trim().replace(AFTER_THE_NAME, '');
+  return INITIALS.test(name) ? name.replace(INITIALS, '') : name.slice(name.lastIndexOf(' ') + 1);
+}
+
+interface Named {
+  readonly composer: string;
+  readonly title: string;
+}
+
+/** Takes pieces one at a time, so that a caller can pause, and lists them by surname, then title. */
+export class CatalogOrder<Piece extends Named> {
+  private readonly composerKeys = new Map<string, string>();
+  private readonly rows: { readonly key: string; readonly piece: Piece }[] = [];
+  private inOrder = true;
+
+  add(piece: Piece): void {
+    let composerKey = this.composerKeys.get(piece.composer);
+    if (composerKey === undefined) {
+      composerKey = `${sortKey(surnameOf(piece.composer))}\n${sortKey(piece.composer)}\n`;
+      this.composerKeys.set(piece.composer, composerKey);
+    }
+    const key = composerKey + sortKey(piece.title);
+    if (key < (this.rows[this.rows.length - 1]?.key ?? '')) this.inOrder = false;
+    this.rows.push({ key, piece });
+  }
+
+  sorted(): Piece[] {
+    // The published index is in order already, and a sort is the one step that cannot pause.
+    if (!this.inOrder) this.rows.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
+    return this.rows.map((row) => row.piece);
+  }
+}
