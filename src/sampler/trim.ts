@@ -1,0 +1,35 @@
+import { Failure } from '../runtime/failure';
+import type { Sample } from './pack';
+
+export const FADE_IN_FRAMES = 32;
+
+/** Left and right, where full scale is 1. */
+export type Stereo = readonly [Float32Array, Float32Array];
+
+/**
+ * Cuts a decoded MP3 to the `frameCount` frames that voices play. Every mixer does just this.
+ *
+ * Each decoder puts its own amount of silence first, so the cut is made from a mark in the sound:
+ * the first frame where either channel reaches ±`markLevel` (of 32,768) becomes frame `markFrame`.
+ * Frames that the decoder did not give are 0. Both ends then fade along a straight line.
+ *
+ * `trimmed` must start out silent.
+ */
+export function trim(sample: Sample, decoded: Stereo, trimmed: Stereo): void {
+  const { frameCount, fadeFrames, markFrame } = sample;
+  const level = sample.markLevel / 32_768;
+  const [left, right] = decoded;
+  const mark = left.findIndex(
+    (value, at) => Math.max(Math.abs(value), Math.abs(right[at]!)) >= level,
+  );
+  if (mark < 0) throw new Failure('sound-failed', { cause: new Error('A sample is silent') });
+
+  const first = mark - markFrame;
+  trimmed.forEach((frames, channel) => {
+    const kept = decoded[channel]!.subarray(Math.max(0, first), Math.max(0, first + frameCount));
+    frames.set(kept, Math.min(frameCount, Math.max(0, -first)));
+    for (let at = 0; at < FADE_IN_FRAMES; at++) frames[at]! *= at / FADE_IN_FRAMES;
+    for (let back = 0; back < fadeFrames; back++)
+      frames[frameCount - 1 - back]! *= back / fadeFrames;
+  });
+}
