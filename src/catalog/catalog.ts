@@ -22,6 +22,8 @@ export interface CatalogEntry {
 export interface CatalogState {
   /** By composer's surname, then title. Empty until an index has been fetched once. */
   readonly entries: readonly CatalogEntry[];
+  /** True, with no entries yet, while a cached index too large to wait for at launch is read. */
+  readonly restoring: boolean;
   /** Whether the backend answered when it was last asked. `unknown` until the first try ends. */
   readonly backend: 'unknown' | 'online' | 'offline';
   readonly refreshing: boolean;

@@ -1,0 +1,68 @@
+import type { Clock } from '../runtime/clock';
+import type { FileStore } from '../storage/file-store';
+import type { CatalogEntry } from './catalog';
+import { inSlices } from './in-slices';
+
+/**
+ * A line of `Heading`, then a line for each page of entries. They were checked and sorted before
+ * they were saved, so a launch only parses them, and can pause between pages.
+ */
+const CACHE_PATH = 'catalog/index.jsonl';
+const FORMAT = 1;
+const ENTRIES_A_PAGE = 100;
+const NEWLINE = 10;
+
+interface Heading {
+  readonly format: number;
+  readonly entryCount: number;
+  readonly etag?: string;
+}
+
+export interface CachedIndex {
+  readonly entries: readonly CatalogEntry[];
+  readonly etag?: string;
+}
+
+function* linesOf(bytes: Uint8Array): Iterable<Uint8Array> {
+  let start = 0;
+  for (let end = bytes.indexOf(NEWLINE); end >= 0; end = bytes.indexOf(NEWLINE, start)) {
+    yield bytes.subarray(start, end);
+    start = end + 1;
+  }
+}
+
+/** Undefined if there is none or it is damaged; the backend then sends the whole index again. */
+export async function loadIndex(files: FileStore, clock: Clock): Promise<CachedIndex | undefined> {
+  try {
+    const bytes = await files.read(CACHE_PATH);
+    if (!bytes) return undefined;
+    const decoder = new TextDecoder();
+    const lines: unknown[] = [];
+    await inSlices(clock, linesOf(bytes), (line) => lines.push(JSON.parse(decoder.decode(line))));
+    const [{ format, entryCount, etag }, ...pages] = lines as [Heading, ...CatalogEntry[][]];
+    const entries = pages.flat();
+    return format === FORMAT && entries.length === entryCount ? { entries, etag } : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
+export async function saveIndex(files: FileStore, clock: Clock, index: CachedIndex): Promise<void> {
+  const { entries, etag } = index;
+  const heading: Heading = { format: FORMAT, entryCount: entries.length, etag };
+  const pages = Array.from({ length: Math.ceil(entries.length / ENTRIES_A_PAGE) }, (_, page) =>
+    entries.slice(page * ENTRIES_A_PAGE, (page + 1) * ENTRIES_A_PAGE),
+  );
+  const encoder = new TextEncoder();
+  const lines: Uint8Array[] = [];
+  await inSlices(clock, [heading, ...pages], (line) =>
+    lines.push(encoder.encode(`${JSON.stringify(line)}\n`)),
+  );
+  const bytes = new Uint8Array(lines.reduce((sizeBytes, line) => sizeBytes + line.length, 0));
+  let offset = 0;
+  for (const line of lines) {
+    bytes.set(line, offset);
+    offset += line.length;
+  }
+  await files.write(CACHE_PATH, bytes);
+}

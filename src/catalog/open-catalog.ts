@@ -1,0 +1,149 @@
+import { createStore } from 'zustand/vanilla';
+import type { Cancel, Clock } from '../runtime/clock';
+import { Failure, type FailureReason } from '../runtime/failure';
+import type { FileStore } from '../storage/file-store';
+import type { Catalog, CatalogEntry, CatalogState, DownloadedPiece } from './catalog';
+import { cancelled, type CatalogClient, type Transfer } from './catalog-client';
+import { loadIndex, saveIndex } from './index-cache';
+import { readIndex } from './read-index';
+
+/** A cached index that takes longer than this to read is finished after the launch. */
+const LAUNCH_WAIT_MS = 150;
+const FIRST_RETRY_MS = 5_000;
+const SLOWEST_RETRY_MS = 60_000;
+
+export interface CatalogPorts {
+  readonly catalogClient: CatalogClient;
+  readonly files: FileStore;
+  readonly sha256: (bytes: Uint8Array) => Promise<string>;
+  readonly clock: Clock;
+}
+
+const failedAs = (reason: FailureReason, error: unknown): boolean =>
+  error instanceof Failure && error.reason === reason;
+
+/** Stops waiting for work that others share, and leaves it running. */
+function unlessCancelled(work: Promise<void>, signal?: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const giveUp = (): void => reject(cancelled());
+    if (signal?.aborted) giveUp();
+    signal?.addEventListener('abort', giveUp);
+    work.finally(() => signal?.removeEventListener('abort', giveUp)).then(resolve, reject);
+  });
+}
+
+/** Resolves with the cached index, without waiting for the backend, and asks for a newer one. */
+export async function openCatalog(ports: CatalogPorts): Promise<Catalog> {
+  const { catalogClient, files, sha256, clock } = ports;
+  const state = createStore<CatalogState>(() => ({
+    entries: [],
+    restoring: true,
+    backend: 'unknown',
+    refreshing: true,
+  }));
+  let etag: string | undefined;
+  let hasIndex = false;
+  let closed = false;
+  let retryAfterMs = FIRST_RETRY_MS;
+  let cancelRetry: Cancel | undefined;
+
+  const restored = loadIndex(files, clock).then((cached) => {
+    etag = cached?.etag;
+    hasIndex = cached !== undefined;
+    state.setState(({ entries }) => ({ entries: cached?.entries ?? entries, restoring: false }));
+  });
+
+  function noteBackend(backend: 'online' | 'offline'): void {
+    if (backend === 'online' && hasIndex) {
+      cancelRetry?.();
+      cancelRetry = undefined;
+      retryAfterMs = FIRST_RETRY_MS;
+    } else if (!cancelRetry && !closed) {
+      cancelRetry = clock.after(retryAfterMs, () => {
+        cancelRetry = undefined;
+        retryAfterMs = Math.min(2 * retryAfterMs, SLOWEST_RETRY_MS);
+        void refresh();
+      });
+    }
+    if (backend !== state.getState().backend) state.setState({ backend });
+  }
+
+  async function fetchIndex(): Promise<void> {
+    state.setState({ refreshing: true });
+    try {
+      const reply = await catalogClient.getIndex(etag);
+      if (reply.status === 'unchanged') return noteBackend('online');
+      const entries = await readIndex(reply.body, clock);
+      etag = reply.etag;
+      hasIndex = true;
+      state.setState({ entries });
+      noteBackend('online');
+      if (!closed) await saveIndex(files, clock, { entries, etag });
+    } catch (error) {
+      // After a bad index the old one stays; after a failed save the next launch fetches it again.
+      noteBackend(failedAs('offline', error) ? 'offline' : 'online');
+    } finally {
+      state.setState({ refreshing: false });
+    }
+  }
+
+  // An answer that is already on its way may be older than the caller's reason to ask, so all who
+  // ask meanwhile share the next one.
+  let latestRefresh = restored;
+  let refreshIsWaiting = false;
+  function refresh(): Promise<void> {
+    if (refreshIsWaiting) return latestRefresh;
+    refreshIsWaiting = true;
+    latestRefresh = latestRefresh.then(() => {
+      refreshIsWaiting = false;
+      return closed ? undefined : fetchIndex();
+    });
+    return latestRefresh;
+  }
+
+  const entryOf = (catalogId: string): CatalogEntry | undefined =>
+    state.getState().entries.find((entry) => entry.catalogId === catalogId);
+
+  async function fetchPiece(catalogId: string, transfer?: Transfer): Promise<DownloadedPiece> {
+    const entry = entryOf(catalogId);
+    if (!entry) throw new Failure(hasIndex ? 'piece-unavailable' : 'offline');
+    if ((await files.freeBytes()) < entry.sizeBytes) throw new Failure('not-enough-storage');
+    const bytes = await catalogClient.getPiece(entry, transfer).catch((error: unknown) => {
+      if (error instanceof Failure) noteBackend(error.reason === 'offline' ? 'offline' : 'online');
+      throw error;
+    });
+    noteBackend('online');
+    const hash = await sha256(bytes);
+    if (hash !== (entry.sha256 ?? hash)) throw new Failure('download-damaged');
+    return { entry, bytes, sha256: hash };
+  }
+
+  async function download(catalogId: string, transfer?: Transfer): Promise<DownloadedPiece> {
+    await restored;
+    if (!entryOf(catalogId)) await unlessCancelled(refresh(), transfer?.signal);
+    try {
+      return await fetchPiece(catalogId, transfer);
+    } catch (error) {
+      if (!failedAs('download-damaged', error)) throw error;
+    }
+    // The piece may have been published anew, with another size and hash.
+    await unlessCancelled(refresh(), transfer?.signal);
+    if (state.getState().backend === 'offline') throw new Failure('offline');
+    return fetchPiece(catalogId, transfer);
+  }
+
+  void refresh();
+  await new Promise<void>((resolve, reject) => {
+    restored.finally(clock.after(LAUNCH_WAIT_MS, resolve)).then(resolve, reject);
+  });
+
+  return {
+    state,
+    refresh,
+    download,
+    close() {
+      closed = true;
+      cancelRetry?.();
+    },
+  };
+}

@@ -1,0 +1,21 @@
+import type { Clock } from '../runtime/clock';
+import { Failure } from '../runtime/failure';
+import type { CatalogEntry } from './catalog';
+import { inSlices } from './in-slices';
+import { CatalogOrder } from './order';
+import { entrySchema } from './schemas';
+
+/** The sound records of an index, in order. Rejects what is no list, or has only bad records. */
+export async function readIndex(body: unknown, clock: Clock): Promise<CatalogEntry[]> {
+  if (!Array.isArray(body)) throw new Failure('download-damaged');
+  const order = new CatalogOrder<CatalogEntry>();
+  const catalogIds = new Set<string>();
+  await inSlices(clock, body, (record) => {
+    const entry = entrySchema.safeParse(record).data;
+    if (!entry || catalogIds.has(entry.catalogId)) return;
+    catalogIds.add(entry.catalogId);
+    order.add(entry);
+  });
+  if (catalogIds.size === 0 && body.length > 0) throw new Failure('download-damaged');
+  return order.sorted();
+}
