@@ -28,7 +28,8 @@ export interface Batch {
 export interface TimedQueue {
   /**
    * The time of what is heard now. A queue that wakes to find its next event over `LATE_LIMIT_MS`
-   * late sets this clock back to that event, so the music resumes in time and not in a burst.
+   * late sets this clock back to that event, so the music resumes in time and not in a burst. So
+   * every event due more than `LATE_LIMIT_MS` before this time has been committed.
    */
   nowMs(): number;
   enqueue(batch: Batch): void;

@@ -1,0 +1,86 @@
+import { isStrike, type Message } from '../music/message';
+import type { Cancel, Clock } from '../runtime/clock';
+import {
+  LATE_LIMIT_MS,
+  LOOK_AHEAD_MS,
+  type Batch,
+  type TimedMessage,
+  type TimedQueue,
+} from './output';
+
+/** Dense music is committed a few events at a time. */
+const SHORTEST_SLEEP_MS = 4;
+
+/**
+ * A timed queue on the JavaScript thread, for a system that takes timestamps but cannot take a
+ * message back, as Web MIDI cannot. `send` gets times on `clock`, and they never decrease.
+ */
+export function createTimedQueue(
+  clock: Clock,
+  send: (message: Message, atMs: number) => void,
+): TimedQueue {
+  let pending: TimedMessage[] = [];
+  let committedCount = 0;
+  let promise: Omit<Batch, 'events'> | undefined;
+  /** How far the timeline has been set back. */
+  let shiftMs = 0;
+  let lastStampMs = -Infinity;
+  let cancelWake: Cancel | undefined;
+
+  function commit(message: Message, atMs: number): void {
+    lastStampMs = Math.max(lastStampMs, atMs + shiftMs);
+    send(message, lastStampMs);
+  }
+
+  function release(messages: readonly Message[]): number {
+    promise = undefined;
+    cancelWake?.();
+    const atMs = Math.max(lastStampMs, clock.nowMs()) - shiftMs;
+    for (const message of messages) commit(message, atMs);
+    return atMs;
+  }
+
+  function countDueBy(timeMs: number): number {
+    const count = pending.findIndex((event) => event.atMs > timeMs);
+    return count < 0 ? pending.length : count;
+  }
+
+  /** Does all that is due, and returns the time. */
+  function catchUp(): number {
+    let nowMs = clock.nowMs() - shiftMs;
+    const late = pending.slice(0, countDueBy(nowMs - LATE_LIMIT_MS));
+    if (late.some((event) => isStrike(event.message))) {
+      shiftMs += nowMs - late[0]!.atMs;
+      nowMs = late[0]!.atMs;
+    }
+    const due = pending.splice(0, countDueBy(nowMs + LOOK_AHEAD_MS));
+    committedCount += due.length;
+    for (const event of due) commit(event.message, event.atMs);
+    if (promise && nowMs >= promise.fedUntilMs) release(promise.failsafe);
+    return nowMs;
+  }
+
+  function wake(): void {
+    cancelWake?.();
+    const nowMs = catchUp();
+    const nextMs = pending[0] ? pending[0].atMs - LOOK_AHEAD_MS : promise?.fedUntilMs;
+    if (nextMs === undefined) return;
+    cancelWake = clock.after(Math.max(SHORTEST_SLEEP_MS, nextMs - nowMs), wake);
+  }
+
+  return {
+    nowMs: catchUp,
+    enqueue({ events, ...rest }) {
+      pending = pending.concat(events);
+      promise = rest;
+      wake();
+    },
+    cancel() {
+      const count = committedCount;
+      pending = [];
+      committedCount = 0;
+      return count;
+    },
+    release,
+  };
+}
