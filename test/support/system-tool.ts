@@ -11,3 +11,8 @@ export function systemTool(...names) {
 
 export const chromiumPath = () =>
   process.env.CHROMIUM_PATH ?? systemTool('chromium', 'chromium-browser', 'google-chrome');
+
+export const chromiumLaunchOptions = () => ({
+  executablePath: chromiumPath(),
+  args: ['--disable-gpu', '--disable-quic'],
+});

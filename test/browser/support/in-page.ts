@@ -1,0 +1,25 @@
+import { build } from 'esbuild';
+
+/** No server listens here: Playwright answers. Browsers count localhost as a secure origin. */
+export const BLANK_ORIGIN = 'http://localhost:4599';
+
+/**
+ * Opens a blank page and loads the TypeScript module at `entry` in it. Its exports are then
+ * `globalThis.subject` in `page.evaluate`. `options` go to esbuild.
+ */
+export async function loadInPage(page, entry, options = {}) {
+  const { outputFiles } = await build({
+    entryPoints: [entry],
+    bundle: true,
+    write: false,
+    format: 'iife',
+    globalName: 'subject',
+    define: { 'process.env.NODE_ENV': '"production"', __DEV__: 'false' },
+    ...options,
+  });
+  await page.route(`${BLANK_ORIGIN}/`, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<!doctype html><title>Blank</title><body>' }),
+  );
+  await page.goto(BLANK_ORIGIN);
+  await page.addScriptTag({ content: outputFiles[0].text });
+}
