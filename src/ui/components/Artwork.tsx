@@ -1,0 +1,80 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { slotsOf } from '../../music/artwork';
+import type { Song } from '../../storage/records';
+import { useSong } from '../app-context';
+import { materials, paperOf, radius, size as sizes } from '../theme';
+
+const SLOT_WIDTH = 0.8;
+const SEAM = 2;
+
+/** All the slots are round-ended strokes of one path, which keeps a row cheap to draw. */
+function pathOf(artwork: string): string {
+  return slotsOf(artwork)
+    .map(({ x, y, width, height }) => {
+      const length = Math.max(0.01, height - width);
+      return `M${x + width / 2} ${y + width / 2}v${length}`;
+    })
+    .join('');
+}
+
+/** A piece's opening notes, without the paper behind them. */
+export const Slots = memo(function Slots({ artwork, size }: { artwork?: string; size: number }) {
+  if (!artwork) return null;
+  return (
+    <Svg width={size} height={size} viewBox="0 0 16 16" aria-hidden>
+      <Path
+        d={pathOf(artwork)}
+        stroke={materials.ivory}
+        strokeWidth={SLOT_WIDTH}
+        strokeLinecap="round"
+      />
+    </Svg>
+  );
+});
+
+export function Artwork({ song, size = sizes.artwork }: { song?: Song; size?: number }) {
+  return (
+    <View style={[styles.rounded, { width: size, height: size, backgroundColor: paperOf(song) }]}>
+      <Slots artwork={song?.artwork} size={size} />
+    </View>
+  );
+}
+
+interface MosaicProps {
+  songIds: readonly string[];
+  size?: number;
+}
+
+/** The artwork of a list: that of its first four songs, or of its first if it has fewer. */
+export function Mosaic({ songIds, size = sizes.artwork }: MosaicProps) {
+  const shown = songIds.length < 4 ? [songIds[0]] : songIds.slice(0, 4);
+  const tileSize = shown.length === 1 ? size : (size - SEAM) / 2;
+  return (
+    <View style={[styles.rounded, styles.tiles, { width: size, height: size }]}>
+      {shown.map((songId, index) => (
+        <MosaicTile key={index} songId={songId} size={tileSize} />
+      ))}
+    </View>
+  );
+}
+
+function MosaicTile({ songId, size }: { songId?: string; size: number }) {
+  const song = useSong(songId);
+  return (
+    <View style={{ width: size, height: size, backgroundColor: paperOf(song) }}>
+      <Slots artwork={song?.artwork} size={size} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  rounded: { borderRadius: radius.artwork, overflow: 'hidden' },
+  tiles: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    alignContent: 'space-between',
+  },
+});

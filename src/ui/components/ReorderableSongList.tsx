@@ -1,0 +1,193 @@
+import ArrowDown from 'lucide-react-native/icons/arrow-down';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import ListX from 'lucide-react-native/icons/list-x';
+import { createContext, memo, use, useCallback, useMemo, useState } from 'react';
+import { Animated, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { useStore } from 'zustand';
+import { radius, size, space, themedStyles } from '../theme';
+import { Icon } from './Icon';
+import { List, type ListFrame } from './List';
+import { createRowDrag, type RowDrag } from './row-drag';
+import { SongRow, type SongRowProps } from './SongRow';
+
+export interface SongEntry {
+  /** Unique in the list, which may hold a song twice. */
+  readonly key: string | number;
+  readonly songId: string;
+}
+
+interface Props extends ListFrame {
+  entries: readonly SongEntry[];
+  /** Left out, every row of the player's song is marked. */
+  currentIndex?: number;
+  onPlay(index: number): void;
+  onMove(from: number, to: number): void;
+  /** Such as "Remove from Queue". */
+  removeLabel: string;
+  onRemove(index: number): void;
+}
+
+type Shared = Pick<Props, 'currentIndex' | 'onPlay' | 'onMove'> &
+  Pick<SongRowProps, 'extraItems'> & { drag: RowDrag };
+
+const SharedContext = createContext<Shared | undefined>(undefined);
+
+const keyOf = (entry: SongEntry) => String(entry.key);
+const renderEntry = ({ item, index }: { item: SongEntry; index: number }) => (
+  <MovableRow songId={item.songId} index={index} />
+);
+
+/** Songs that are put in order by a drag handle, or by Move Up and Move Down in their menus. */
+export function ReorderableSongList(props: Props) {
+  const { entries, currentIndex, onPlay, onMove, removeLabel, onRemove, ...frame } = props;
+  const styles = useStyles();
+  const [drag] = useState(createRowDrag);
+  const { attach, measure } = drag;
+  const last = entries.length - 1;
+  const extraItems = useCallback(
+    (_song: unknown, at: number) => [
+      { label: 'Move Up', icon: ArrowUp, disabled: at === 0, onPress: () => onMove(at, at - 1) },
+      {
+        label: 'Move Down',
+        icon: ArrowDown,
+        disabled: at === last,
+        onPress: () => onMove(at, at + 1),
+      },
+      { label: removeLabel, icon: ListX, danger: true, onPress: () => onRemove(at) },
+    ],
+    [last, onMove, onRemove, removeLabel],
+  );
+  const shared = useMemo(
+    () => ({ drag, currentIndex, onPlay, onMove, extraItems }),
+    [drag, currentIndex, onPlay, onMove, extraItems],
+  );
+
+  return (
+    <SharedContext value={shared}>
+      <View style={styles.frame}>
+        <List
+          {...frame}
+          ref={attach}
+          onMetricsChange={measure}
+          data={entries}
+          keyExtractor={keyOf}
+          renderItem={renderEntry}
+          alwaysRender={useLiftedIndices(drag)}
+        />
+        <LiftedRow entries={entries} />
+      </View>
+    </SharedContext>
+  );
+}
+
+/** The handle under the finger must not be recycled when its row scrolls out of view. */
+function useLiftedIndices(drag: RowDrag) {
+  const from = useStore(drag.state, ({ move }) => move?.from);
+  return useMemo(() => (from === undefined ? undefined : { indices: [from] }), [from]);
+}
+
+const MovableRow = memo(function MovableRow({ songId, index }: { songId: string; index: number }) {
+  const styles = useStyles();
+  const { drag, currentIndex, onPlay, onMove, extraItems } = use(SharedContext)!;
+  const lifted = useStore(drag.state, ({ move }) => move?.from === index);
+  const landing = useStore(drag.state, ({ move }) => {
+    if (move?.to !== index || move.from === index) return undefined;
+    return move.from > index ? 'above' : 'below';
+  });
+  const pan = useMemo(
+    () =>
+      Gesture.Pan()
+        .runOnJS(true)
+        .minDistance(0)
+        .activeCursor('grabbing')
+        .onBegin((event) => drag.lift(index, event.absoluteY))
+        .onUpdate((event) => drag.moveTo(event.absoluteY))
+        .onFinalize((event, completed) => {
+          drag.moveTo(event.absoluteY);
+          const move = drag.drop();
+          if (move && completed) onMove(move.from, move.to);
+        }),
+    [drag, index, onMove],
+  );
+
+  return (
+    <View style={lifted && styles.vacated}>
+      <SongRow
+        songId={songId}
+        index={index}
+        current={currentIndex === undefined ? undefined : currentIndex === index}
+        onPlay={onPlay}
+        extraItems={extraItems}
+        style={styles.besideHandle}
+      />
+      <GestureDetector gesture={pan}>
+        <View testID="drag-handle" collapsable={false} style={styles.handle}>
+          <Icon icon={GripVertical} color="textSoft" />
+        </View>
+      </GestureDetector>
+      {landing && <View style={[styles.landing, styles[landing]]} />}
+    </View>
+  );
+});
+
+function LiftedRow({ entries }: Pick<Props, 'entries'>) {
+  const styles = useStyles();
+  const { drag, onPlay } = use(SharedContext)!;
+  const from = useStore(drag.state, ({ move }) => move?.from ?? -1);
+  const entry = entries[from];
+  if (!entry) return null;
+  return (
+    <Animated.View
+      aria-hidden
+      style={[styles.lifted, { transform: [{ translateY: drag.liftedTop }] }]}
+    >
+      <SongRow
+        songId={entry.songId}
+        index={from}
+        current={false}
+        onPlay={onPlay}
+        style={styles.besideHandle}
+      />
+      <View style={styles.handle}>
+        <Icon icon={GripVertical} color="accent" />
+      </View>
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  frame: { flex: 1, overflow: 'hidden' },
+  besideHandle: { paddingLeft: size.target - space.xs, gap: space.m },
+  handle: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    width: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    cursor: 'pointer',
+  },
+  vacated: { opacity: 0.25 },
+  lifted: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    opacity: 0.9,
+    pointerEvents: 'none',
+    backgroundColor: colors.surface,
+    boxShadow: '0 4px 16px rgba(0, 0, 0, 0.35)',
+  },
+  landing: {
+    position: 'absolute',
+    left: space.s,
+    right: space.s,
+    height: space.xs,
+    borderRadius: radius.round,
+    backgroundColor: colors.accent,
+  },
+  above: { top: 0 },
+  below: { bottom: 0 },
+}));

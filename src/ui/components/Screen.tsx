@@ -1,0 +1,76 @@
+import ArrowLeft from 'lucide-react-native/icons/arrow-left';
+import type { ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLargeText, useLayout } from '../layout';
+import { useStack } from '../routes';
+import { size, space, themedStyles } from '../theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+interface Props {
+  /** Words become the screen's heading. Content that has its own heading passes anything else. */
+  title: ReactNode;
+  back?: boolean;
+  actions?: ReactNode;
+  /** Scrolls the content. Leave it out when the content is a list. */
+  scroll?: boolean;
+  children: ReactNode;
+}
+
+export function Screen({ title, back, actions, scroll, children }: Props) {
+  const styles = useStyles();
+  const stack = useStack();
+  const layout = useLayout();
+  const largeText = useLargeText();
+  const insets = useSafeAreaInsets();
+  const safeArea = {
+    paddingTop: insets.top,
+    paddingLeft: layout === 'phone' ? insets.left : 0,
+    paddingRight: layout === 'tablet-landscape' ? 0 : insets.right,
+  };
+  const [large, small] = largeText
+    ? (['heading', 'label'] as const)
+    : (['title', 'heading'] as const);
+
+  return (
+    <View role="main" style={[styles.screen, safeArea]}>
+      <View style={[styles.bar, back && styles.barWithBack]}>
+        {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => stack.goBack()} />}
+        <View style={styles.fill}>
+          {typeof title === 'string' ? (
+            <Text variant={back ? small : large} level={1} numberOfLines={3}>
+              {title}
+            </Text>
+          ) : (
+            title
+          )}
+        </View>
+        {actions}
+      </View>
+      {scroll ? (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={styles.fill}>{children}</View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  screen: { flex: 1, backgroundColor: colors.page },
+  bar: {
+    minHeight: size.row,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    paddingLeft: space.margin,
+    paddingRight: space.s,
+    paddingVertical: space.s,
+  },
+  barWithBack: { minHeight: size.skip, paddingLeft: space.s },
+  fill: { flex: 1 },
+  scrolled: { flexGrow: 1, paddingBottom: size.toastRoom },
+}));

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { space, themedStyles } from '../theme';
+import { Text } from './Text';
+
+interface Props {
+  title: string;
+  /** A quiet button or a count, at the end of the line. */
+  action?: ReactNode;
+  /** Covers the rows that pass under it. */
+  sticky?: boolean;
+}
+
+export function SectionHeading({ title, action, sticky }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={[styles.heading, sticky && styles.sticky]}>
+      <View style={styles.ruled}>
+        <Text variant="heading" level={2} style={styles.title}>
+          {title}
+        </Text>
+        {action}
+      </View>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  heading: { paddingHorizontal: space.margin, paddingTop: space.xl, paddingBottom: space.xs },
+  sticky: { paddingTop: space.m, backgroundColor: colors.page },
+  ruled: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.m,
+    paddingBottom: space.s,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+  },
+  title: { flexShrink: 1 },
+}));

@@ -1,0 +1,120 @@
+import X from 'lucide-react-native/icons/x';
+import { useEffect, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useLargeText, useLayout } from '../layout';
+import { radius, size, space, themedStyles } from '../theme';
+import { useDialogHost, useDialogs } from './DialogHost';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+export interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** A picture beside the title. */
+  leading?: ReactNode;
+  /** Takes the place of closing, for Close, Escape, Back and a tap outside. */
+  onDismiss?(): void;
+  initialFocusRef?: RefObject<{ focus(): void } | null>;
+  children: ReactNode;
+}
+
+/**
+ * Shown through `useDialogs().open`. It rises from the bottom of a phone, and sits in the middle of
+ * a tablet. The content runs from edge to edge, as rows need; anything else goes in a `SheetBody`.
+ */
+export function Sheet({
+  title,
+  subtitle,
+  leading,
+  onDismiss,
+  initialFocusRef,
+  children,
+}: SheetProps) {
+  const styles = useStyles();
+  const { titleId, dismissRef } = useDialogHost();
+  const { close } = useDialogs();
+  const docked = useLayout() === 'phone';
+  const largeText = useLargeText();
+  const insets = useSafeAreaInsets();
+  const headerRef = useRef<View>(null);
+  const dismiss = onDismiss ?? close;
+
+  useImperativeHandle(dismissRef, () => dismiss);
+  useEffect(() => {
+    // A frame later, so that the modal has noted where to give the focus back.
+    const frame = requestAnimationFrame(() => (initialFocusRef ?? headerRef).current?.focus());
+    return () => cancelAnimationFrame(frame);
+  }, [initialFocusRef]);
+
+  // An Android modal is a window of its own, which needs its own root for gestures.
+  return (
+    <GestureHandlerRootView>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.stage, docked && styles.stageDocked, { paddingTop: insets.top + space.xl }]}
+      >
+        <Overlay
+          from="below"
+          onDismiss={dismiss}
+          onAccessibilityEscape={dismiss}
+          style={[styles.sheet, docked ? styles.docked : styles.floating]}
+        >
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            alwaysBounceVertical={false}
+            contentContainerStyle={{ paddingBottom: space.m + (docked ? insets.bottom : 0) }}
+          >
+            <View ref={headerRef} tabIndex={-1} style={styles.header}>
+              {!largeText && leading}
+              <View style={styles.words}>
+                <Text id={titleId} variant={leading || largeText ? 'label' : 'heading'} level={2}>
+                  {title}
+                </Text>
+                {!!subtitle && (
+                  <Text variant="detail" color="textSoft">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+              <IconButton icon={X} label="Close" color="textSoft" onPress={dismiss} />
+            </View>
+            {children}
+          </ScrollView>
+        </Overlay>
+      </KeyboardAvoidingView>
+    </GestureHandlerRootView>
+  );
+}
+
+export function SheetBody({ children }: { children: ReactNode }) {
+  return <View style={useStyles().body}>{children}</View>;
+}
+
+const useStyles = themedStyles((colors) => ({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  stageDocked: { justifyContent: 'flex-end' },
+  sheet: {
+    width: '100%',
+    flexShrink: 1,
+    overflow: 'hidden',
+    backgroundColor: colors.surface,
+    borderColor: colors.hairline,
+  },
+  docked: { borderTopLeftRadius: radius.sheet, borderTopRightRadius: radius.sheet },
+  floating: { maxWidth: 480, marginBottom: space.xl, borderRadius: radius.sheet, borderWidth: 1 },
+  header: {
+    flexDirection: 'row',
+    gap: space.m,
+    paddingLeft: space.margin,
+    paddingRight: space.s,
+    paddingTop: space.l,
+    paddingBottom: space.s,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  words: { flex: 1, minHeight: size.target, justifyContent: 'center' },
+  body: { gap: space.l, paddingHorizontal: space.margin, paddingBottom: space.s },
+}));

@@ -1,0 +1,62 @@
+import Heart from 'lucide-react-native/icons/heart';
+import HeartOff from 'lucide-react-native/icons/heart-off';
+import ListEnd from 'lucide-react-native/icons/list-end';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import ListStart from 'lucide-react-native/icons/list-start';
+import Play from 'lucide-react-native/icons/play';
+import type { Song } from '../../storage/records';
+import { useApp, useLibrary } from '../app-context';
+import { formatTitle } from '../format';
+import { AddToPlaylist } from './AddToPlaylist';
+import { Artwork } from './Artwork';
+import { useDialogs } from './DialogHost';
+import { Menu, type MenuItem } from './Menu';
+
+interface Props {
+  song: Song;
+  /** It would have to be downloaded, and the backend cannot be reached. */
+  outOfReach: boolean;
+  onPlay(): void;
+  extraItems?: readonly MenuItem[];
+}
+
+/** The five things that can be done with a song wherever it appears, then those of its list. */
+export function SongMenu({ song, outOfReach: disabled, onPlay, extraItems = [] }: Props) {
+  const { library, notices, queue } = useApp();
+  const dialogs = useDialogs();
+  const favorite = useLibrary(() => library.favorites.has(song.id));
+  const items: MenuItem[] = [
+    { label: 'Play', icon: Play, disabled, onPress: onPlay },
+    { label: 'Play Next', icon: ListStart, disabled, onPress: () => queue.playNext(song.id) },
+    { label: 'Add to Queue', icon: ListEnd, disabled, onPress: () => queue.add(song.id) },
+    {
+      label: favorite ? 'Remove from Favorites' : 'Favorite',
+      icon: favorite ? HeartOff : Heart,
+      onPress: () => notices.report(toggleFavorite()),
+    },
+    {
+      label: 'Add to Playlist',
+      icon: ListPlus,
+      onPress: () => dialogs.open(<AddToPlaylist song={song} />),
+    },
+  ];
+
+  async function toggleFavorite() {
+    await library.favorites.set(song.id, !favorite);
+    const run = () => notices.report(library.favorites.set(song.id, true));
+    notices.post(
+      favorite
+        ? { tone: 'info', text: 'Removed from Favorites', action: { label: 'Undo', run } }
+        : { tone: 'info', text: 'Added to Favorites' },
+    );
+  }
+
+  return (
+    <Menu
+      title={formatTitle(song.title)}
+      subtitle={song.composer}
+      leading={<Artwork song={song} />}
+      groups={[items, extraItems]}
+    />
+  );
+}

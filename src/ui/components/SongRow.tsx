@@ -1,0 +1,141 @@
+import AudioLines from 'lucide-react-native/icons/audio-lines';
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Heart from 'lucide-react-native/icons/heart';
+import { memo } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStore } from 'zustand';
+import { wordingOf } from '../../runtime/failure';
+import type { Song } from '../../storage/records';
+import { useApp, useLibrary, useOffline, useSong } from '../app-context';
+import { formatDuration, formatTitle, spokenDuration } from '../format';
+import { useLargeText } from '../layout';
+import { radius, size, space, themedStyles } from '../theme';
+import { Artwork } from './Artwork';
+import { useDialogs } from './DialogHost';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import type { MenuItem } from './Menu';
+import { Row } from './Row';
+import { SongMenu } from './SongMenu';
+import { Text } from './Text';
+
+export interface SongRowProps {
+  songId: string;
+  /** Its place in its list. The callbacks get it back, so that all rows can share them. */
+  index: number;
+  onPlay(index: number): void;
+  /** Asked for when the menu opens. */
+  extraItems?(song: Song, index: number): readonly MenuItem[];
+  /** By default, whether the player is on this song. A queue may hold it twice, and knows better. */
+  current?: boolean;
+  /** A line of its own, such as "played 2 h ago". */
+  note?: string;
+  style?: StyleProp<ViewStyle>;
+}
+
+const MARK_SIZE = 18;
+
+function troubleOf(song: Song): string | undefined {
+  if (song.problem) return wordingOf(song.problem);
+  return song.downloadState === 'failed' ? 'Download failed. Tap to try again' : undefined;
+}
+
+export const SongRow = memo(function SongRow(props: SongRowProps) {
+  const { songId, index, onPlay, extraItems, style } = props;
+  const styles = useStyles();
+  const dialogs = useDialogs();
+  const largeText = useLargeText();
+  const offline = useOffline();
+  const song = useSong(songId);
+  const favorite = useLibrary((library) => library.favorites.has(songId));
+  const current = useStore(useApp().player.state, (now) => props.current ?? now.songId === songId);
+  if (!song) return <View style={styles.unread} />;
+
+  const downloaded = song.source === 'catalog' && song.downloadState === 'downloaded';
+  const outOfReach = offline && song.source === 'catalog' && !downloaded;
+  const trouble = outOfReach ? undefined : troubleOf(song);
+  const note = trouble ?? props.note;
+  const time =
+    song.downloadState === 'downloading' ? 'Downloading…' : formatDuration(song.durationMs);
+  const spoken = [
+    song.title,
+    song.composer,
+    spokenDuration(song.durationMs),
+    downloaded && 'downloaded',
+    favorite && 'favorite',
+    current && 'current song',
+    note,
+  ];
+
+  const play = () => onPlay(index);
+  const openMenu = () =>
+    dialogs.open(
+      <SongMenu
+        song={song}
+        outOfReach={outOfReach}
+        onPlay={play}
+        extraItems={extraItems?.(song, index)}
+      />,
+    );
+
+  return (
+    <Row
+      title={formatTitle(song.title)}
+      titleColor={current ? 'accent' : 'text'}
+      aria-label={spoken.filter(Boolean).join(', ')}
+      current={current}
+      disabled={outOfReach}
+      onPress={play}
+      style={style}
+      leading={!largeText && (current ? <CurrentMark /> : <Artwork song={song} />)}
+      detail={
+        <>
+          <View style={styles.facts}>
+            {current && largeText && <Icon icon={AudioLines} color="accent" />}
+            <Text variant="detail" color="textSoft" style={styles.words}>
+              {song.composer ? `${song.composer}\u00A0· ${time}` : time}
+            </Text>
+            {downloaded && <Icon icon={CircleArrowDown} color="connected" size={MARK_SIZE} />}
+            {favorite && <Icon icon={Heart} color="accent" size={MARK_SIZE} />}
+          </View>
+          {!!note && (
+            <Text variant="detail" color={trouble ? 'danger' : 'textSoft'}>
+              {note}
+            </Text>
+          )}
+        </>
+      }
+      action={
+        <IconButton
+          icon={EllipsisVertical}
+          label={`Actions for ${song.title}`}
+          color="textSoft"
+          onPress={openMenu}
+        />
+      }
+    />
+  );
+});
+
+function CurrentMark() {
+  return (
+    <View style={useStyles().currentMark}>
+      <Icon icon={AudioLines} color="onAccent" />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  unread: { height: size.row },
+  facts: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  words: { flexShrink: 1 },
+  currentMark: {
+    width: size.artwork,
+    height: size.artwork,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.artwork,
+    backgroundColor: colors.accent,
+  },
+}));
