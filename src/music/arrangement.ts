@@ -1,4 +1,5 @@
 import type { Message } from './message';
+import type { Limits } from './profile';
 
 /** One track's notes on one channel. */
 export interface Part {
@@ -20,6 +21,11 @@ export interface SongAdjustments {
 }
 
 export const AS_WRITTEN: SongAdjustments = { tempoPct: 100, transpose: 0, mutedParts: [] };
+
+export const ADJUSTMENT_LIMITS = {
+  tempoPct: { min: 50, max: 200, step: 5 },
+  transpose: { min: -12, max: 12, step: 1 },
+} satisfies Record<Exclude<keyof SongAdjustments, 'mutedParts'>, Limits>;
 
 export interface Note {
   readonly key: number;
@@ -44,14 +50,18 @@ export interface Arrangement {
   /**
    * What to send to a released instrument before playing from event `index`: the pedals then down
    * and, for General MIDI, programs and controllers. Its cost does not grow with the piece.
+   *
+   * Whatever the events from `index` up to `reachedIndex` were first to change is put back to its
+   * default, so that no bend or fade outlasts a seek backwards. Left out, `reachedIndex` is the
+   * end of the piece, or 0 when playing from the top.
    */
-  controlsAt(index: number): Message[];
+  controlsAt(index: number, reachedIndex?: number): Message[];
   /** The notes that sound at any time in this span. Its cost does not grow with the piece. */
   notesBetween(fromMs: number, toMs: number): Note[];
 }
 
 /** The index of the first time at or after `timeMs`, or the length if there is none. */
-export function indexAt(timesMs: Float64Array, timeMs: number): number {
+export function indexAt(timesMs: ArrayLike<number>, timeMs: number): number {
   let low = 0;
   let high = timesMs.length;
   while (low < high) {

@@ -1,4 +1,7 @@
-/** A MIDI channel message in one number: status << 16 | first data byte << 8 | second data byte. */
+/**
+ * A MIDI channel message in one number: status << 16 | first data byte << 8 | second data byte.
+ * Loops over a whole piece unpack it in place, as a call costs more than the work without a JIT.
+ */
 export type Message = number;
 
 export const NOTE_OFF = 0x80;
@@ -12,9 +15,18 @@ export const SUSTAIN_PEDAL = 64;
 export const SOSTENUTO_PEDAL = 66;
 export const SOFT_PEDAL = 67;
 export const PEDALS: readonly number[] = [SUSTAIN_PEDAL, SOSTENUTO_PEDAL, SOFT_PEDAL];
+/** An on/off pedal is down from this value up. */
+export const PEDAL_DOWN_FROM = 64;
+export const ALL_SOUND_OFF = 120;
+export const RESET_CONTROLLERS = 121;
 export const ALL_NOTES_OFF = 123;
 
+/** The four changes of mode, above All Notes Off, end a channel's notes as well. */
+export const endsAllNotes = (controller: number): boolean =>
+  controller === ALL_SOUND_OFF || controller >= ALL_NOTES_OFF;
+
 export const CHANNEL_COUNT = 16;
+export const DRUM_CHANNEL = 9;
 export const KEY_COUNT = 128;
 export const LOWEST_PIANO_KEY = 21;
 export const HIGHEST_PIANO_KEY = 108;

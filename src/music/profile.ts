@@ -46,3 +46,25 @@ export const DEVICE_SOUND_PROFILE: InstrumentProfile = {
   ...DEFAULT_PROFILE,
   kind: 'digital-piano',
 };
+
+/** The values that a setting may take, and how far one tap on − or + moves it. */
+export interface Limits {
+  readonly min: number;
+  readonly max: number;
+  readonly step: number;
+}
+
+/** The two ends of the key range stay an octave apart, so that every note can be folded in. */
+export const PROFILE_LIMITS = {
+  channel: { min: 1, max: 16, step: 1 },
+  softest: { min: 1, max: 127, step: 1 },
+  loudest: { min: 1, max: 127, step: 1 },
+  delayMs: { min: 0, max: 500, step: 500 },
+  lowestKey: { min: 0, max: 60, step: 1 },
+  highestKey: { min: 71, max: 127, step: 1 },
+  repeatGapMs: { min: 0, max: 500, step: 10 },
+  keysAtOnce: { min: 1, max: 88, step: 1 },
+  longestHoldMs: { min: 1000, max: 120_000, step: 1000 },
+} satisfies Record<Exclude<keyof InstrumentProfile, 'kind' | 'pedal'>, Limits>;
+
+export const PIANO_VOLUME_LIMITS: Limits = { min: 10, max: 150, step: 5 };

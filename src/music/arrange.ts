@@ -1,0 +1,68 @@
+import type { Arrangement, SongAdjustments } from './arrangement';
+import { asWritten } from './arranging/as-written';
+import { castParts } from './arranging/cast';
+import { indexControls } from './arranging/control-index';
+import { interleave, keyEvents } from './arranging/key-events';
+import { fitToRange } from './arranging/key-range';
+import { limitKeysAtOnce } from './arranging/keys-at-once';
+import { limitHolds } from './arranging/longest-hold';
+import { indexNotes } from './arranging/note-index';
+import { meanVelocityOf, type Rendition } from './arranging/notes';
+import { pairNotes } from './arranging/pair-notes';
+import { mergePedals } from './arranging/pedal-lanes';
+import { dropPedalTwins } from './arranging/pedal-twins';
+import { leaveRepeatGaps } from './arranging/repeat-gap';
+import { shareKeys } from './arranging/shared-keys';
+import { thinPedals } from './arranging/thin-pedals';
+import { hasMechanism, type InstrumentProfile } from './profile';
+import type { Score } from './score';
+
+/** A key that is let go sooner than this has not thrown its hammer. */
+const SHORTEST_NOTE_MS = 30;
+
+export function arrange(
+  score: Score,
+  profile: InstrumentProfile,
+  adjustments: SongAdjustments,
+): Arrangement {
+  const { events, notes, channels } =
+    profile.kind === 'general-midi'
+      ? asWritten(score, castParts(score, adjustments.mutedParts), adjustments.transpose)
+      : forPiano(score, profile, adjustments);
+  const durationMs = Math.max(score.durationMs, events.timesMs[events.timesMs.length - 1] ?? 0);
+  return {
+    ...events,
+    durationMs,
+    firstStrikeMs: notes.count > 0 ? notes.startsMs[0]! : durationMs,
+    meanVelocity: meanVelocityOf(notes),
+    channels,
+    controlsAt: indexControls(events.messages),
+    notesBetween: indexNotes(notes),
+  };
+}
+
+function forPiano(
+  score: Score,
+  profile: InstrumentProfile,
+  { tempoPct, transpose, mutedParts }: SongAdjustments,
+): Rendition {
+  // An instrument's limits are in real time, and an arrangement is in the file's.
+  const pace = tempoPct / 100;
+  const channel = profile.channel - 1;
+  const cast = castParts(score, mutedParts);
+
+  const { notes, pedalMoves } = pairNotes(score, cast);
+  fitToRange(notes, transpose, profile);
+  shareKeys(notes, SHORTEST_NOTE_MS * pace);
+  if (hasMechanism(profile.kind)) {
+    limitHolds(notes, profile.longestHoldMs * pace);
+    leaveRepeatGaps(notes, profile.repeatGapMs * pace);
+    limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * pace);
+  }
+  const keys = keyEvents(notes, channel);
+
+  const lanes = dropPedalTwins(pedalMoves, cast, score.durationMs);
+  const pedals = mergePedals(lanes, { channel, kind: profile.pedal, endMs: score.durationMs });
+  const thinned = thinPedals(pedals, keys.timesMs, pace);
+  return { events: interleave(keys, thinned), notes, channels: [channel] };
+}

@@ -1,0 +1,20 @@
+import { KEY_COUNT } from '../message';
+import type { InstrumentProfile } from '../profile';
+import type { Notes } from './notes';
+
+type KeyRange = Pick<InstrumentProfile, 'lowestKey' | 'highestKey'>;
+
+/** Where each written key lands, once transposed and folded into the range by octaves. */
+export function keyMap(transpose: number, { lowestKey, highestKey }: KeyRange): Uint8Array {
+  return new Uint8Array(KEY_COUNT).map((_, written) => {
+    let key = written + transpose;
+    while (key > highestKey) key -= 12;
+    while (key < lowestKey) key += 12;
+    return key;
+  });
+}
+
+export function fitToRange({ count, keys }: Notes, transpose: number, range: KeyRange): void {
+  const landings = keyMap(transpose, range);
+  for (let note = 0; note < count; note++) keys[note] = landings[keys[note]!]!;
+}

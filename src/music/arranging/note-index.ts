@@ -1,0 +1,32 @@
+import { type Arrangement, indexAt, type Note } from '../arrangement';
+import type { Notes } from './notes';
+
+const BLOCK_NOTES = 128;
+
+/** Each block of notes remembers which earlier ones still sound, so no search goes further back. */
+export function indexNotes({ count, endsMs, keys, ...notes }: Notes): Arrangement['notesBetween'] {
+  const startsMs = notes.startsMs.subarray(0, count);
+  const carriedInto: number[][] = [[]];
+  for (let first = BLOCK_NOTES; first < count; first += BLOCK_NOTES) {
+    const blockMs = startsMs[first]!;
+    const carried = carriedInto[carriedInto.length - 1]!.filter((note) => endsMs[note]! > blockMs);
+    for (let note = first - BLOCK_NOTES; note < first; note++) {
+      if (endsMs[note]! > blockMs) carried.push(note);
+    }
+    carriedInto.push(carried);
+  }
+
+  return (fromMs, toMs) => {
+    const found: Note[] = [];
+    const consider = (note: number): void => {
+      const endMs = endsMs[note]!;
+      if (endMs > fromMs) found.push({ key: keys[note]!, startMs: startsMs[note]!, endMs });
+    };
+    const block = Math.floor(Math.max(indexAt(startsMs, fromMs) - 1, 0) / BLOCK_NOTES);
+    carriedInto[block]!.forEach(consider);
+    for (let note = block * BLOCK_NOTES; note < count && startsMs[note]! <= toMs; note++) {
+      consider(note);
+    }
+    return found;
+  };
+}

@@ -1,0 +1,111 @@
+import { type Events, EventWriter } from '../events';
+import {
+  CHANNEL_COUNT,
+  controlChange,
+  endsAllNotes,
+  KEY_COUNT,
+  PEDALS,
+  RESET_CONTROLLERS,
+  SOFT_PEDAL,
+  SOSTENUTO_PEDAL,
+  SUSTAIN_PEDAL,
+} from '../message';
+import type { Score } from '../score';
+import { type Cast, PITCHED } from './cast';
+import { NO_NOTE, type Notes, removeSilent, roomForNotes } from './notes';
+
+/** How many of a key's open notes are searched for the one from a note-off's own track. */
+const SEARCH_DEPTH = 8;
+
+/**
+ * Takes from a score what a piano can play: the pitched parts' strikes, each paired with its
+ * note-off, and their pedals, still on the file's channels. The file's own All Notes Off and Reset
+ * All Controllers become the releases that they stand for, as many pianos obey neither.
+ */
+export function pairNotes(score: Score, cast: Cast): { notes: Notes; pedalMoves: Events } {
+  const { timesMs, messages, tracks, durationMs } = score;
+  const { roles, pedalChannels } = cast;
+  const notes = roomForNotes(score.noteOns);
+  const { startsMs, endsMs, keys, velocities } = notes;
+  const pedalMoves = new EventWriter(0);
+
+  // The notes that await a note-off form a stack for each channel and key.
+  const newest = new Int32Array(CHANNEL_COUNT * KEY_COUNT).fill(NO_NOTE);
+  const below = new Int32Array(score.noteOns);
+  const noteTracks = new Uint16Array(score.noteOns);
+  let struckChannels = 0;
+  let pedalledChannels = 0;
+  let count = 0;
+
+  for (let index = 0, length = messages.length; index < length; index++) {
+    const message = messages[index]!;
+    const kind = message >> 20;
+    const channel = (message >> 16) & 0x0f;
+    const key = (message >> 8) & 0x7f;
+    const timeMs = timesMs[index]!;
+    if (timeMs > durationMs) break;
+
+    if (kind <= 0x9) {
+      const slot = (channel << 7) | key;
+      const track = tracks[index]!;
+      const open = newest[slot]!;
+      if (kind === 0x9 && (message & 0x7f) > 0) {
+        // If its note-off never comes, a note ends at its key's next strike, or with the piece.
+        if (open >= 0 && endsMs[open]! > timeMs) endsMs[open] = timeMs;
+        startsMs[count] = timeMs;
+        endsMs[count] = durationMs;
+        keys[count] = key;
+        if (roles[(track << 4) | channel] === PITCHED) velocities[count] = message & 0x7f;
+        noteTracks[count] = track;
+        below[count] = open;
+        newest[slot] = count++;
+      } else if (open >= 0) {
+        const buried =
+          noteTracks[open] === track ? NO_NOTE : takeOwn(open, track, below, noteTracks);
+        if (buried < 0) newest[slot] = below[open]!;
+        endsMs[buried < 0 ? open : buried] = timeMs;
+      }
+    } else if (kind === 0xb) {
+      const channelBit = 1 << channel;
+      if (key === SUSTAIN_PEDAL || key === SOFT_PEDAL || key === SOSTENUTO_PEDAL) {
+        if ((pedalChannels & channelBit) === 0) continue;
+        pedalledChannels |= channelBit;
+        pedalMoves.add(timeMs, message);
+      } else if (key === RESET_CONTROLLERS && pedalledChannels & channelBit) {
+        pedalledChannels &= ~channelBit;
+        for (const pedal of PEDALS) pedalMoves.add(timeMs, controlChange(channel, pedal, 0));
+      } else if (struckChannels & channelBit && endsAllNotes(key)) {
+        struckChannels &= ~channelBit;
+        endChannel(channel, timeMs, newest, endsMs);
+      }
+    }
+  }
+
+  notes.count = count;
+  removeSilent(notes);
+  return { notes, pedalMoves: pedalMoves.finish() };
+}
+
+/** Where tracks share a channel, takes a track's own note out from under `top`, if it has one. */
+function takeOwn(top: number, track: number, below: Int32Array, noteTracks: Uint16Array): number {
+  let above = top;
+  for (let depth = 0; depth < SEARCH_DEPTH; depth++) {
+    const note = below[above]!;
+    if (note === NO_NOTE) break;
+    if (noteTracks[note] === track) {
+      below[above] = below[note]!;
+      return note;
+    }
+    above = note;
+  }
+  return NO_NOTE;
+}
+
+function endChannel(channel: number, atMs: number, newest: Int32Array, endsMs: Float64Array): void {
+  for (let slot = channel * KEY_COUNT, end = slot + KEY_COUNT; slot < end; slot++) {
+    const open = newest[slot]!;
+    if (open < 0) continue;
+    endsMs[open] = Math.min(endsMs[open]!, atMs);
+    newest[slot] = NO_NOTE;
+  }
+}

@@ -1,0 +1,60 @@
+import type { Part } from './arrangement';
+import { DRUM_CHANNEL } from './message';
+import { PROGRAM_NAMES } from './program-names';
+import { isCleanText, mentionsDrums, onlyNamesDrums } from './track-names';
+
+/** What the reader learns of a part. */
+export interface PartTally {
+  /** 16 × track + channel. */
+  readonly id: Part['id'];
+  readonly track: number;
+  readonly channel: number;
+  readonly firstNoteMs: number;
+  /** The one in force at its first note. */
+  program: number;
+  noteCount: number;
+}
+
+/** General MIDI's first family: the pianos, with harpsichord and clavinet. */
+const PIANO_PROGRAMS = 8;
+
+export function describeParts(tallies: PartTally[], trackNames: readonly string[]): Part[] {
+  tallies.sort((a, b) => a.id - b.id);
+  const hasOneTrack = tallies[0]?.track === tallies[tallies.length - 1]?.track;
+
+  const parts = tallies.map(({ id, track, channel, program, noteCount }, index): Part => {
+    const trackName = trackNames[track] ?? '';
+    const sharesTrack = tallies[index - 1]?.track === track || tallies[index + 1]?.track === track;
+    // A piece called "The Drums of War" is still for the keys.
+    const mayBeTitle = track === 0 || hasOneTrack || sharesTrack;
+    const namedDrums = mayBeTitle ? onlyNamesDrums(trackName) : mentionsDrums(trackName);
+    const isDrums = channel === DRUM_CHANNEL || namedDrums;
+
+    const label = sharesTrack ? '' : trackName.replace(/^(\\new)?:|:(\\new)?$|^\\new$/g, '');
+    return {
+      id,
+      name: isCleanText(label) ? label : isDrums ? 'Drums' : PROGRAM_NAMES[program]!,
+      kind: isDrums ? 'drums' : program < PIANO_PROGRAMS ? 'piano' : 'other',
+      noteCount,
+    };
+  });
+  return numberNamesakes(parts);
+}
+
+function numberNamesakes(parts: Part[]): Part[] {
+  const counts = new Map<string, number>();
+  const numbers = parts.map(({ name }) => {
+    const number = (counts.get(name) ?? 0) + 1;
+    counts.set(name, number);
+    return number;
+  });
+  return parts.map((part, index) =>
+    counts.get(part.name) === 1 ? part : { ...part, name: `${part.name} (${numbers[index]})` },
+  );
+}
+
+/** The parts to mute for "Piano parts only". Where no part is for a piano, that is just the drums. */
+export function pianoPartsOnly(parts: readonly Part[]): Part['id'][] {
+  const kept = (['piano', 'other'] as const).find((kind) => parts.some((p) => p.kind === kind));
+  return kept ? parts.filter((part) => part.kind !== kept).map((part) => part.id) : [];
+}

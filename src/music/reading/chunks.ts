@@ -1,0 +1,110 @@
+import { Failure } from '../../runtime/failure';
+
+/** Where one track's events lie in the file. */
+export interface TrackSpan {
+  readonly start: number;
+  readonly end: number;
+}
+
+export interface Layout {
+  readonly format: 0 | 1;
+  /** The header's time division: ticks to a quarter note or, with the top bit set, SMPTE. */
+  readonly division: number;
+  readonly spans: readonly TrackSpan[];
+}
+
+const HEADER_ID = 0x4d546864; // MThd
+const TRACK_ID = 0x4d54726b; // MTrk
+const RIFF_ID = 0x52494646; // RIFF
+const RIFF_DATA_ID = 0x64617461; // data
+const END_OF_TRACK = 0xff2f00;
+
+const CHUNK_HEAD_BYTES = 8;
+const HEADER_BYTES = 6;
+const RIFF_HEAD_BYTES = 12;
+const MACBINARY_HEAD_BYTES = 128;
+const MOST_TRACKS = 0xffff;
+
+export function readLayout(bytes: Uint8Array): Layout {
+  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+  const start = headerPosition(view);
+  const header = start + CHUNK_HEAD_BYTES;
+  if (idAt(view, start) !== HEADER_ID || header + HEADER_BYTES > view.byteLength) {
+    throw new Failure('not-midi');
+  }
+  const format = view.getUint16(header);
+  if (format === 2) throw new Failure('format-2');
+
+  const division = view.getUint16(header + 4);
+  const ticks = division & 0x8000 ? division & 0xff : division;
+  // The header's count of tracks is often wrong, so the tracks that are there decide.
+  const spans = findTracks(view, header + HEADER_BYTES);
+  if ((format !== 0 && format !== 1) || ticks === 0 || spans.length === 0) {
+    throw new Failure('not-midi');
+  }
+  return { format, division, spans };
+}
+
+/** Windows wraps MIDI files in RIFF, and old Macs put a MacBinary header before them. */
+function headerPosition(view: DataView): number {
+  if (idAt(view, 0) === HEADER_ID) return 0;
+  if (idAt(view, 0) !== RIFF_ID) return MACBINARY_HEAD_BYTES;
+  let position = RIFF_HEAD_BYTES;
+  while (position + CHUNK_HEAD_BYTES <= view.byteLength && idAt(view, position) !== RIFF_DATA_ID) {
+    const length = view.getUint32(position + 4, true);
+    position += CHUNK_HEAD_BYTES + length + (length % 2);
+  }
+  return position + CHUNK_HEAD_BYTES;
+}
+
+function findTracks(view: DataView, from: number): TrackSpan[] {
+  const spans: TrackSpan[] = [];
+  let position = from;
+  while (position + CHUNK_HEAD_BYTES <= view.byteLength && spans.length < MOST_TRACKS) {
+    const id = idAt(view, position);
+    // A second file joined on behind the first must not play on top of it.
+    if (id === HEADER_ID && spans.length > 0) break;
+    const start = position + CHUNK_HEAD_BYTES;
+    const declaredEnd = start + view.getUint32(position + 4);
+    if (id === TRACK_ID) {
+      position = trackEnd(view, start, declaredEnd);
+      spans.push({ start, end: position });
+    } else if (isPrintable(id) && declaredEnd <= view.byteLength) {
+      position = declaredEnd;
+    } else {
+      position = nextChunk(view, position + 1);
+    }
+  }
+  return spans;
+}
+
+/** Some writers get a track's length wrong, in either direction. */
+function trackEnd(view: DataView, start: number, declaredEnd: number): number {
+  if (idAt(view, declaredEnd) === TRACK_ID || closesTrack(view, declaredEnd)) return declaredEnd;
+  const next = nextChunk(view, start);
+  return next < declaredEnd || closesTrack(view, next) ? next : declaredEnd;
+}
+
+/** The position of the next track or header, or the end of the file. */
+function nextChunk(view: DataView, from: number): number {
+  const length = view.byteLength;
+  for (let position = from; position + 4 <= length; position++) {
+    const id = view.getUint32(position);
+    if (id === TRACK_ID || id === HEADER_ID) return position;
+  }
+  return length;
+}
+
+function closesTrack(view: DataView, end: number): boolean {
+  return (idAt(view, end - 4) & 0xffffff) === END_OF_TRACK;
+}
+
+function idAt(view: DataView, position: number): number {
+  return position + 4 <= view.byteLength ? view.getUint32(position) : 0;
+}
+
+function isPrintable(id: number): boolean {
+  return [id >>> 24, (id >> 16) & 0xff, (id >> 8) & 0xff, id & 0xff].every(
+    (byte) => byte >= 0x20 && byte < 0x7f,
+  );
+}

@@ -1,0 +1,87 @@
+import { PROGRAM_NAMES } from './program-names';
+
+/** Anything longer is a comment or a lyric filed as a name. */
+const LONGEST_NAME_BYTES = 512;
+const UNDECODABLE = '\ufffd';
+
+const decoder = new TextDecoder();
+
+export function decodeName(bytes: Uint8Array): string {
+  if (bytes.length > LONGEST_NAME_BYTES) return UNDECODABLE;
+  // Writers in C leave a name's closing zeros in.
+  let length = bytes.length;
+  while (length > 0 && bytes[length - 1]! <= 0x20) length--;
+  return length === 0 ? '' : decoder.decode(bytes.subarray(0, length)).replace(/\s+/g, ' ').trim();
+}
+
+/** Text in another encoding decodes to replacement marks or control characters. */
+export function isCleanText(name: string): boolean {
+  return name !== '' && !/[^ -~\u00a0-\ufffc]/.test(name);
+}
+
+const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
+
+const DRUM_WORDS = wordSet(`
+  drum drums drumset drumkit drumtrack percussion percussions perc percs snare kick hihat hihats hat
+  hats cymbal cymbals toms conga congas bongo bongos tambourine shaker cowbell maracas claves
+  schlagzeug batterie batteria bateria batería percusion percusión percussioni`);
+
+/** Words that may stand beside a drum's name, but alone could be anything. */
+const DRUM_QUALIFIERS = wordSet(`
+  kit set hi high low open closed crash ride standard room power rock jazz latin brush electronic`);
+
+const TRACK_WORDS = wordSet(`
+  track trk spur piste pista traccia channel chan ch staff stave staves system part instrument inst
+  instr midi gm gs xg smf out sequence seq untitled unnamed unbenannt noname unknown default new
+  control conductor tempo master meta setup marker markers words lyrics chords dynamics
+  right left hand hands rh lh r l upper lower up down treble main droite gauche rechts links rechte
+  linke mano destra sinistra derecha izquierda primo secondo solo melody accompaniment accomp lead
+  rhythm pedal pedals i ii iii iv and
+  piano pianoforte pno pf klavier flügel keyboard keys grand acoustic electric bright upright
+  cembalo clavier clavecin organ orgel guitar bass string ensemble synth pad brass sax saxophone
+  horn violino violoncello voice vocal vocals choir soprano alto tenor baritone basso ピアノ 钢琴`);
+
+/** Whole names, whose words are too ordinary to count one by one. */
+const TRACK_PHRASES: ReadonlySet<string> = new Set(
+  [...PROGRAM_NAMES, 'Soft Karaoke', 'New Song', 'Untitled Score', 'No Name', 'No Title'].map(
+    (name) => wordsOf(name).join(' '),
+  ),
+);
+
+function wordsOf(name: string): string[] {
+  return name.toLowerCase().match(/[a-z\u00c0-\uffff]+/g) ?? [];
+}
+
+/** True of "Piano", "Track 1" and "control track", and not of "Piano Sonata No. 8". */
+export function onlyNamesTrack(name: string): boolean {
+  const words = wordsOf(name);
+  // A number is a track's, unless it is long enough for a year, as in "1812".
+  if (words.length === 0) return !/\d{3}/.test(name);
+  return (
+    isStaffName(name) ||
+    onlyNamesDrums(name) ||
+    TRACK_PHRASES.has(words.join(' ')) ||
+    words.every((word) => TRACK_WORDS.has(word))
+  );
+}
+
+/** LilyPond names a track "staff:voice", and either may be missing. */
+function isStaffName(name: string): boolean {
+  return /^[\w\\-]*:[\w\\-]*$/.test(name);
+}
+
+export function mentionsDrums(name: string): boolean {
+  return (
+    wordsOf(name).some((word) => DRUM_WORDS.has(word)) &&
+    !/steel|chromatic|\b(tuned|pitched)|organ|piano/i.test(name)
+  );
+}
+
+export function onlyNamesDrums(name: string): boolean {
+  return (
+    mentionsDrums(name) &&
+    wordsOf(name).every(
+      (word) => DRUM_WORDS.has(word) || DRUM_QUALIFIERS.has(word) || TRACK_WORDS.has(word),
+    )
+  );
+}
