@@ -1,0 +1,70 @@
+import pLimit from 'p-limit';
+import { openArchive, type ArchiveOptions } from './archive';
+import { liesWithin } from './likeness';
+import { listComposers, listPieces } from './mutopia';
+import { groupsOf, programmeOf } from './programme';
+import { readPiece, type ArchivePiece, type LeftOut } from './read-piece';
+import { writeCatalog, type CatalogPiece, type Published } from './write-catalog';
+
+/** The archive is run by volunteers. */
+const REQUESTS_AT_ONCE = 4;
+const FAULTS: readonly LeftOut['reason'][] = ['no-description', 'no-midi', 'unreadable-midi'];
+/** More faulty pieces than both of these mean that the archive has changed, not the pieces. */
+const MOST_FAULTS = 5;
+const MOST_FAULTY_FRACTION = 0.1;
+
+export interface BuildOptions extends ArchiveOptions {
+  /** The folder that gets `catalog/`. */
+  readonly out: string;
+  onProgress?(piecesRead: number, pieceCount: number): void;
+}
+
+export interface Build extends Published {
+  readonly leftOut: readonly LeftOut[];
+}
+
+const isSameMusic = (a: ArchivePiece, b: ArchivePiece): boolean =>
+  a.movements.length === b.movements.length &&
+  a.movements.every(({ notes }, index) => {
+    const other = b.movements[index]!.notes;
+    return liesWithin(notes, other) && liesWithin(other, notes);
+  });
+
+/** Reads the whole archive before it writes anything, so a failure leaves the catalog as it was. */
+export async function buildCatalog(options: BuildOptions): Promise<Build> {
+  const archive = openArchive(options);
+  const listed = await listPieces(archive);
+  const composers = await listComposers(archive);
+
+  const limit = pLimit(REQUESTS_AT_ONCE);
+  let piecesRead = 0;
+  const readings = await limit
+    .map(listed, async (piece) => {
+      const reading = await readPiece(archive, piece);
+      options.onProgress?.(++piecesRead, listed.length);
+      return reading;
+    })
+    .finally(() => limit.clearQueue());
+
+  const leftOut = readings.flatMap((reading) => reading.leftOut);
+  const faults = leftOut.filter(({ reason }) => FAULTS.includes(reason));
+  if (faults.length > Math.max(MOST_FAULTS, MOST_FAULTY_FRACTION * listed.length)) {
+    throw new Error(
+      `${faults.length} of ${listed.length} pieces have missing or damaged files, such as ${faults[0]!.leftOut}.`,
+    );
+  }
+
+  const catalog: CatalogPiece[] = [];
+  const pieces = readings.flatMap((reading) => reading.piece ?? []);
+  for (const [code, byComposer] of groupsOf(pieces, (piece) => piece.composer)) {
+    const distinct: ArchivePiece[] = [];
+    for (const piece of byComposer) {
+      // The older piece stays, so that a new edition never takes a published id away.
+      const twin = distinct.find((older) => isSameMusic(piece, older));
+      if (twin) leftOut.push({ leftOut: piece.folder, reason: 'same-music', detail: twin.folder });
+      else distinct.push(piece);
+    }
+    catalog.push(...programmeOf(distinct, composers.get(code) ?? { name: code }));
+  }
+  return { ...(await writeCatalog(options.out, catalog)), leftOut };
+}

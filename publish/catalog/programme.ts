@@ -1,0 +1,114 @@
+import path from 'node:path';
+import { sortKey } from '../../src/catalog/order';
+import { COMPOSER_NAMES, CORRECTIONS, SETS } from './corrections';
+import { attributionOf } from './credit';
+import { movementNames } from './movements';
+import { MUTOPIA_SITE, type Composer } from './mutopia';
+import type { ArchivePiece, Movement } from './read-piece';
+import { genreOf } from './repertoire';
+import { spellTitle } from './spelling';
+import { MOST_MOVEMENTS, printTitle, readTitle, type Title } from './title';
+import type { CatalogPiece } from './write-catalog';
+
+interface Item {
+  readonly piece: ArchivePiece;
+  readonly movement: Movement;
+  readonly title: Title;
+}
+
+export function groupsOf<Value>(values: readonly Value[], keyOf: (value: Value) => string) {
+  const groups = new Map<string, Value[]>();
+  for (const value of values) {
+    const key = keyOf(value);
+    if (!groups.has(key)) groups.set(key, []);
+    groups.get(key)!.push(value);
+  }
+  return groups;
+}
+
+/** One for each of the piece's movements. */
+function titlesOf(piece: ArchivePiece): Title[] {
+  const { dir, base } = path.posix.parse(piece.folder);
+  const correction = CORRECTIONS[`${piece.composer}/${base}`];
+  const title = readTitle(correction?.title ?? piece.title, correction?.opus ?? piece.opus);
+  const set = SETS.get(dir);
+  const count = piece.movements.length;
+  if (count === 1) {
+    const part = {
+      isMovement: false,
+      number: Number(base.match(/\d+/g)?.at(-1)),
+      name: title.work,
+    };
+    return [set ? { work: set, opus: title.opus, part } : title];
+  }
+  const given = correction?.movements?.split('; ');
+  const names = given?.length === count ? given : movementNames(piece.movements)?.map(spellTitle);
+  return piece.movements.map((_, index) => {
+    const name = names?.[index];
+    const part = title.part
+      ? { ...title.part, name: `${title.part.name} (${name ?? `part ${index + 1}`})`.trim() }
+      : { isMovement: count <= MOST_MOVEMENTS, number: index + 1, name };
+    return { ...title, part };
+  });
+}
+
+/** Namesakes are told apart by what they were scored for, or else counted from the oldest. */
+function distinctTitles(items: readonly Item[]): Map<Item, string> {
+  const titles = new Map<Item, string>();
+  const scoringOf = ({ piece }: Item): string =>
+    piece.for.toLowerCase().replace(/voice \([satb]+\)/, 'voices');
+  for (const namesakes of groupsOf(items, (item) => sortKey(printTitle(item.title))).values()) {
+    const scorings = groupsOf(namesakes, scoringOf);
+    for (const [scoring, versions] of scorings) {
+      versions.forEach((item, index) => {
+        const notes = [scorings.size > 1 && `for ${scoring}`, index > 0 && `version ${index + 1}`];
+        const note = notes.filter(Boolean).join(', ');
+        titles.set(item, printTitle(item.title) + (note && ` (${note})`));
+      });
+    }
+  }
+  return titles;
+}
+
+/** The archive has some works as one zip, and others as a piece for each movement. */
+function placesInWorks(items: readonly Item[]): Map<Item, { workId: string; movement: number }> {
+  const places = new Map<Item, { workId: string; movement: number }>();
+  const movements = items.filter((item) => item.title.part?.isMovement);
+  for (const work of groupsOf(movements, ({ title }) => `${title.work} ${title.opus}`).values()) {
+    if (work.length < 2) continue;
+    const workId = `mutopia-${work[0]!.piece.number}`;
+    const keyOf = ({ title }: Item): string => sortKey(printTitle(title));
+    work.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+    work.forEach((item, index) => places.set(item, { workId, movement: index + 1 }));
+  }
+  return places;
+}
+
+/** From the piece's number and the file's name, which outlast changes to its title and music. */
+function catalogIdOf({ piece, movement }: Item): string {
+  const member = movement.name.toLowerCase().replace(/[^a-z0-9_]+/g, '-');
+  return `mutopia-${piece.number}${piece.isZip ? `-${member.slice(-100)}` : ''}`;
+}
+
+/** Names, files and credits all the pieces of one composer, which must come oldest first. */
+export function programmeOf(pieces: readonly ArchivePiece[], composer: Composer): CatalogPiece[] {
+  const items = pieces.flatMap((piece) =>
+    titlesOf(piece).map((title, index) => ({ piece, title, movement: piece.movements[index]! })),
+  );
+  const titles = distinctTitles(items);
+  const places = placesInWorks(items);
+  return items.map((item) => {
+    const { piece, movement } = item;
+    return {
+      catalogId: catalogIdOf(item),
+      title: titles.get(item)!,
+      composer: COMPOSER_NAMES.get(piece.composer) ?? composer.name,
+      genre: genreOf(piece, composer.bornIn, pieces),
+      license: piece.license.name,
+      attribution: attributionOf(piece, piece.license, movement.adapted),
+      sourceUrl: `${MUTOPIA_SITE}/cgibin/piece-info.cgi?id=${piece.number}`,
+      midi: movement.midi,
+      ...places.get(item),
+    };
+  });
+}

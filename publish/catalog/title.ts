@@ -1,0 +1,116 @@
+import { rewrite, spellOpus, spellTitle } from './spelling';
+
+/** Printed as "Sonata No. 8, Op. 13: II. Adagio" or "Kinderszenen, Op. 15: No. 7, Träumerei". */
+export interface Title {
+  readonly work: string;
+  /** Empty if there is none. */
+  readonly opus: string;
+  readonly part?: Part;
+}
+
+export interface Part {
+  /** Movements are heard together and take Roman numerals; the pieces of a set stand alone. */
+  readonly isMovement: boolean;
+  readonly number?: number;
+  readonly name?: string;
+}
+
+const ROMAN = 'I II III IV V VI VII VIII IX X XI XII XIII XIV XV XVI'.split(' ');
+/** A work with more parts than this is a set of separate pieces. */
+export const MOST_MOVEMENTS = ROMAN.length;
+const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
+const IN_MOVEMENTS = /\b(sonat(?:in)?[ae]|suite|partita|concerto|symphony|variations|fugue)\b/i;
+const CATALOG_NUMBER =
+  /(?:^|[,:]? (?:- )?)((?:Op\.|BWV(?: Anh\.)?|HWV|WoO|Anh\.|[KDS]\.) \d+[a-z]?(?:\/\d+[a-z]?| \(\d+[a-z]\))?(?: No\. \d+)?)/;
+/** In each book of the Well-Tempered Clavier, every key comes in major and then in minor. */
+const TONICS = 'C C-sharp D E-flat E F F-sharp G A-flat A B-flat B'.split(' ');
+
+const ordinalMovement = (_: string, ordinal: string, name = ''): string =>
+  `: ${ROMAN[(parseInt(ordinal) || ORDINALS.indexOf(ordinal.toLowerCase()) + 1) - 1]}. ${name}`;
+
+/** Brings the many ways of naming a movement or a piece of a set to "work: number. name". */
+const PARTS = [
+  [/ \((\d)(?:st|nd|rd|th) (?:movement|part)(?:: (.+))?\)$/i, ordinalMovement],
+  [/ - (first|second|third|fourth|fifth) movement(?:: (.+))?$/i, ordinalMovement],
+  [/^(\d)\. Satz aus der (.+)$/, '$2: $1.'],
+  [/, ([IVX]+) - /, ': $1. '],
+  [/, (?=Contrapunctus|Ricercar)/, ': '],
+  [/ - (\d+) - (?=[A-G]\S* M)/, ' No. $1 in '],
+  [/ \(([IVX]+)\)$/, (_: string, numeral: string) => ` No. ${ROMAN.indexOf(numeral) + 1}`],
+  [/ \((No\. \d+)\)$/, ' $1'],
+  [/^(?:No\. )?(\d+)\. (.+)$/, '$2 No. $1'],
+  [/^(\p{L}+) (?=\d+( in |$))/u, '$1 No. '],
+  [
+    /\b(Suite|Sonata|Sonatina|Sonatine|Duetto) ([IVX]+)\b/,
+    (all: string, form: string, numeral: string) =>
+      ROMAN.includes(numeral) ? `${form} No. ${ROMAN.indexOf(numeral) + 1}` : all,
+  ],
+] as const;
+
+function partOf(text: string, isMovement: boolean): Part {
+  const [, digits, numeral, name] = /^(?:(?:No\. )?(\d+)\b\.?|([IVX]+)\.)? ?(.*)$/.exec(text)!;
+  const number = digits ? Number(digits) : ROMAN.indexOf(numeral ?? '') + 1;
+  return { isMovement, number: number || undefined, name: name?.replace(/ - /g, ' – ') };
+}
+
+/** Its 96 pieces come from many hands, and people know them by their keys. */
+function wellTemperedTitle(text: string, opus: string): Title | undefined {
+  const place = Number(/^BWV (\d+)$/.exec(opus)?.[1]) - 846;
+  const isFugue = /\bfug/i.test(text);
+  if (!(place >= 0 && place < 48) || isFugue === /\bpr\S+lud/i.test(text)) return undefined;
+  const key = `${TONICS[(place % 24) >> 1]} ${place % 2 ? 'minor' : 'major'}`
+    .replace('A-flat minor', 'G-sharp minor')
+    .replace('E-flat minor', isFugue || place >= 24 ? 'D-sharp minor' : '$&');
+  return {
+    work: `The Well-Tempered Clavier ${place < 24 ? 'I' : 'II'}`,
+    opus,
+    part: partOf(`${isFugue ? 'II. Fugue' : 'I. Prelude'} in ${key}`, true),
+  };
+}
+
+/** Says each number once: "Prélude No. 3" of "Op. 28 No. 3" is "Prélude, Op. 28 No. 3". */
+function withNumberInPlace({ work, opus, part }: Title): Title {
+  const [, set, inSet] = /^(Op\. \d+) No\. (\d+)$/.exec(opus) ?? [];
+  if (part) {
+    if (!set || part.isMovement) return { work, opus, part };
+    return { work, opus: set, part: { ...part, number: part.number ?? Number(inSet) } };
+  }
+  const [numbered = '', number] = /,? No\. (\d+)/.exec(work) ?? [];
+  // "Sonata No. 1, Op. 2 No. 1" counts two different things.
+  if (!number || IN_MOVEMENTS.test(work)) return { work, opus };
+  if (/ No\. (\d+)/.exec(opus)?.[1] === number) return { work: work.replace(numbered, ''), opus };
+  if (/^\d+ /.test(work) && /^Op\. \d+$/.test(opus)) {
+    return { work: work.replace(numbered, ''), opus: `${opus} No. ${number}` };
+  }
+  return { work, opus };
+}
+
+/** Reads the archive's title and opus, which each typesetter wrote in their own way. */
+export function readTitle(title: string, opusField: string): Title {
+  let text = spellTitle(title);
+  let opus = spellOpus(opusField);
+  const [mention = '', mentioned = ''] = CATALOG_NUMBER.exec(text) ?? [];
+  if (mention !== text) text = text.replace(mention, '').replace(/^[ ,:-]+/, '');
+  if (mentioned.startsWith(opus)) opus = mention === text ? '' : mentioned;
+  const [, work = '', part] = /^(.+?)(?:(?:: | - )(.*))?$/.exec(rewrite(text, PARTS).trim()) ?? [];
+  return (
+    wellTemperedTitle(text, opus) ??
+    withNumberInPlace({
+      work: work || title,
+      opus,
+      part: part ? partOf(part, IN_MOVEMENTS.test(work)) : undefined,
+    })
+  );
+}
+
+function printPart({ isMovement, number, name }: Part): string {
+  if (!number) return name ?? '';
+  const numeral = isMovement ? ROMAN[number - 1] : undefined;
+  if (numeral) return name ? `${numeral}. ${name}` : `Movement ${numeral}`;
+  return name ? `No. ${number}, ${name}` : `No. ${number}`;
+}
+
+export function printTitle({ work, opus, part }: Title): string {
+  const whole = opus ? `${work}, ${opus}` : work;
+  return part ? `${whole}: ${printPart(part)}` : whole;
+}
