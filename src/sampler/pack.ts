@@ -14,6 +14,9 @@ import { Failure } from '../runtime/failure';
 /** Of the samples, of the mixer's clock and of its output. */
 export const SAMPLE_RATE = 44_100;
 
+/** The n of `sounds/grand-v<n>.pack` on the backend. Raise it whenever the pack's bytes change. */
+export const GRAND_VERSION = 1;
+
 export const PACK_MAGIC = 0x4b50504d;
 export const PACK_FORMAT = 1;
 export const HEADER_BYTES = 12;

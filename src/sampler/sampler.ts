@@ -1,0 +1,108 @@
+import type { Arrangement } from '../music/arrangement';
+import { isStrike, keyOf, valueOf } from '../music/message';
+import type { Output } from '../playback/output';
+import { asFailure } from '../runtime/failure';
+import type { DeviceSoundId } from '../storage/records';
+import type { Mixer } from './mixer';
+import { Piano } from './piano';
+import { SampleBank } from './sample-bank';
+import { VoiceQueue } from './voice-queue';
+
+/** The music waits for the samples of this much of it. The rest load as they are fed. */
+const OPENING_MS = 400;
+const MIDDLE_C = 60;
+const MEZZO_FORTE = 64;
+
+/** The device's pianos on one mixer. Its promises reject with a `Failure`. */
+export interface Sampler {
+  /** The same object each time. Preparing one silences the other. */
+  output(sound: DeviceSoundId): Output;
+  /** In place of `Output.prepare` when the music is not known in advance: loads every sample. */
+  prepareAll(sound: DeviceSoundId): Promise<void>;
+  /** Opens the built-in sound ahead of the first Play, unless a sound has been asked for already. */
+  warmUp(): Promise<void>;
+  /** The sound's files have changed, so the next `prepare` opens it afresh. */
+  forget(sound: DeviceSoundId): void;
+}
+
+/** Never empty, so that there is always a sample to stand in for one that is still loading. */
+function openingSamples(bank: SampleBank, arrangement: Arrangement, fromIndex: number): number[] {
+  const { messages, timesMs } = arrangement;
+  const piano = new Piano();
+  for (const message of arrangement.controlsAt(fromIndex)) piano.play({ frame: 0, message });
+
+  const samples = new Set<number>();
+  let untilMs = Infinity;
+  for (let index = fromIndex; index < messages.length && timesMs[index]! <= untilMs; index++) {
+    const message = messages[index]!;
+    piano.play({ frame: 0, message });
+    if (!isStrike(message)) continue;
+    untilMs = Math.min(untilMs, timesMs[index]! + OPENING_MS);
+    samples.add(bank.best(keyOf(message), piano.toneVelocity(valueOf(message))));
+  }
+  return samples.size > 0 ? [...samples] : [bank.best(MIDDLE_C, MEZZO_FORTE)];
+}
+
+export function createSampler(mixer: Mixer): Sampler {
+  const outputs = { builtin: outputFor('builtin'), grand: outputFor('grand') };
+  /** The latest request to open a sound. `sound` is cleared once its bank is of no more use. */
+  let latest: { sound?: DeviceSoundId; readonly bank: Promise<SampleBank> } | undefined;
+
+  function outputFor(sound: DeviceSoundId): VoiceQueue & Output {
+    return Object.assign(new VoiceQueue(mixer), {
+      prepare: (arrangement: Arrangement, fromIndex: number) =>
+        prepare(sound, (bank) => openingSamples(bank, arrangement, fromIndex)),
+    });
+  }
+
+  async function switchTo(sound: DeviceSoundId, earlier?: Promise<unknown>): Promise<SampleBank> {
+    await Promise.allSettled([earlier]);
+    for (const output of Object.values(outputs)) {
+      const { bank } = output;
+      output.release();
+      output.bank = undefined;
+      await bank?.close();
+    }
+    const { samples } = await mixer.open(sound);
+    const output = outputs[sound];
+    output.bank = new SampleBank(mixer, samples, () => output.replaceStandIns());
+    return output.bank;
+  }
+
+  async function open(sound: DeviceSoundId): Promise<SampleBank> {
+    if (latest?.sound !== sound) latest = { sound, bank: switchTo(sound, latest?.bank) };
+    const request = latest;
+    try {
+      return await request.bank;
+    } catch (error) {
+      request.sound = undefined;
+      throw asFailure(error, 'sound-failed');
+    }
+  }
+
+  async function prepare(
+    sound: DeviceSoundId,
+    needs: (bank: SampleBank) => number[],
+  ): Promise<void> {
+    const load = (bank: SampleBank) => Promise.all(needs(bank).map((number) => bank.load(number)));
+    try {
+      // Started before any wait, while a browser still counts this as part of the tap.
+      await Promise.all([mixer.start(), open(sound).then(load)]);
+      // A slow first load may have outlasted the mixer's patience.
+      await mixer.start();
+    } catch (error) {
+      throw asFailure(error, 'sound-failed');
+    }
+  }
+
+  return {
+    output: (sound) => outputs[sound],
+    prepareAll: (sound) => prepare(sound, (bank) => [...bank.samples.keys()]),
+    async warmUp() {
+      if (!latest) await open('builtin');
+    },
+    forget(sound) {
+      if (latest?.sound === sound) latest.sound = undefined;
+    },
+  };
+}
