@@ -3,6 +3,7 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import { useCallback } from 'react';
 
 /** The screens in the tabs' stacks. */
 export type Routes = {
@@ -37,4 +38,23 @@ export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Rout
 /** Moves between the screens of the current tab. */
 export function useStack(): NativeStackNavigationProp<Routes> {
   return useNavigation<NativeStackNavigationProp<Routes>>();
+}
+
+/** Opens and closes the player, and moves between tabs. */
+export function useRootStack(): NativeStackNavigationProp<RootRoutes> {
+  return useNavigation<NativeStackNavigationProp<RootRoutes>>();
+}
+
+/** Returns a function that goes to the top of a tab from anywhere, closing the player if it is open. */
+export function useOpenSection(section: Section): () => void {
+  const root = useRootStack();
+  return useCallback(
+    () =>
+      root.navigate(
+        'Home',
+        { screen: `${section}Tab`, params: { screen: section, pop: true } },
+        { pop: true },
+      ),
+    [root, section],
+  );
 }

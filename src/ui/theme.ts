@@ -103,7 +103,7 @@ export const typography = StyleSheet.create({
   label: face(fonts.semibold, 20, 26),
   body: face(fonts.regular, 19, 28),
   detail: face(fonts.regular, 17, 24),
-  tab: face(fonts.semibold, 14, 18),
+  tab: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 18 },
 });
 
 export const PaletteContext = createContext<Palette>(light);

@@ -28,6 +28,18 @@ export function NewPlaylist({ songIds, onCreated }: NewPlaylistProps) {
   );
 }
 
+export function NewPlaylistRow(props: NewPlaylistProps) {
+  const dialogs = useDialogs();
+  return (
+    <Row
+      title="New Playlist"
+      titleColor="accent"
+      leading={<Tile icon={Plus} />}
+      onPress={() => dialogs.open(<NewPlaylist {...props} />)}
+    />
+  );
+}
+
 export function AddToPlaylist({ song }: { song: Song }) {
   const { library, notices } = useApp();
   const dialogs = useDialogs();
@@ -44,12 +56,7 @@ export function AddToPlaylist({ song }: { song: Song }) {
 
   return (
     <Sheet title="Add to Playlist" subtitle={formatTitle(song.title)}>
-      <Row
-        title="New Playlist"
-        titleColor="accent"
-        leading={<Tile icon={Plus} />}
-        onPress={() => dialogs.open(<NewPlaylist songIds={[song.id]} onCreated={announce} />)}
-      />
+      <NewPlaylistRow songIds={[song.id]} onCreated={announce} />
       {playlists.map((playlist) => (
         <PlaylistRow
           key={playlist.id}

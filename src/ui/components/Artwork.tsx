@@ -1,21 +1,21 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
-import { slotsOf } from '../../music/artwork';
+import { ARTWORK_CELLS, slotsOf } from '../../music/artwork';
 import type { Song } from '../../storage/records';
 import { useSong } from '../app-context';
 import { materials, paperOf, radius, size as sizes } from '../theme';
 
 const SLOT_WIDTH = 0.8;
+/** Not every renderer draws the caps of a stroke that has no length. */
+const DOT_LENGTH = 0.01;
+const GRID = `0 0 ${ARTWORK_CELLS} ${ARTWORK_CELLS}`;
 const SEAM = 2;
 
 /** All the slots are round-ended strokes of one path, which keeps a row cheap to draw. */
 function pathOf(artwork: string): string {
   return slotsOf(artwork)
-    .map(({ x, y, width, height }) => {
-      const length = Math.max(0.01, height - width);
-      return `M${x + width / 2} ${y + width / 2}v${length}`;
-    })
+    .map(({ x, y, height }) => `M${x + 0.5} ${y + 0.5}v${height - 1 + DOT_LENGTH}`)
     .join('');
 }
 
@@ -23,7 +23,7 @@ function pathOf(artwork: string): string {
 export const Slots = memo(function Slots({ artwork, size }: { artwork?: string; size: number }) {
   if (!artwork) return null;
   return (
-    <Svg width={size} height={size} viewBox="0 0 16 16" aria-hidden>
+    <Svg width={size} height={size} viewBox={GRID} aria-hidden>
       <Path
         d={pathOf(artwork)}
         stroke={materials.ivory}

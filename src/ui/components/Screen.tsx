@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLargeText, useLayout } from '../layout';
@@ -9,8 +9,9 @@ import { IconButton } from './IconButton';
 import { Text } from './Text';
 
 interface Props {
-  /** Words become the screen's heading. Content that has its own heading passes anything else. */
-  title: ReactNode;
+  title: string;
+  /** The content is showing the title, so the bar leaves it out. */
+  titleInContent?: boolean;
   back?: boolean;
   actions?: ReactNode;
   /** Scrolls the content. Leave it out when the content is a list. */
@@ -18,7 +19,7 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, back, actions, scroll, children }: Props) {
+export function Screen({ title, titleInContent, back, actions, scroll, children }: Props) {
   const styles = useStyles();
   const stack = useStack();
   const layout = useLayout();
@@ -33,17 +34,17 @@ export function Screen({ title, back, actions, scroll, children }: Props) {
     ? (['heading', 'label'] as const)
     : (['title', 'heading'] as const);
 
+  useEffect(() => stack.setOptions({ title }), [stack, title]);
+
   return (
     <View role="main" style={[styles.screen, safeArea]}>
       <View style={[styles.bar, back && styles.barWithBack]}>
         {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => stack.goBack()} />}
         <View style={styles.fill}>
-          {typeof title === 'string' ? (
-            <Text variant={back ? small : large} level={1} numberOfLines={3}>
+          {!titleInContent && (
+            <Text variant={back ? small : large} level={1} numberOfLines={2}>
               {title}
             </Text>
-          ) : (
-            title
           )}
         </View>
         {actions}
@@ -70,7 +71,7 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.s,
     paddingVertical: space.s,
   },
-  barWithBack: { minHeight: size.skip, paddingLeft: space.s },
+  barWithBack: { minHeight: size.skip, paddingLeft: space.s, paddingVertical: 0 },
   fill: { flex: 1 },
   scrolled: { flexGrow: 1, paddingBottom: size.toastRoom },
 }));

@@ -1,0 +1,115 @@
+import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
+import Play from 'lucide-react-native/icons/play';
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp, useLibrary, useLibraryLoaded, useOffline } from '../app-context';
+import { useLargeText, useLayout } from '../layout';
+import { space } from '../theme';
+import { Mosaic } from './Artwork';
+import { Button, ButtonRow } from './Button';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+import type { ListFrame } from './List';
+import { Screen } from './Screen';
+import { Text } from './Text';
+
+interface CoverProps {
+  title: string;
+  /** Such as "12 pieces". */
+  summary: string;
+  songIds: readonly string[];
+  /** A quiet button under the summary. */
+  extra?: ReactNode;
+}
+
+interface Props extends CoverProps {
+  actions?: ReactNode;
+  banner?: ReactNode;
+  empty: EmptyStateProps;
+  children(frame: ListFrame): ReactElement;
+}
+
+/** Past this, the cover's title has left the screen and the bar takes it over. */
+const TITLE_SCROLLED_OUT = 56;
+const LONGEST_LARGE_TITLE = 11;
+
+/** A list of songs under a cover with Play All and Shuffle. */
+export function CollectionScreen({ actions, banner, empty, children, ...cover }: Props) {
+  const loaded = useLibraryLoaded();
+  const [scrolled, setScrolled] = useState(false);
+  const hasSongs = cover.songIds.length > 0;
+  if (scrolled && !hasSongs) setScrolled(false);
+  return (
+    <Screen back title={cover.title} titleInContent={hasSongs && !scrolled} actions={actions}>
+      {banner}
+      {hasSongs ? (
+        children({
+          header: <Cover {...cover} />,
+          onScroll: (event) => setScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLLED_OUT),
+        })
+      ) : (
+        <EmptyState {...(loaded ? empty : { text: 'Loading…' })} />
+      )}
+    </Screen>
+  );
+}
+
+function Cover({ title, summary, songIds, extra }: CoverProps) {
+  const { player } = useApp();
+  const largeText = useLargeText();
+  const phone = useLayout() === 'phone';
+  const compact = largeText || title.length > LONGEST_LARGE_TITLE;
+  const play = (shuffle: boolean) => player.playList(songIds, { shuffle });
+  return (
+    <View style={styles.cover}>
+      <View style={styles.identity}>
+        {!largeText && <Mosaic songIds={songIds} size={phone ? 104 : 120} />}
+        <View style={styles.words}>
+          <Text variant={compact ? 'heading' : 'title'} level={1}>
+            {title}
+          </Text>
+          <Text variant="detail" color="textSoft">
+            {summary}
+          </Text>
+          <View style={styles.extra}>{extra}</View>
+        </View>
+      </View>
+      <ButtonRow>
+        <Button kind="primary" icon={Play} label="Play All" onPress={() => play(false)} />
+        <Button icon={Shuffle} label="Shuffle" onPress={() => play(true)} />
+      </ButtonRow>
+    </View>
+  );
+}
+
+/** Shown only while some of the songs are not on the device. */
+export function DownloadAllButton({ songIds }: { songIds: readonly string[] }) {
+  const { downloadAll } = useApp();
+  const offline = useOffline();
+  const busy = useStore(downloadAll.state, (state) => state.progress !== undefined);
+  const wanted = useLibrary((library) =>
+    songIds.some((songId) => {
+      const song = library.song(songId);
+      return song?.source === 'catalog' && song.downloadState !== 'downloaded';
+    }),
+  );
+  if (!wanted) return null;
+  return (
+    <Button
+      kind="quiet"
+      icon={CircleArrowDown}
+      label="Download All"
+      disabled={offline || busy}
+      onPress={() => downloadAll.start(songIds)}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  cover: { gap: space.l, paddingHorizontal: space.margin, paddingBottom: space.m },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: space.l },
+  words: { flex: 1 },
+  // A quiet button's padding hangs outside, so that its icon lines up with the title.
+  extra: { alignItems: 'flex-start', marginHorizontal: -space.m, marginBottom: -space.m },
+});

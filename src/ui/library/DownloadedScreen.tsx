@@ -1,0 +1,24 @@
+import { useBrowseCatalog } from '../catalog/use-browse-catalog';
+import { Button } from '../components/Button';
+import { CollectionScreen } from '../components/CollectionScreen';
+import { SongList } from '../components/SongList';
+import { useDownloads } from './use-downloads';
+
+export function DownloadedScreen() {
+  const { songIds, summary, clear } = useDownloads();
+  const browse = useBrowseCatalog();
+  return (
+    <CollectionScreen
+      title="Downloaded"
+      summary={summary}
+      songIds={songIds}
+      extra={<Button kind="quiet" {...clear} />}
+      empty={{
+        text: 'Catalog pieces that you play stay here, ready to play offline',
+        action: browse,
+      }}
+    >
+      {(frame) => <SongList {...frame} songIds={songIds} />}
+    </CollectionScreen>
+  );
+}

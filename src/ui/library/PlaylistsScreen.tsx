@@ -1,0 +1,45 @@
+import Plus from 'lucide-react-native/icons/plus';
+import type { Playlist } from '../../storage/records';
+import { useLibrary } from '../app-context';
+import { NewPlaylist, NewPlaylistRow } from '../components/AddToPlaylist';
+import { useDialogs } from '../components/DialogHost';
+import { EmptyState } from '../components/EmptyState';
+import { List } from '../components/List';
+import { PlaylistRow } from '../components/PlaylistRow';
+import { Screen } from '../components/Screen';
+import type { ScreenProps } from '../routes';
+import { PlaylistMenuButton } from './PlaylistMenuButton';
+
+const keyOf = (playlist: Playlist) => playlist.id;
+
+export function PlaylistsScreen({ navigation }: ScreenProps<'Playlists'>) {
+  const dialogs = useDialogs();
+  const playlists = useLibrary((library) => library.playlists.all());
+  return (
+    <Screen back title="Playlists">
+      {playlists.length === 0 ? (
+        <EmptyState
+          text="Put catalog pieces and your own files together for an evening"
+          action={{
+            label: 'New Playlist',
+            icon: Plus,
+            onPress: () => dialogs.open(<NewPlaylist />),
+          }}
+        />
+      ) : (
+        <List
+          data={playlists}
+          keyExtractor={keyOf}
+          header={<NewPlaylistRow />}
+          renderItem={({ item: playlist }) => (
+            <PlaylistRow
+              playlist={playlist}
+              action={<PlaylistMenuButton playlist={playlist} />}
+              onPress={() => navigation.navigate('Playlist', { playlistId: playlist.id })}
+            />
+          )}
+        />
+      )}
+    </Screen>
+  );
+}

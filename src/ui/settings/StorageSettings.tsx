@@ -1,0 +1,64 @@
+import Trash from 'lucide-react-native/icons/trash';
+import { StyleSheet } from 'react-native';
+import { useStore } from 'zustand';
+import { useApp } from '../app-context';
+import { Button } from '../components/Button';
+import { Confirm } from '../components/Confirm';
+import { useDialogs } from '../components/DialogHost';
+import { Row } from '../components/Row';
+import { SectionHeading } from '../components/SectionHeading';
+import { formatSize } from '../format';
+import { useDownloads } from '../library/use-downloads';
+import { useOpenSection } from '../routes';
+import { space } from '../theme';
+
+export function StorageSettings() {
+  const { songIds, summary, clear } = useDownloads();
+  return (
+    <>
+      <SectionHeading title="Storage" />
+      <Row title="Downloaded pieces" detail={summary} />
+      <Button {...clear} disabled={songIds.length === 0} style={styles.button} />
+      <SoundPack />
+    </>
+  );
+}
+
+function SoundPack() {
+  const { grand, notices } = useApp();
+  const pack = useStore(grand.state);
+  const dialogs = useDialogs();
+  const openOutput = useOpenSection('Output');
+  const title = 'Concert Grand sound';
+
+  if (pack.state !== 'installed') {
+    const detail =
+      pack.state === 'downloading'
+        ? `Downloading ${Math.floor(pack.fraction * 100)}%`
+        : 'Not downloaded. Get it in Output';
+    return <Row opens title={title} detail={detail} onPress={openOutput} />;
+  }
+  const confirm = (
+    <Confirm
+      title="Delete Concert Grand?"
+      text={`This frees ${formatSize(pack.storedBytes)}. This device will use its built-in sound until you download it again.`}
+      confirmLabel="Delete"
+      onConfirm={() => notices.report(grand.remove())}
+    />
+  );
+  return (
+    <>
+      <Row title={title} detail={formatSize(pack.storedBytes)} />
+      <Button
+        icon={Trash}
+        label="Delete Concert Grand"
+        onPress={() => dialogs.open(confirm)}
+        style={styles.button}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: { marginHorizontal: space.margin, marginBottom: space.s, maxWidth: 320 },
+});

@@ -1,0 +1,48 @@
+import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useLayout } from '../layout';
+import type { TabRoutes } from '../routes';
+import { Dock } from './Dock';
+import { PlayerPane } from './PlayerScreen';
+import { CatalogStack, LibraryStack, OutputStack, SearchStack, SettingsStack } from './Stacks';
+import { BottomTabs, Sidebar } from './Tabs';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const sidebar = (props: BottomTabBarProps) => <Sidebar {...props} />;
+const dockedTabs = (props: BottomTabBarProps) => (
+  <Dock>
+    <BottomTabs {...props} />
+  </Dock>
+);
+
+/** The navigator keeps its place in the tree in every layout, so that rotating remounts no list. */
+export function Home() {
+  const layout = useLayout();
+  const phone = layout === 'phone';
+  return (
+    <View style={styles.columns}>
+      <View style={styles.lists}>
+        <Tab.Navigator
+          initialRouteName="CatalogTab"
+          backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
+          tabBar={phone ? dockedTabs : sidebar}
+          screenOptions={{ headerShown: false, tabBarPosition: phone ? 'bottom' : 'left' }}
+        >
+          <Tab.Screen name="LibraryTab" component={LibraryStack} />
+          <Tab.Screen name="CatalogTab" component={CatalogStack} />
+          <Tab.Screen name="SearchTab" component={SearchStack} />
+          <Tab.Screen name="OutputTab" component={OutputStack} />
+          <Tab.Screen name="SettingsTab" component={SettingsStack} />
+        </Tab.Navigator>
+        {!phone && <Dock />}
+      </View>
+      {layout === 'tablet-landscape' && <PlayerPane />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  columns: { flex: 1, flexDirection: 'row' },
+  lists: { flex: 1 },
+});

@@ -1,0 +1,121 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { LucideIcon } from 'lucide-react-native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Library from 'lucide-react-native/icons/library';
+import Piano from 'lucide-react-native/icons/piano';
+import Search from 'lucide-react-native/icons/search';
+import Settings from 'lucide-react-native/icons/settings';
+import { Platform, ScrollView, View } from 'react-native';
+import { Icon } from '../components/Icon';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { useLargeText } from '../layout';
+import type { Section, TabRoutes } from '../routes';
+import { radius, size, space, themedStyles } from '../theme';
+import { APP_NAME } from './addresses';
+
+const SECTIONS: Record<keyof TabRoutes, { name: Section; icon: LucideIcon }> = {
+  LibraryTab: { name: 'Library', icon: Library },
+  CatalogTab: { name: 'Catalog', icon: BookOpen },
+  SearchTab: { name: 'Search', icon: Search },
+  OutputTab: { name: 'Output', icon: Piano },
+  SettingsTab: { name: 'Settings', icon: Settings },
+};
+
+function tabsOf({ state, navigation }: BottomTabBarProps) {
+  return state.routes.map((route, index) => {
+    const section = SECTIONS[route.name as keyof TabRoutes];
+    const selected = index === state.index;
+    const control = {
+      // iOS has no trait for a tab, and VoiceOver would not say that it can be pressed.
+      role: Platform.OS === 'ios' ? 'button' : 'tab',
+      'aria-label': section.name,
+      'aria-selected': selected,
+      onPress() {
+        // On this event, the stack of a tab that is already open goes back to its top.
+        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
+        if (!selected) navigation.navigate(route.name);
+      },
+    } as const;
+    return { ...section, selected, control };
+  });
+}
+
+/** Five labels share the width, so like the system's own they keep their size. */
+export function BottomTabs(props: BottomTabBarProps) {
+  const styles = useStyles();
+  return (
+    <View role="navigation" style={[styles.bar, { paddingBottom: props.insets.bottom }]}>
+      <View role="tablist" style={styles.tabs}>
+        {tabsOf(props).map(({ name, icon, selected, control }) => (
+          <Tappable
+            key={name}
+            {...control}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={name}
+            style={styles.tab}
+          >
+            <View style={[styles.pill, selected && styles.selected]}>
+              <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} size={24} />
+            </View>
+            <Text variant="tab" color={selected ? 'text' : 'textSoft'} allowFontScaling={false}>
+              {name}
+            </Text>
+          </Tappable>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+export function Sidebar(props: BottomTabBarProps) {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const { top, left } = props.insets;
+  return (
+    <View
+      role="navigation"
+      style={[styles.sidebar, { width: size.sidebar + left, paddingTop: top, paddingLeft: left }]}
+    >
+      <ScrollView alwaysBounceVertical={false}>
+        <Text variant="heading" style={styles.appName}>
+          {APP_NAME}
+        </Text>
+        <View role="tablist" style={styles.sections}>
+          {tabsOf(props).map(({ name, icon, selected, control }) => (
+            <Tappable
+              key={name}
+              {...control}
+              filled={selected}
+              style={[styles.section, selected && styles.selected]}
+            >
+              {!largeText && <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} />}
+              <Text variant="label" color={selected ? 'onAccent' : 'text'}>
+                {name}
+              </Text>
+            </Tappable>
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.hairline },
+  tabs: { flexDirection: 'row' },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  pill: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.sheet },
+  selected: { backgroundColor: colors.accent },
+  sidebar: { backgroundColor: colors.surface, borderRightWidth: 1, borderColor: colors.hairline },
+  appName: { paddingLeft: space.m + space.l, paddingRight: space.xxxl, paddingVertical: space.xl },
+  sections: { gap: space.xs, padding: space.m, paddingTop: 0 },
+  section: {
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.m,
+    paddingHorizontal: space.l,
+    borderRadius: size.button / 2,
+  },
+}));
