@@ -1,0 +1,103 @@
+import { PianoSampler } from '../../../modules/sampler';
+import type { Cancel, Clock } from '../../runtime/clock';
+
+/**
+ * Long enough for a release to reach a piano, or to fade. No longer, since iOS shows a pause on the
+ * lock screen only once the engine has stopped.
+ */
+export const DRAIN_MS = 1500;
+/** How long a paused piece keeps its notification on Android. */
+export const LINGER_MS = 10 * 60_000;
+
+/**
+ * Decides when the phone's audio engine runs. It must run for MIDI too, rendering silence: only an
+ * app that puts out sound is kept running in the background, and is sent the headphone buttons.
+ */
+export interface PhoneEngine {
+  /** Calls to the engine and the lock screen go through here, so that they never overlap. */
+  inTurn(call: () => Promise<void>): Promise<void>;
+  /** Runs until `letGo`. Rejects if the system refuses. */
+  hold(): Promise<void>;
+  letGo(): void;
+  /** Like `letGo`, but the session ends as soon as the engine has stopped. */
+  dismiss(): void;
+  /** Runs for `spanMs`, or for as long as it is held. Rejects if the system refuses. */
+  runFor(spanMs: number): Promise<void>;
+  /** Changes when it stops, if it runs and is not held. */
+  stopAfter(delayMs: number): void;
+}
+
+type Stage = 'held' | 'running' | 'lingering' | 'ended';
+
+export function phoneEngine(clock: Clock): PhoneEngine {
+  let stage: Stage = 'ended';
+  let lingerMs = 0;
+  let started: Promise<void> | undefined;
+  let lastCall: Promise<unknown> = Promise.resolve();
+  let cancelStep: Cancel | undefined;
+
+  function inTurn(call: () => Promise<void>): Promise<void> {
+    const done = lastCall.then(call);
+    lastCall = done.catch(() => undefined);
+    return done;
+  }
+
+  function stepAfter(delayMs: number, step: () => void): void {
+    cancelStep?.();
+    cancelStep = clock.after(delayMs, step);
+  }
+
+  function start(next: Stage): Promise<void> {
+    // The system stops the engine for a call or an unplug, and the pause that follows lets go of it.
+    if (stage !== 'held') started = undefined;
+    stage = next;
+    started ??= inTurn(() => PianoSampler.startEngine()).catch((refusal: unknown) => {
+      started = undefined;
+      throw refusal;
+    });
+    return started;
+  }
+
+  function stop(): void {
+    stage = 'lingering';
+    started = undefined;
+    void inTurn(() => PianoSampler.stopEngine());
+    stepAfter(lingerMs, endSession);
+  }
+
+  function endSession(): void {
+    stage = 'ended';
+    void inTurn(() => PianoSampler.endSession());
+  }
+
+  function stopAfter(delayMs: number): void {
+    if (stage === 'running') stepAfter(delayMs, stop);
+  }
+
+  function letGo(): void {
+    if (stage !== 'held') return;
+    stage = 'running';
+    stopAfter(DRAIN_MS);
+  }
+
+  return {
+    inTurn,
+    letGo,
+    stopAfter,
+    hold() {
+      lingerMs = LINGER_MS;
+      cancelStep?.();
+      return start('held');
+    },
+    dismiss() {
+      lingerMs = 0;
+      letGo();
+      if (stage === 'lingering') stepAfter(0, endSession);
+    },
+    runFor(spanMs) {
+      if (stage === 'held') return start('held');
+      stepAfter(spanMs, stop);
+      return start('running');
+    },
+  };
+}
