@@ -1,13 +1,17 @@
 import type { Catalog } from '../catalog/catalog';
+import type { Link } from '../instruments/instrument-link';
 import type { Destination, MidiProblem, WirelessTransport } from '../instruments/midi-port';
 import type { ImportSummary } from '../library/importer';
 import type { Library } from '../library/library';
 import type { Arrangement, Part, SongAdjustments } from '../music/arrangement';
 import type { InstrumentProfile } from '../music/profile';
+import type { QueueEntry, QueueState } from '../playback/queue';
 import type { Cancel } from '../runtime/clock';
 import type { State } from '../runtime/state';
 import type { ConcertGrand } from '../sampler/device-sound';
 import type { DeviceSoundId, OutputDevice, Repeat, Settings } from '../storage/records';
+
+export type { Link, QueueEntry, QueueState };
 
 export interface PlayerState {
   readonly status: 'idle' | 'loading' | 'playing' | 'paused' | 'stopped' | 'reconnecting' | 'error';
@@ -43,21 +47,6 @@ export interface PlayerControls {
   adjust(change: Partial<SongAdjustments>): void;
 }
 
-export interface QueueEntry {
-  /** Unique in the queue, which may hold a song twice. */
-  readonly key: number;
-  readonly songId: string;
-}
-
-export interface QueueState {
-  /** In playing order. */
-  readonly entries: readonly QueueEntry[];
-  /** -1 when the queue is empty. */
-  readonly currentIndex: number;
-  readonly shuffle: boolean;
-  readonly repeat: Repeat;
-}
-
 /** Adding posts a notice; removing and clearing post one that offers Undo. */
 export interface QueueControls {
   readonly state: State<QueueState>;
@@ -70,15 +59,6 @@ export interface QueueControls {
   setShuffle(shuffle: boolean): void;
   setRepeat(repeat: Repeat): void;
 }
-
-export type Link =
-  | { readonly status: 'none' }
-  | {
-      readonly status: 'connecting' | 'connected' | 'reconnecting';
-      readonly instrument: Destination;
-    }
-  /** Reconnecting is over, or off: the listener is offered the built-in sound. */
-  | { readonly status: 'lost'; readonly instrument: Destination };
 
 export interface OutputsState {
   readonly destinations: readonly Destination[];

@@ -42,7 +42,8 @@ export interface Documents {
   share(file: OutgoingFile): Promise<void>;
 }
 
-export type LifecycleEvent = 'foreground' | 'background' | 'network-changed' | 'terminating';
+/** `woke` follows the whole computer's sleep, after which the music must not go on by itself. */
+export type LifecycleEvent = 'foreground' | 'network-changed' | 'woke' | 'terminating';
 
 export interface System {
   /**

@@ -62,7 +62,7 @@ export class InstrumentLink {
   async launch(): Promise<void> {
     const [instrument] = this.ports.remembered.all();
     if (!instrument) return;
-    const target = { instrument };
+    const target: Target = { instrument };
     const carryOn = (): void => {
       if (this.target === target && this.isIn('connecting')) this.enter({ status: 'none' });
     };
@@ -79,7 +79,7 @@ export class InstrumentLink {
       this.takeUp();
       return true;
     }
-    const target = { instrument };
+    const target: Target = { instrument };
     this.target = target;
     this.enter({ status: 'connecting', instrument });
     try {

@@ -1,0 +1,203 @@
+import { createStore } from 'zustand/vanilla';
+import type { Library } from '../library/library';
+import { AS_WRITTEN, type SongAdjustments } from '../music/arrangement';
+import { readScore } from '../music/read-score';
+import { Player } from '../playback/player';
+import { Queue } from '../playback/queue';
+import { sleep, type Clock } from '../runtime/clock';
+import { asFailure, Failure, type FailureReason } from '../runtime/failure';
+import type { State } from '../runtime/state';
+import type { Database } from '../storage/database';
+import type { Settings } from '../storage/records';
+import type { Notices } from './app';
+import { stopsTheRest } from './download-all';
+
+/** What is happening to the current song while it does not sound. */
+export type Cue =
+  | { readonly status: 'ready' | 'between-pieces' | 'stopped' }
+  | { readonly status: 'downloading'; readonly pct: number }
+  | { readonly status: 'failed'; readonly message: string };
+
+export interface ConductorPorts {
+  readonly clock: Clock;
+  readonly library: Pick<Library, 'song' | 'fetch'>;
+  readonly adjustments: Database['adjustments'];
+  readonly settings: State<Settings>;
+  readonly notices: Notices;
+  isOffline(): boolean;
+  /** The song has begun to sound, as against resuming. */
+  onStart(songId: string): void;
+}
+
+/** Keeps the player on the queue's current song: fetches it, and moves on when it ends or fails. */
+export class Conductor {
+  private readonly store = createStore<Cue>(() => ({ status: 'ready' }));
+  readonly state: State<Cue> = this.store;
+  readonly player: Player;
+  readonly queue: Queue;
+  private loading?: AbortController;
+  /** Since music last sounded or the listener last chose. */
+  private failures: FailureReason[] = [];
+
+  constructor(private readonly ports: ConductorPorts) {
+    this.queue = new Queue((songId) => ports.library.song(songId)?.workId);
+    this.player = new Player(ports.clock, {
+      onEnd: () => this.pieceEnded(),
+      onError: (error) => {
+        const failure = asFailure(error, 'sound-failed');
+        ports.notices.post({ tone: 'error', text: failure.message });
+        this.halt(failure);
+      },
+    });
+    this.player.state.subscribe((now, before) => {
+      const entry = this.queue.current();
+      if (!entry || !now.underway || before.underway) return;
+      this.failures = [];
+      ports.onStart(entry.songId);
+    });
+  }
+
+  play(): void {
+    if (!this.queue.current()) return;
+    this.failures = [];
+    this.player.play();
+    if (this.loading) return;
+    this.enter({ status: 'ready' });
+    if (!this.player.state.getState().piece) this.load(0);
+  }
+
+  stop(): void {
+    this.abandonLoad();
+    this.player.stop();
+    this.enter({ status: 'stopped' });
+  }
+
+  /** Falls silent, lets `move` change the queue, and takes up whichever song is then current. */
+  change(move: () => void, { positionMs = 0, pauseMs = 0 } = {}): void {
+    this.abandonLoad();
+    this.player.unload(positionMs);
+    this.enter({ status: 'ready' });
+    move();
+    const entry = this.queue.current();
+    if (!entry) return this.player.pause();
+    // While paused, only a song on the device is loaded: its roll shows, and nothing downloads.
+    if (this.player.state.getState().wanted || this.isOnDevice(entry.songId)) this.load(pauseMs);
+  }
+
+  /** Past the end of a queue that does not repeat, it stops at the top. */
+  next(pauseMs = 0): void {
+    const nextIndex = this.playableIndex(1);
+    const move = (): void => {
+      if (nextIndex === undefined) this.stop();
+      this.queue.goTo(nextIndex ?? 0);
+    };
+    this.change(move, { pauseMs });
+  }
+
+  previous(): void {
+    const index = this.playableIndex(-1);
+    if (index === undefined) this.player.seek(0);
+    else this.change(() => this.queue.goTo(index));
+  }
+
+  adjust(change: Partial<SongAdjustments>): void {
+    const { piece } = this.player.state.getState();
+    const entry = this.queue.current();
+    if (!piece || !entry) return;
+    const adjustments = { ...piece.adjustments, ...change };
+    this.player.adjust(adjustments);
+    this.ports.notices.report(this.ports.adjustments.put([{ ...adjustments, id: entry.songId }]));
+  }
+
+  private pieceEnded(): void {
+    const pauseMs = this.ports.settings.getState().pauseBetweenMs;
+    if (this.queue.state.getState().repeat === 'one') this.change(() => undefined, { pauseMs });
+    else this.next(pauseMs);
+  }
+
+  private isOnDevice(songId: string): boolean {
+    return this.ports.library.song(songId)?.downloadState === 'downloaded';
+  }
+
+  /** The neighbouring entry. Offline, a farther one is preferred if only that one can play. */
+  private playableIndex(step: 1 | -1): number | undefined {
+    const { entries, currentIndex, repeat } = this.queue.state.getState();
+    const toEdge = step === 1 ? entries.length - 1 - currentIndex : currentIndex;
+    const reach = repeat === 'off' ? toEdge : entries.length;
+    const indexAt = (distance: number): number =>
+      (currentIndex + step * distance + entries.length) % entries.length;
+    for (let distance = 1; this.ports.isOffline() && distance <= reach; distance++) {
+      if (this.isOnDevice(entries[indexAt(distance)]!.songId)) return indexAt(distance);
+    }
+    return reach > 0 ? indexAt(1) : undefined;
+  }
+
+  private enter(cue: Cue): void {
+    this.store.setState(cue, true);
+  }
+
+  private abandonLoad(): void {
+    this.loading?.abort();
+    this.loading = undefined;
+  }
+
+  private load(pauseMs: number): void {
+    const songId = this.queue.current()!.songId;
+    this.loading = new AbortController();
+    const { signal } = this.loading;
+    this.fetchAndLoad(songId, pauseMs, signal).catch((error: unknown) => {
+      if (signal.aborted) return;
+      this.loading = undefined;
+      this.skipFailed(songId, asFailure(error, 'file-unreadable'));
+    });
+  }
+
+  private async fetchAndLoad(songId: string, pauseMs: number, signal: AbortSignal): Promise<void> {
+    const { library, adjustments, clock } = this.ports;
+    const startAtMs = clock.nowMs() + pauseMs;
+    const onProgress = (fraction: number): void => {
+      if (!signal.aborted) this.enter({ status: 'downloading', pct: Math.floor(fraction * 100) });
+    };
+    if (library.song(songId)?.source === 'catalog' && !this.isOnDevice(songId)) onProgress(0);
+    const [bytes, saved] = await Promise.all([
+      library.fetch(songId, { signal, onProgress }),
+      adjustments.get(songId),
+    ]);
+    if (signal.aborted) return;
+    const score = readScore(bytes);
+    if (clock.nowMs() < startAtMs) {
+      this.enter({ status: 'between-pieces' });
+      await sleep(clock, startAtMs - clock.nowMs());
+      if (signal.aborted) return;
+    }
+    this.loading = undefined;
+    if (this.store.getState().status !== 'stopped') this.enter({ status: 'ready' });
+    this.player.load(score, saved ?? AS_WRITTEN);
+    const { channels } = this.player.state.getState().piece!.arrangement;
+    if (channels.length === 0 && score.parts.every((part) => part.kind === 'drums')) {
+      this.player.unload();
+      throw new Failure('only-drums');
+    }
+  }
+
+  private skipFailed(songId: string, failure: Failure): void {
+    // A long run of failures with one cause is one piece of news.
+    if (!this.failures.includes(failure.reason)) {
+      const title = this.ports.library.song(songId)?.title;
+      const text = title ? `${title}: ${failure.message}` : failure.message;
+      this.ports.notices.post({ tone: 'error', text });
+    }
+    this.failures.push(failure.reason);
+    const { entries } = this.queue.state.getState();
+    const next = entries[this.playableIndex(1) ?? -1];
+    const wouldFailToo = stopsTheRest(failure) && next && !this.isOnDevice(next.songId);
+    const goOn = next && !wouldFailToo && this.failures.length < entries.length;
+    if (goOn && this.player.state.getState().wanted) this.next();
+    else this.halt(failure);
+  }
+
+  private halt({ message }: Failure): void {
+    this.player.pause();
+    this.enter({ status: 'failed', message });
+  }
+}

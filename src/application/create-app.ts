@@ -1,0 +1,31 @@
+import { createStore } from 'zustand/vanilla';
+import type { State } from '../runtime/state';
+import type { Launch } from './app';
+import { openApp } from './open-app';
+import type { Ports } from './ports';
+
+/** Starts the app. It lives outside React, since Android drops the screens and plays on. */
+export function createApp(ports: Ports): State<Launch> {
+  const store = createStore<Launch>(() => ({ status: 'opening' }));
+  const enter = (launch: Launch): void => store.setState(launch, true);
+  const alone = ports.system.runAlone((takeOver) => enter({ status: 'open-elsewhere', takeOver }));
+
+  async function open(): Promise<void> {
+    try {
+      await alone;
+      enter({ status: 'opening' });
+      enter({ status: 'ready', app: await openApp(ports) });
+    } catch (error) {
+      enter({ status: 'failed', detail: String(error), retry });
+    }
+  }
+
+  function retry(): void {
+    if (store.getState().status !== 'failed') return;
+    enter({ status: 'opening' });
+    void open();
+  }
+
+  void open();
+  return store;
+}

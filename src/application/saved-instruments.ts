@@ -1,0 +1,27 @@
+import { Remembered } from '../instruments/remembered';
+import { coalesce } from '../runtime/coalesce';
+import type { State } from '../runtime/state';
+import type { Database } from '../storage/database';
+import type { Settings } from '../storage/records';
+import type { Notices } from './app';
+
+/** The remembered instruments, saved on every change. `save` resolves once they are on disk. */
+export async function openRemembered(
+  database: Database,
+  settings: State<Settings>,
+  notices: Notices,
+): Promise<{ remembered: Remembered; save: () => Promise<void> }> {
+  const remembered = new Remembered(() => settings.getState().defaultPianoVolumePct);
+  remembered.merge(await database.devices.all());
+
+  let saved = remembered.all();
+  const save = coalesce(async () => {
+    const devices = remembered.all();
+    const forgotten = saved.filter(({ id }) => !remembered.get(id));
+    await database.devices.put(devices.filter((device) => !saved.includes(device)));
+    await database.devices.remove(forgotten.map(({ id }) => id));
+    saved = devices;
+  });
+  remembered.state.subscribe(() => notices.report(save()));
+  return { remembered, save };
+}

@@ -1,0 +1,81 @@
+import { shallow } from 'zustand/vanilla/shallow';
+import { EMPTY_QUEUE, type QueueState } from '../playback/queue';
+import { every, type Cancel, type Clock } from '../runtime/clock';
+import { coalesce } from '../runtime/coalesce';
+import type { Database } from '../storage/database';
+import type { SavedCursor, SavedQueue } from '../storage/records';
+import type { Notices } from './app';
+import type { Conductor } from './conductor';
+
+/** How much of the position a crash can lose. */
+const SAVE_POSITION_EVERY_MS = 3000;
+
+/** Brings back the queue and position of the last run, paused, and saves them from then on. */
+export async function keepQueueSaved(
+  conductor: Conductor,
+  database: Database,
+  clock: Clock,
+  notices: Notices,
+): Promise<void> {
+  const { queue, player } = conductor;
+  const [list, cursor] = await Promise.all([
+    database.queue.get('queue'),
+    database.cursor.get('cursor'),
+  ]);
+  const cursorFits = list?.keys.some((key) => key === cursor?.currentKey);
+  conductor.change(() => queue.restore(queueOf(list, cursor)), {
+    positionMs: cursorFits ? cursor?.positionMs : 0,
+  });
+
+  let savedCursor = cursor;
+  const saveList = coalesce(() => database.queue.put([recordOf(queue.state.getState())]));
+  const writeCursor = coalesce(async () => {
+    const now: SavedCursor = {
+      id: 'cursor',
+      currentKey: queue.current()?.key,
+      // Not rounded: it lies between the last note played and the next.
+      positionMs: player.positionMs(),
+      repeat: queue.state.getState().repeat,
+    };
+    if (shallow(now, savedCursor)) return;
+    await database.cursor.put([now]);
+    savedCursor = now;
+  });
+  // Nobody asked for this write, and on a full disk a toast every few seconds would help no one.
+  const saveCursor = (): void => void writeCursor().catch(() => undefined);
+
+  queue.state.subscribe((now, before) => {
+    if (now.entries !== before.entries) notices.report(saveList());
+    saveCursor();
+  });
+  let stopSaving: Cancel | undefined;
+  player.state.subscribe(({ sounding }) => {
+    stopSaving?.();
+    if (sounding) stopSaving = every(clock, SAVE_POSITION_EVERY_MS, saveCursor);
+    saveCursor();
+  });
+}
+
+function recordOf({ entries, shuffle, unshuffled }: QueueState): SavedQueue {
+  return {
+    id: 'queue',
+    songIds: entries.map(({ songId }) => songId),
+    keys: entries.map(({ key }) => key),
+    ...(shuffle && { unshuffledKeys: unshuffled.map(({ key }) => key) }),
+  };
+}
+
+function queueOf(list: SavedQueue | undefined, cursor: SavedCursor | undefined): QueueState {
+  const repeat = cursor?.repeat ?? 'off';
+  if (!list) return { ...EMPTY_QUEUE, repeat };
+  const entries = list.keys.map((key, index) => ({ key, songId: list.songIds[index]! }));
+  const byKey = new Map(list.unshuffledKeys && entries.map((entry) => [entry.key, entry]));
+  const cursorIndex = entries.findIndex(({ key }) => key === cursor?.currentKey);
+  return {
+    entries,
+    currentIndex: entries.length > 0 ? Math.max(0, cursorIndex) : -1,
+    shuffle: list.unshuffledKeys !== undefined,
+    unshuffled: list.unshuffledKeys?.map((key) => byKey.get(key)!) ?? [],
+    repeat,
+  };
+}
