@@ -1,0 +1,29 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+
+/** Expo's tools then call no server and announce nothing on the network. */
+const QUIET = {
+  EXPO_OFFLINE: '1',
+  EXPO_NO_TELEMETRY: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  BROWSER: 'none',
+};
+
+type Environment = Record<string, string>;
+
+export function spawnExpo(projectDir: string, args: string[], env: Environment = {}): ChildProcess {
+  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+    cwd: projectDir,
+    stdio: ['ignore', process.stderr, process.stderr],
+    env: { ...process.env, ...QUIET, ...env },
+  });
+}
+
+export async function runExpo(
+  projectDir: string,
+  args: string[],
+  env?: Environment,
+): Promise<void> {
+  const [exitCode] = await once(spawnExpo(projectDir, args, env), 'exit');
+  if (exitCode !== 0) throw new Error(`expo ${args.join(' ')} failed`);
+}

@@ -1,0 +1,44 @@
+import { copyFile } from 'node:fs/promises';
+import path from 'node:path';
+import { generateSW } from 'workbox-build';
+import { runExpo } from './expo';
+import { ensureBuiltinPack } from './sounds/packs';
+
+const ROOT = path.join(__dirname, '..');
+
+export interface Addresses {
+  /** Empty for the site's own address. */
+  readonly EXPO_PUBLIC_BACKEND_URL: string;
+  /** Empty for no analytics. */
+  readonly EXPO_PUBLIC_ANALYTICS_URL: string;
+}
+
+/** Bundles one of the two browser entries into static files, with what makes them work offline. */
+export async function buildWebApp(
+  entry: 'web' | 'dev',
+  outDir: string,
+  addresses: Addresses,
+): Promise<void> {
+  await ensureBuiltinPack();
+  await runExpo(path.join(ROOT, entry), ['export', '-p', 'web', '--output-dir', outDir], {
+    ...addresses,
+  });
+  for (const icon of ['icon.svg', 'icon.png']) {
+    await copyFile(path.join(ROOT, 'assets', icon), path.join(outDir, icon));
+  }
+  const { warnings } = await generateSW({
+    swDest: path.join(outDir, 'sw.js'),
+    globDirectory: outDir,
+    globPatterns: ['**/*'],
+    // Not the default, which passes over the fonts for lying under `node_modules`.
+    globIgnores: ['metadata.json'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    dontCacheBustURLsMatching: /[0-9a-f]{32}/,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/(catalog|sounds)\//],
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}

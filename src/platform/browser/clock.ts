@@ -1,0 +1,37 @@
+import type { Clock } from '../../runtime/clock';
+
+// A hidden tab's own timers fire once a second or less. A worker's are not held back.
+const WORKER_SOURCE = `
+const timers = new Map();
+onmessage = ({ data: { id, delayMs } }) => {
+  clearTimeout(timers.get(id));
+  timers.delete(id);
+  const fire = () => timers.delete(id) && postMessage(id);
+  if (delayMs !== undefined) timers.set(id, setTimeout(fire, delayMs));
+};`;
+
+/** Its time is `performance.now()`, in which Web MIDI takes its timestamps. */
+export function browserClock(): Clock {
+  const source = new Blob([WORKER_SOURCE], { type: 'text/javascript' });
+  const worker = new Worker(URL.createObjectURL(source));
+  const tasks = new Map<number, () => void>();
+  let lastId = 0;
+
+  worker.onmessage = ({ data: id }: MessageEvent<number>) => {
+    const task = tasks.get(id);
+    tasks.delete(id);
+    task?.();
+  };
+
+  return {
+    nowMs: () => performance.now(),
+    after(delayMs, task) {
+      const id = ++lastId;
+      tasks.set(id, task);
+      worker.postMessage({ id, delayMs: Math.ceil(delayMs) });
+      return () => {
+        if (tasks.delete(id)) worker.postMessage({ id });
+      };
+    },
+  };
+}
