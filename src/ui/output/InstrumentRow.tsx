@@ -1,0 +1,91 @@
+import { StyleSheet, View } from 'react-native';
+import type { Link } from '../../application/app';
+import type { Destination } from '../../instruments/midi-port';
+import { useApp } from '../app-context';
+import { Button } from '../components/Button';
+import { RadioMark } from '../components/Choice';
+import { Confirm } from '../components/Confirm';
+import { useDialogs } from '../components/DialogHost';
+import { Row } from '../components/Row';
+import { Text } from '../components/Text';
+import { useOutputs } from '../player/use-player';
+import { useStack } from '../routes';
+import { size, space, type ColorName } from '../theme';
+import { useInstrument } from './use-instrument';
+
+const LINKS: Record<Exclude<Link['status'], 'none'>, { words: string; color: ColorName }> = {
+  connecting: { words: 'Connecting…', color: 'accent' },
+  connected: { words: 'Connected', color: 'connected' },
+  reconnecting: { words: 'Waiting for it to come back', color: 'accent' },
+  lost: { words: 'Not connected. Tap to try again', color: 'danger' },
+};
+
+function unlinked(remembered: boolean, present: boolean): { words: string; color: ColorName } {
+  const known = present ? 'Remembered' : 'Remembered, but not found just now';
+  return { words: remembered ? known : 'Tap to connect', color: 'textSoft' };
+}
+
+export function InstrumentRow({
+  instrument: { id, name, transport },
+}: {
+  instrument: Destination;
+}) {
+  const { outputs } = useApp();
+  const stack = useStack();
+  const dialogs = useDialogs();
+  const { device, status } = useInstrument(id);
+  const present = useOutputs((now) => now.destinations.some((one) => one.id === id));
+  const chosen = status !== 'none';
+  const { words, color } = chosen ? LINKS[status] : unlinked(!!device, present);
+
+  async function connect() {
+    const outcome = await outputs.connect({ id, name, transport });
+    // A slow connection must not pull the listener back from wherever they have gone since.
+    if (outcome === 'new' && stack.isFocused()) stack.navigate('Setup', { deviceId: id });
+  }
+  const askToForget = () =>
+    dialogs.open(
+      <Confirm
+        title={`Forget ${name}?`}
+        text="It will no longer connect by itself, and its Piano Volume and settings will be lost."
+        confirmLabel="Forget"
+        onConfirm={() => outputs.forget(id)}
+      />,
+    );
+
+  return (
+    <>
+      <Row
+        role="radio"
+        aria-checked={chosen}
+        title={name}
+        leading={<RadioMark chosen={chosen} />}
+        detail={
+          <Text variant="detail" color={color}>
+            {words}
+          </Text>
+        }
+        onPress={() => void connect()}
+      />
+      {device && (
+        <View style={underRow.buttons}>
+          <Button
+            kind="quiet"
+            label="Piano Settings"
+            aria-label={`Piano Settings for ${name}`}
+            onPress={() => stack.navigate('Instrument', { deviceId: id })}
+          />
+          <Button kind="quiet" label="Forget" aria-label={`Forget ${name}`} onPress={askToForget} />
+        </View>
+      )}
+    </>
+  );
+}
+
+const TITLE_INSET = space.margin + size.icon + space.l;
+
+/** For what belongs to the row above, in line with its title. */
+export const underRow = StyleSheet.create({
+  buttons: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: TITLE_INSET - space.m },
+  block: { marginLeft: TITLE_INSET, marginRight: space.margin, gap: space.xs },
+});

@@ -1,0 +1,125 @@
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Piano from 'lucide-react-native/icons/piano';
+import Play from 'lucide-react-native/icons/play';
+import { StyleSheet, View } from 'react-native';
+import { hasMechanism, PROFILE_LIMITS } from '../../music/profile';
+import { STARTING_POINTS } from '../../music/starting-points';
+import { useApp } from '../app-context';
+import { Button } from '../components/Button';
+import { useDialogs } from '../components/DialogHost';
+import { Row } from '../components/Row';
+import { Screen } from '../components/Screen';
+import { SectionHeading } from '../components/SectionHeading';
+import { Stepper } from '../components/Stepper';
+import { SwitchRow } from '../components/SwitchRow';
+import { Tile } from '../components/Tile';
+import { PianoVolume } from '../player/PianoVolume';
+import type { ScreenProps } from '../routes';
+import { space } from '../theme';
+import { ForgottenScreen, NotConnectedBanner } from './Absent';
+import { NUMBER_SETTINGS } from './profile-wording';
+import { StartingPointSheet } from './StartingPointSheet';
+import { useInstrument } from './use-instrument';
+
+export function InstrumentScreen({ route, navigation }: ScreenProps<'Instrument'>) {
+  const { deviceId } = route.params;
+  const { outputs } = useApp();
+  const dialogs = useDialogs();
+  const { device, status, change } = useInstrument(deviceId);
+  if (!device) return <ForgottenScreen />;
+  const { profile } = device;
+  // General MIDI gets a file's channels, keys and pedals as they are written.
+  const isPiano = profile.kind !== 'general-midi';
+
+  const setting = (name: keyof typeof NUMBER_SETTINGS, limit = (value: number) => value) => (
+    <View style={styles.setting}>
+      <Stepper
+        {...NUMBER_SETTINGS[name]}
+        {...PROFILE_LIMITS[name]}
+        value={profile[name]}
+        onChange={(value) => change({ [name]: limit(value) })}
+      />
+    </View>
+  );
+  const trial = (label: string, velocity: number) => (
+    <Button
+      kind="quiet"
+      icon={Play}
+      label={label}
+      disabled={status !== 'connected'}
+      onPress={() => outputs.playTestNotes(velocity)}
+      style={styles.trial}
+    />
+  );
+
+  return (
+    <Screen back scroll title={device.name}>
+      <NotConnectedBanner deviceId={deviceId} />
+      <Row
+        opens
+        title="Starting point"
+        detail={STARTING_POINTS[profile.kind].label}
+        leading={<Tile icon={Piano} />}
+        onPress={() => dialogs.open(<StartingPointSheet device={device} />)}
+      />
+      <Row
+        opens
+        title="Guided set-up"
+        detail="Check the keys and find the softest note"
+        leading={<Tile icon={ListChecks} />}
+        onPress={() => navigation.navigate('Setup', { deviceId })}
+      />
+
+      <SectionHeading title="Touch" />
+      <View style={styles.setting}>
+        <PianoVolume
+          label="Piano Volume"
+          hint="How hard the keys are struck, within the two limits below."
+          pct={device.pianoVolumePct}
+          onChange={(pct) => outputs.setPianoVolume(deviceId, pct)}
+        />
+      </View>
+      {setting('softest', (velocity) => Math.min(velocity, profile.loudest))}
+      {trial('Play the Softest', profile.softest)}
+      {setting('loudest', (velocity) => Math.max(velocity, profile.softest))}
+      {trial('Play the Loudest', profile.loudest)}
+
+      {hasMechanism(profile.kind) && (
+        <>
+          <SectionHeading title="Mechanism" />
+          {setting('repeatGapMs')}
+          {setting('keysAtOnce')}
+          {setting('longestHoldMs')}
+        </>
+      )}
+
+      {isPiano && (
+        <>
+          <SectionHeading title="Keys and Pedals" />
+          {setting('lowestKey')}
+          {setting('highestKey')}
+          <SwitchRow
+            title="Half-pedal"
+            detail="Turn it off if the pedal thumps or blurs the music. It is then either up or down."
+            value={profile.pedal === 'half'}
+            onChange={(half) => change({ pedal: half ? 'half' : 'on-off' })}
+          />
+        </>
+      )}
+
+      <SectionHeading title="Connection" />
+      {isPiano && setting('channel')}
+      <SwitchRow
+        title="Half-second delay"
+        detail="Turn it on if the piano plays behind the roll on the screen. The roll then waits 500 ms."
+        value={profile.delayMs > 0}
+        onChange={(late) => change({ delayMs: late ? PROFILE_LIMITS.delayMs.max : 0 })}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  setting: { paddingHorizontal: space.margin, paddingVertical: space.m },
+  trial: { alignSelf: 'flex-start', marginHorizontal: space.margin, marginTop: -space.s },
+});

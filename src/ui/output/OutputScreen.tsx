@@ -1,0 +1,56 @@
+import { useFocusEffect } from '@react-navigation/native';
+import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
+import Unplug from 'lucide-react-native/icons/unplug';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { useCallback } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { wordingOf } from '../../runtime/failure';
+import { useApp } from '../app-context';
+import { Banner } from '../components/Banner';
+import { Screen } from '../components/Screen';
+import { useOutputs } from '../player/use-player';
+import { space } from '../theme';
+import { DeviceSounds } from './DeviceSounds';
+import { Instruments } from './Instruments';
+
+const PROBLEMS = {
+  'midi-unsupported': { icon: Unplug, mendedInSettings: false },
+  'midi-denied': { icon: Unplug, mendedInSettings: true },
+  'bluetooth-denied': { icon: BluetoothOff, mendedInSettings: true },
+  'bluetooth-off': { icon: BluetoothOff, mendedInSettings: false },
+  'network-denied': { icon: WifiOff, mendedInSettings: true },
+};
+
+export function OutputScreen() {
+  const { outputs, grand, openSystemSettings } = useApp();
+  const problems = useOutputs((now) => now.problems);
+  const openSettings = openSystemSettings && {
+    label: 'Open Settings',
+    onPress: openSystemSettings,
+  };
+  useFocusEffect(
+    useCallback(() => {
+      outputs.discover();
+      void grand.lookUp();
+    }, [outputs, grand]),
+  );
+
+  return (
+    <Screen scroll title="Output">
+      {problems.map((problem) => (
+        <Banner
+          key={problem}
+          icon={PROBLEMS[problem].icon}
+          text={wordingOf(problem)}
+          action={PROBLEMS[problem].mendedInSettings ? openSettings : undefined}
+        />
+      ))}
+      <View role="radiogroup" aria-label="Output" style={styles.groups}>
+        <Instruments />
+        <DeviceSounds />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({ groups: { marginTop: -space.m } });

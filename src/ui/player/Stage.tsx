@@ -1,0 +1,50 @@
+import { useEffect, useState } from 'react';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Song } from '../../storage/records';
+import { Artwork } from '../components/Artwork';
+import { paperOf } from '../theme';
+import { Roll } from './roll/Roll';
+import { useSeen } from './use-seen';
+
+const LEAST_HEIGHT = 88;
+const MOST_HEIGHT = 420;
+
+/** Reanimated knows the setting at once, but only as it was at launch. */
+function useReduceMotion(): boolean {
+  const [reduced, setReduced] = useState(useReducedMotion());
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setReduced);
+    return () => subscription.remove();
+  }, []);
+  return reduced;
+}
+
+/** The roll, or under Reduce Motion the artwork, in whatever room the controls leave. */
+export function Stage({ song }: { song?: Song }) {
+  const [room, setRoom] = useState({ width: 0, height: 0 });
+  const still = useReduceMotion() && song;
+  const seen = useSeen(room.height);
+  const { width, height } = room;
+  return (
+    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+      {height >= LEAST_HEIGHT && (
+        <View style={[StyleSheet.absoluteFill, styles.centred]}>
+          {still ? (
+            <View accessible role="img" aria-label="Artwork">
+              <Artwork song={song} size={Math.min(width, height)} />
+            </View>
+          ) : (
+            <Roll paperColor={paperOf(song)} width={width} height={height} seen={seen} />
+          )}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  room: { flexGrow: 1, maxHeight: MOST_HEIGHT },
+  centred: { alignItems: 'center' },
+});

@@ -1,0 +1,108 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Piano from 'lucide-react-native/icons/piano';
+import Unplug from 'lucide-react-native/icons/unplug';
+import Volume2 from 'lucide-react-native/icons/volume-2';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import type { Link, PlayerState } from '../../application/app';
+import { Icon } from '../components/Icon';
+import { IconButton } from '../components/IconButton';
+import { Tappable } from '../components/Tappable';
+import { Text } from '../components/Text';
+import { useLargeText, useLayout } from '../layout';
+import { radius, size, space, themedStyles, type ColorName } from '../theme';
+import { useOutputs, usePlayer } from './use-player';
+
+export interface StatusLineProps {
+  /** Left out where the player is always on show. */
+  onClose?(): void;
+  onOpenOutput(): void;
+}
+
+const LINK_ICONS = {
+  none: Volume2,
+  connecting: Piano,
+  connected: Piano,
+  reconnecting: Unplug,
+  lost: Unplug,
+};
+
+function colorOf(status: PlayerState['status'], link: Link['status']): ColorName {
+  if (status === 'reconnecting') return 'onAccent';
+  if (status === 'error' || link === 'lost') return 'danger';
+  return status === 'playing' && link === 'connected' ? 'connected' : 'textSoft';
+}
+
+/** The player's state in words. While `brass`, they stand on a brass band. */
+export function useStatus() {
+  const words = usePlayer((now) => now.statusLine);
+  const status = usePlayer((now) => now.status);
+  const link = useOutputs((now) => now.link.status);
+  const brass = status === 'reconnecting';
+  return { words, brass, color: colorOf(status, link), icon: LINK_ICONS[link] };
+}
+
+/** Says what the player is doing and where, and opens Output. */
+export function StatusLine({ onClose, onOpenOutput }: StatusLineProps) {
+  const styles = useStyles();
+  const { words, brass, color, icon } = useStatus();
+  const outputName = useOutputs((now) => now.outputName);
+  const largeText = useLargeText();
+  const onPhone = useLayout() === 'phone';
+  const where = words.includes(outputName) ? undefined : outputName;
+
+  return (
+    <View style={[styles.line, brass && styles.band]}>
+      {onClose && (
+        <IconButton
+          icon={onPhone ? ChevronDown : X}
+          label="Close Now Playing"
+          filled={brass}
+          onPress={onClose}
+          style={brass && styles.onBand}
+        />
+      )}
+      <Tappable
+        aria-label={[words, where, 'change output'].filter(Boolean).join(', ')}
+        filled={brass}
+        onPress={onOpenOutput}
+        style={[styles.status, brass && styles.onBand]}
+      >
+        {!largeText && <Icon icon={icon} color={color} size={size.smallIcon} />}
+        <View style={styles.words}>
+          <Text variant={largeText ? 'tab' : 'label'} color={color}>
+            {words}
+          </Text>
+          {!!where && (
+            <Text variant="tab" color={brass ? color : 'textSoft'}>
+              {where}
+            </Text>
+          )}
+        </View>
+        <Icon icon={ChevronRight} color={brass ? color : 'outline'} size={size.smallIcon} />
+      </Tappable>
+    </View>
+  );
+}
+
+const useStyles = themedStyles((colors) => ({
+  line: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingHorizontal: space.s,
+    paddingVertical: space.xs,
+  },
+  band: { backgroundColor: colors.accent },
+  onBand: { outlineColor: colors.onAccent, outlineOffset: -3 },
+  status: {
+    flex: 1,
+    minHeight: size.button,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.s,
+    paddingHorizontal: space.m,
+    borderRadius: radius.sheet,
+  },
+  words: { flex: 1 },
+}));

@@ -1,0 +1,60 @@
+import { indexAt, type Arrangement, type Note } from '../../../music/arrangement';
+import { isStrike, keyOf } from '../../../music/message';
+import { isOnPiano } from './key-layout';
+
+/** The paper is punched a stretch at a time, and after that only moved. */
+export const STRETCH_MS = 2000;
+export const STRETCHES_IN_VIEW = 3;
+/** Several times what ten fingers play. More slots than this would merge into one hole. */
+export const MOST_SLOTS_A_STRETCH = 600;
+/** A shorter note would come and go between two frames, and its key never be seen to move. */
+const SHORTEST_SLOT_MS = 70;
+
+export const stretchAt = (positionMs: number): number => Math.floor(positionMs / STRETCH_MS);
+
+/** The notes to draw in one stretch. The work is bounded however dense the music is. */
+export function slotsIn(arrangement: Arrangement, stretch: number): Note[] {
+  const fromMs = stretch * STRETCH_MS - SHORTEST_SLOT_MS;
+  const toMs = (stretch + 1) * STRETCH_MS;
+  const notes =
+    sampleIfCrowded(arrangement, fromMs, toMs) ?? arrangement.notesBetween(fromMs, toMs);
+  const stride = Math.ceil(notes.length / MOST_SLOTS_A_STRETCH);
+  return notes
+    .filter((note, index) => index % stride === 0 && isOnPiano(note.key))
+    .map(({ key, startMs, endMs }) => ({
+      key,
+      startMs,
+      endMs: Math.max(endMs, startMs + SHORTEST_SLOT_MS),
+    }));
+}
+
+/** Evenly spread strikes, if they show that the span holds too many notes to ask for them all. */
+function sampleIfCrowded({ timesMs, messages }: Arrangement, fromMs: number, toMs: number) {
+  const first = indexAt(timesMs, fromMs);
+  const end = indexAt(timesMs, toMs);
+  // An even stride could land on nothing but note-offs where they alternate with strikes.
+  const stride = Math.ceil((end - first) / (2 * MOST_SLOTS_A_STRETCH)) | 1;
+  if (stride === 1) return undefined;
+  const sample: Note[] = [];
+  for (let index = first; index < end; index += stride) {
+    const startMs = timesMs[index]!;
+    const message = messages[index]!;
+    if (isStrike(message)) sample.push({ key: keyOf(message), startMs, endMs: startMs });
+  }
+  return sample.length * stride > MOST_SLOTS_A_STRETCH ? sample : undefined;
+}
+
+/** One slot for each key that is down. Returns `before` itself while that is still the answer. */
+export function soundingAt(
+  slots: readonly Note[],
+  positionMs: number,
+  before: readonly Note[],
+): readonly Note[] {
+  const byKey = new Map<number, Note>();
+  for (let index = 0; index < slots.length; index++) {
+    const slot = slots[index]!;
+    if (slot.startMs <= positionMs && positionMs < slot.endMs) byKey.set(slot.key, slot);
+  }
+  const same = byKey.size === before.length && before.every((slot) => byKey.get(slot.key) === slot);
+  return same ? before : [...byKey.values()];
+}

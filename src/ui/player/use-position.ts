@@ -1,0 +1,18 @@
+import { useLayoutEffect, useState } from 'react';
+import { useApp } from '../app-context';
+import { followPosition } from './follow-position';
+
+/** The position, brought up to date every `periodMs` for as long as it is `seen`. */
+export function usePositionMs(periodMs: number, seen: boolean): number {
+  const { player } = useApp();
+  const [positionMs, setPositionMs] = useState(() => player.positionMs());
+  useLayoutEffect(() => {
+    if (!seen) return;
+    function wait(task: () => void) {
+      const timer = setTimeout(task, periodMs);
+      return () => clearTimeout(timer);
+    }
+    return followPosition(player, wait, (nowMs) => setPositionMs(nowMs));
+  }, [player, periodMs, seen]);
+  return positionMs;
+}
