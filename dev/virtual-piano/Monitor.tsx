@@ -1,0 +1,56 @@
+import { useEffect, useRef, type CSSProperties } from 'react';
+import { isStrike, type Message } from '../../src/music/message';
+import { palettes, space } from '../../src/ui/theme';
+import { describeMessage } from './describe';
+import { obeys, type PianoState, type VirtualPiano } from './virtual-piano';
+
+const colors = palettes.dark;
+
+function lineOf(message: Message): HTMLElement {
+  const line = document.createElement('div');
+  line.textContent = describeMessage(message);
+  if (!obeys(message)) line.style.color = colors.outline;
+  else if (isStrike(message)) line.style.color = colors.accent;
+  return line;
+}
+
+/** Lines are added to the page directly: going over hundreds in React for each note would cost time. */
+export function Monitor({ piano }: { piano: VirtualPiano }) {
+  const linesRef = useRef<HTMLDivElement>(null);
+  useEffect(() => {
+    const lines = linesRef.current!;
+    let shownCount = 0;
+    function show({ received, receivedCount }: PianoState) {
+      const fresh = received.slice(Math.max(0, received.length - (receivedCount - shownCount)));
+      shownCount = receivedCount;
+      lines.append(...fresh.map(lineOf));
+      for (let extra = lines.childElementCount - received.length; extra > 0; extra--) {
+        lines.firstChild!.remove();
+      }
+    }
+    show(piano.state.getState());
+    return piano.state.subscribe(show);
+  }, [piano]);
+
+  return (
+    <div role="log" aria-label="MIDI monitor" aria-live="off" tabIndex={0} style={LOG}>
+      <div ref={linesRef} />
+    </div>
+  );
+}
+
+const LOG: CSSProperties = {
+  flex: 1,
+  // Reversed, it stays scrolled to the newest line by itself.
+  display: 'flex',
+  flexDirection: 'column-reverse',
+  overflowY: 'auto',
+  contain: 'strict',
+  padding: `${space.xs}px ${space.m}px`,
+  font: '13px/18px ui-monospace, Menlo, Consolas, monospace',
+  whiteSpace: 'nowrap',
+  color: colors.textSoft,
+  background: colors.page,
+  colorScheme: 'dark',
+  outlineOffset: -2,
+};
