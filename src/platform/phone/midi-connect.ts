@@ -1,0 +1,135 @@
+import type { Destination, WirelessTransport } from '../../instruments/midi-port';
+import { startRtpSession } from '../../instruments/rtp/session';
+import type { UdpPort } from '../../instruments/rtp/udp-port';
+import type { TimedQueue } from '../../playback/output';
+import { Failure } from '../../runtime/failure';
+import type { State } from '../../runtime/state';
+import { addressOf, type ListedPort } from './midi-destinations';
+import type { NativeLink } from './midi-link';
+import { messageQueue } from './midi-packets';
+import type { MidiPhone } from './midi-phone';
+import type { WirelessSearch } from './midi-search';
+
+const LOOK_FOR_MS = { bluetooth: 2000, network: 4000 };
+/** About how long a radio link has been dead by the time the system says so. */
+const UNNOTICED_MS = { ios: 2000, android: 5000 };
+
+export interface Dialling {
+  readonly phone: MidiPhone;
+  readonly link: NativeLink;
+  readonly destination: Destination;
+  readonly ports: State<{ readonly listed: readonly ListedPort[] }>;
+  readonly searches: Record<WirelessTransport, WirelessSearch>;
+}
+
+/** Brings the link up by whichever way leads to the destination. */
+export async function dial(dialling: Dialling): Promise<TimedQueue> {
+  const { phone, link, destination } = dialling;
+  const { transport } = destination;
+  const isWireless = transport === 'bluetooth' || transport === 'network';
+  link.on('midiLinkDown', () => link.lose(isWireless ? UNNOTICED_MS[phone.os] : 0));
+
+  const port = portOf(dialling);
+  if (port) return dialPort(dialling, port);
+  if (!isWireless) throw new Failure('instrument-unreachable');
+
+  const search = dialling.searches[transport];
+  const letGo = search.hold({ shown: false });
+  try {
+    const isFound = await lookFor(dialling, search, LOOK_FOR_MS[transport]);
+    // An adapter that some other app has connected does not advertise, but can still be reached.
+    if (transport === 'bluetooth') return await dialBluetooth(dialling);
+    if (!isFound) throw new Failure('instrument-unreachable');
+    await linkUp(link, () => phone.native.connectNetwork(link.number, addressOf(destination)));
+    return phone.os === 'ios' ? watchSystemSession(dialling) : await inviteOverUdp(dialling);
+  } finally {
+    letGo();
+  }
+}
+
+function portOf({ ports, destination }: Dialling): ListedPort | undefined {
+  return ports.getState().listed.find((port) => port.destination.id === destination.id);
+}
+
+const hasFound = (search: WirelessSearch, { id }: Destination): boolean =>
+  search.state.getState().found.some((each) => each.id === id);
+
+function linkUp(link: NativeLink, connect: () => void): Promise<void> {
+  return link.step((done) => {
+    link.on('midiLinkUp', () => done());
+    connect();
+  });
+}
+
+async function dialPort({ phone, link }: Dialling, { handle }: ListedPort): Promise<TimedQueue> {
+  await linkUp(link, () => phone.native.connectPort(link.number, handle));
+  return messageQueue(link);
+}
+
+/** Android cannot reach some adapters, or resolve any session, that it has not just seen. */
+async function lookFor(
+  dialling: Dialling,
+  search: WirelessSearch,
+  forMs: number,
+): Promise<boolean> {
+  const { phone, link, destination } = dialling;
+  // Reconnecting goes on unattended, so it never raises a prompt.
+  await search.start({ ask: false });
+  await link.step((done) => {
+    const check = (): void => {
+      if (search.problem() || hasFound(search, destination)) done();
+    };
+    link.atEnd(search.state.subscribe(check));
+    link.atEnd(phone.clock.after(forMs, done));
+    check();
+  });
+  const problem = search.problem();
+  if (problem) throw new Failure(problem);
+  return hasFound(search, destination);
+}
+
+async function dialBluetooth(dialling: Dialling): Promise<TimedQueue> {
+  const { phone, link, destination } = dialling;
+  link.on('midiActivationFailed', () => offerPicker(dialling));
+  await linkUp(link, () => phone.native.connectBluetooth(link.number, addressOf(destination)));
+  return messageQueue(link);
+}
+
+/** iOS's own screen needs a tap, so it is only for a listener who is choosing an adapter. */
+function offerPicker(dialling: Dialling): void {
+  const { phone, link, ports, searches } = dialling;
+  if (searches.bluetooth.state.getState().shownCount === 0) return link.lose(0);
+  phone.native.showBluetoothPicker();
+  const stopWaiting = ports.subscribe(() => {
+    const port = portOf(dialling);
+    if (!port) return;
+    stopWaiting();
+    phone.native.connectPort(link.number, port.handle);
+  });
+  link.atEnd(stopWaiting);
+}
+
+/** Core MIDI can go on listing a host that has left, so the end of its announcement counts too. */
+function watchSystemSession({ link, destination, searches: { network } }: Dialling): TimedQueue {
+  let wasFound = true;
+  link.atEnd(network.hold({ shown: false }));
+  link.atEnd(
+    network.state.subscribe(({ condition }) => {
+      const hasLeft = wasFound && condition === 'on' && !hasFound(network, destination);
+      wasFound = hasFound(network, destination);
+      if (hasLeft) link.lose(UNNOTICED_MS.ios);
+    }),
+  );
+  return messageQueue(link);
+}
+
+function inviteOverUdp({ phone, link }: Dialling): Promise<TimedQueue> {
+  const udp: UdpPort = {
+    queue: link,
+    send: (socket, bytes) => phone.native.sendDatagram(socket, bytes),
+    onDatagram: (listener) =>
+      link.on('midiDatagram', ({ socket, bytes }) => listener(socket, new Uint8Array(bytes))),
+  };
+  const onLost = (silentForMs: number): void => link.lose(silentForMs);
+  return link.step((onReady) => link.atEnd(startRtpSession(udp, phone.clock, { onReady, onLost })));
+}

@@ -1,0 +1,88 @@
+import { createStore } from 'zustand/vanilla';
+import type { Discovery, MidiPort, MidiProblem } from '../../instruments/midi-port';
+import { coalesce } from '../../runtime/coalesce';
+import { asFailure } from '../../runtime/failure';
+import { dial } from './midi-connect';
+import { listedPorts, type ListedPort } from './midi-destinations';
+import { NativeLink } from './midi-link';
+import type { MidiPhone } from './midi-phone';
+import { WirelessSearch } from './midi-search';
+
+interface Ports {
+  readonly listed: readonly ListedPort[];
+  readonly problem?: MidiProblem;
+}
+
+export function createMidiPort(phone: MidiPhone): MidiPort {
+  const { native } = phone;
+  const discovery = createStore<Discovery>(() => ({ destinations: [], problems: [] }));
+  const ports = createStore<Ports>(() => ({ listed: [] }));
+  const searches = {
+    bluetooth: new WirelessSearch('bluetooth', phone),
+    network: new WirelessSearch('network', phone),
+  };
+  let linkCount = 0;
+
+  function publish(): void {
+    const { listed, problem } = ports.getState();
+    const wireless = Object.values(searches);
+    const all = [
+      ...wireless.flatMap(({ state }) =>
+        state.getState().shownCount ? state.getState().found : [],
+      ),
+      ...listed.map((port) => port.destination),
+    ];
+    discovery.setState({
+      // A connected adapter is both sighted and listed.
+      destinations: [...new Map(all.map((each) => [each.id, each])).values()],
+      problems: [problem, ...wireless.map((each) => each.problem())].flatMap((each) => each ?? []),
+    });
+  }
+
+  const relist = coalesce(async () => {
+    try {
+      ports.setState({ listed: listedPorts(await native.listPorts()) }, true);
+    } catch {
+      ports.setState({ listed: [], problem: 'midi-unsupported' });
+    }
+  });
+
+  ports.subscribe(publish);
+  searches.bluetooth.state.subscribe(publish);
+  searches.network.state.subscribe(publish);
+  native.addListener('midiPortsChanged', () => void relist());
+
+  return {
+    searchable: ['bluetooth', 'network'],
+    discovery,
+    open: relist,
+
+    search(transport) {
+      void searches[transport].start({ ask: true });
+      return searches[transport].hold({ shown: true });
+    },
+
+    async connect(destination, { signal, onDrop }) {
+      let isConnected = false;
+      const link = new NativeLink(native, ++linkCount, (silentForMs) => {
+        if (isConnected) onDrop(silentForMs);
+      });
+      const close = (): void => link.close();
+      signal.addEventListener('abort', close);
+      if (signal.aborted) close();
+      try {
+        await link.step((done) => void relist().then(done));
+        const queue = await dial({ phone, link, destination, ports, searches });
+        return await link.step((done) => {
+          isConnected = true;
+          done({ queue, close });
+        });
+      } catch (error) {
+        close();
+        throw asFailure(error, 'instrument-unreachable');
+      } finally {
+        signal.removeEventListener('abort', close);
+      }
+    },
+  };
+}
