@@ -69,7 +69,7 @@ export class VoiceQueue implements TimedQueue {
     }
 
     // With nothing to release, the mixer need only fall silent once every string has rung out.
-    const releases = failsafe.length > 0;
+    const releases = failsafe.length > 0 && fedUntilMs < Infinity;
     const silentFrame = releases
       ? Math.max(frame, this.frameAt(fedUntilMs))
       : Math.max(frame, nowFrame) + MAX_SAMPLE_FRAMES;
