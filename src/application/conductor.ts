@@ -173,8 +173,8 @@ export class Conductor {
     this.loading = undefined;
     if (this.store.getState().status !== 'stopped') this.enter({ status: 'ready' });
     this.player.load(score, saved ?? AS_WRITTEN);
-    const { channels } = this.player.state.getState().piece!.arrangement;
-    if (channels.length === 0 && score.parts.every((part) => part.kind === 'drums')) {
+    const { firstStrikeMs, durationMs } = this.player.state.getState().piece!.arrangement;
+    if (firstStrikeMs === durationMs && score.parts.every((part) => part.kind === 'drums')) {
       this.player.unload();
       throw new Failure('only-drums');
     }

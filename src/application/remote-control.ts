@@ -32,7 +32,11 @@ export function connectRemoteControl(
 
   player.state.subscribe(update);
   library.changes.subscribe(update);
-  return controls.onCommand((command) =>
+  const stopListening = controls.onCommand((command) =>
     command.kind === 'seek' ? player.seek(command.positionMs) : player[command.kind](),
   );
+  return () => {
+    stopListening();
+    controls.show(undefined);
+  };
 }

@@ -1,0 +1,61 @@
+import { afterEach, expect, test, vi } from 'vitest';
+import { createApp } from '../../src/application/create-app';
+import { TestDevice } from '../support/test-app';
+import { playingThreePieces, tune } from './three-pieces';
+
+afterEach(() => vi.unstubAllGlobals());
+
+test('ending the app releases the keys; a relaunch restores everything, paused', async () => {
+  const device = await playingThreePieces();
+  device.app.queue.setShuffle(true);
+  device.app.queue.setRepeat('all');
+  device.app.player.adjust({ transpose: 2 });
+  await device.wait(500);
+  const queued = device.queued();
+  device.signal('terminating');
+  await device.wait(100);
+  expect(device.piano.held()).toEqual([]);
+
+  const app = await device.launch();
+  expect(device.nowPlaying()).toMatchObject({ statusLine: 'Paused on Piano', positionMs: 1700 });
+  expect(app.queue.state.getState()).toMatchObject({ shuffle: true, repeat: 'all' });
+  expect([device.queued(), device.lockScreen]).toEqual([queued, undefined]);
+  app.player.play();
+  await device.wait(400);
+  expect(device.piano.struck()).toEqual(['C4', 'C4', 'C4', 'D4', 'D4']);
+});
+
+test('a database that will not open is reported, and can be tried again', async () => {
+  const { ports } = new TestDevice();
+  vi.spyOn(ports.storage, 'createStorageInstance').mockRejectedValueOnce(new Error('Disk error'));
+  const launch = createApp(ports);
+  await vi.waitUntil(() => launch.getState().status === 'failed', 20_000);
+  expect(launch.getState().detail).toMatch(/Disk error/);
+  launch.getState().retry();
+  await vi.waitUntil(() => launch.getState().status === 'ready', 20_000);
+});
+
+test('analytics carry the install id and an event name, and stop at once on opting out', async () => {
+  const fetch = vi.fn().mockRejectedValue(new TypeError('Network down'));
+  vi.stubGlobal('fetch', fetch);
+  const device = await playingThreePieces({ analyticsUrl: '/analytics' });
+  await device.share('Private title.mid', tune('A4'));
+  device.app.settings.update({ analytics: false });
+  await device.wait(30_000);
+
+  const { installId } = device.app.settings;
+  expect(fetch.mock.calls.map(([url, { body }]) => [url, body])).toEqual(
+    ['output_connected', 'play_started', 'import_done'].map((event) => [
+      `/analytics?install=${installId}&event=${event}`,
+      undefined,
+    ]),
+  );
+  expect(device.toasts).toEqual([{ tone: 'info', text: 'Imported Private title' }]);
+});
+
+test('with no address for analytics, nothing is sent', async () => {
+  const fetch = vi.fn();
+  vi.stubGlobal('fetch', fetch);
+  await playingThreePieces();
+  expect(fetch).not.toHaveBeenCalled();
+});

@@ -1,0 +1,91 @@
+import { ManualClock } from '../../dev/simulation/manual-clock';
+import { RecordingInstrument } from '../../dev/simulation/recording-instrument';
+import { PIANO } from '../../dev/simulation/rig';
+import { StallingClock } from '../../dev/simulation/stalling-clock';
+import { openApp } from '../../src/application/open-app';
+import { FakeCatalogClient } from './fake-catalog-client';
+import { FakeMixer } from './fake-mixer';
+import { memoryDatabase } from './memory-database';
+import { MemoryFileStore } from './memory-file-store';
+import { pianoOf } from './piano';
+
+/** Keeps the listener under `name`, for a test to call. */
+const listenerAs = (holder, name) => (listener) => {
+  holder[name] = listener;
+  return () => delete holder[name];
+};
+
+/** A device with stand-ins for every port, on a simulated clock. The app on it is the real one. */
+export class TestDevice {
+  clock = new ManualClock();
+  appClock = new StallingClock(this.clock);
+  instrument = new RecordingInstrument(PIANO, this.clock);
+  piano = pianoOf(this.instrument.log, this.clock);
+  backend = new FakeCatalogClient(this.clock);
+  files = new MemoryFileStore();
+  mixer = new FakeMixer(this.clock, this.files);
+  lockScreen = undefined;
+  toasts = [];
+  ports = {
+    ...memoryDatabase(),
+    clock: this.appClock,
+    files: this.files,
+    catalogClient: this.backend,
+    midi: this.instrument,
+    mixer: this.mixer,
+    mediaControls: {
+      show: (info) => (this.lockScreen = info),
+      onCommand: listenerAs(this, 'press'),
+    },
+    documents: { onIncoming: listenerAs(this, 'receive') },
+    system: { runAlone: async () => undefined, onLifecycle: listenerAs(this, 'signal') },
+  };
+
+  /** Closes the app if it is running, and opens it on what it stored. */
+  async launch() {
+    if (this.app) await this.finish(this.app.close());
+    this.app = await this.finish(openApp(this.ports));
+    this.app.notices.onNotice((notice) => this.toasts.push(notice));
+    await this.wait(1000);
+    return this.app;
+  }
+
+  wait(ms) {
+    return this.clock.advance(ms);
+  }
+
+  /** Lets time pass until `work` is done. */
+  async finish(work) {
+    let done = false;
+    const settled = Promise.allSettled([work]).then(() => (done = true));
+    while (!done) await this.wait(10);
+    return settled.then(() => work);
+  }
+
+  async share(name, bytes) {
+    const toastCount = this.toasts.length;
+    this.receive([
+      { name, sizeBytes: bytes.length, read: async (from, to) => bytes.slice(from, to) },
+    ]);
+    while (this.toasts.length === toastCount) await this.wait(10);
+  }
+
+  connectPiano() {
+    return this.finish(this.app.outputs.connect(PIANO));
+  }
+
+  catalogIds() {
+    return this.app.library.genres().flatMap((genre) => genre.songIds);
+  }
+
+  titleOf = (songId) => this.app.library.song(songId)?.title;
+
+  nowPlaying() {
+    const state = this.app.player.state.getState();
+    return { ...state, title: state.songId && this.titleOf(state.songId) };
+  }
+
+  queued() {
+    return this.app.queue.state.getState().entries.map(({ songId }) => this.titleOf(songId));
+  }
+}
