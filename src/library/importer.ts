@@ -6,6 +6,8 @@ import type { Song } from '../storage/records';
 export interface IncomingFile {
   /** Empty when the sender gave none. */
   readonly name: string;
+  /** The folders that hold it in a zip or a dropped folder, joined by `/`. */
+  readonly folder?: string;
   readonly mimeType?: string;
   readonly sizeBytes: number;
   /** The bytes from `start` up to `end`, so that a large zip is never in memory whole. */

@@ -32,7 +32,10 @@ export type Undo = () => Promise<void>;
  * Commands reject with a `Failure`, and then change nothing.
  */
 export interface Library {
-  /** `loaded` is false while the songs of a large library are still being read. */
+  /**
+   * Imports and lists can be read at once. `loaded` turns true when the cached catalog is in too,
+   * and whatever an earlier run left half done has been put right.
+   */
   readonly changes: State<{ readonly revision: number; readonly loaded: boolean }>;
 
   song(songId: string): Song | undefined;
@@ -42,10 +45,16 @@ export interface Library {
   /** The songs in `folder` and in every folder below it. */
   myMidiWithin(order: Settings['myMidiOrder'], folder: string): readonly string[];
   downloaded(): { readonly songIds: readonly string[]; readonly sizeBytes: number };
-  /** A new object each time. Undefined for a query of under two characters. */
+  /**
+   * A new object each time. Undefined for a query of under two characters. Any call starts the
+   * indexing of a large library, and `revision` rises when there is a better answer to ask for.
+   */
   search(query: string): SearchResults | undefined;
 
-  /** The song's verified bytes, downloaded and kept first if need be. Works before `loaded`. */
+  /**
+   * The song's verified bytes, downloaded and kept first if need be. Works before `loaded`.
+   * Once aborted, it rejects with `cancelled()`.
+   */
   fetch(songId: string, transfer?: Transfer): Promise<Uint8Array>;
   renameSong(songId: string, title: string): Promise<void>;
   /** Removes an imported song, its file, and its place in playlists, favorites and history. */
@@ -59,6 +68,7 @@ export interface Library {
     set(songId: string, favorite: boolean): Promise<void>;
   };
   readonly playlists: {
+    /** By name. */
     all(): readonly Playlist[];
     create(name: string, songIds?: readonly string[]): Promise<Playlist>;
     rename(playlistId: string, name: string): Promise<void>;

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { Failure } from '../runtime/failure';
 
 function nameOfAtMost(limit: number) {
   return z.string().check(
@@ -10,4 +11,12 @@ function nameOfAtMost(limit: number) {
 }
 
 export const playlistName = nameOfAtMost(60);
-export const songTitle = nameOfAtMost(200);
+export const LONGEST_TITLE = 200;
+export const songTitle = nameOfAtMost(LONGEST_TITLE);
+
+/** The name as it is to be stored. */
+export function checkedName(rule: typeof songTitle, typed: string): string {
+  const { data } = rule.safeParse(typed);
+  if (data === undefined) throw new Failure('invalid-name');
+  return data;
+}

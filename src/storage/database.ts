@@ -1,10 +1,15 @@
 import type { RxStorage } from 'rxdb';
 import type {
+  Arrivals,
+  Favorite,
   OutputDevice,
+  Playlist,
   SavedAdjustments,
   SavedCursor,
+  SavedHistory,
   SavedQueue,
   SavedSettings,
+  SongPage,
 } from './records';
 
 /** Lower-case hexadecimal SHA-256. */
@@ -15,7 +20,10 @@ export interface DatabasePorts {
   readonly sha256: Sha256;
 }
 
-/** One RxDB collection as plain records. Writes land in the order of their calls. */
+/**
+ * One RxDB collection as plain records. Calls take effect in the order in which they are made.
+ * A write that fails rejects with `not-enough-storage` or `save-failed`.
+ */
 export interface Table<Row extends { readonly id: string }> {
   all(): Promise<Row[]>;
   get(id: Row['id']): Promise<Row | undefined>;
@@ -30,5 +38,11 @@ export interface Database {
   readonly devices: Table<OutputDevice>;
   readonly settings: Table<SavedSettings>;
   readonly adjustments: Table<SavedAdjustments>;
+  readonly songs: Table<SongPage>;
+  readonly arrivals: Table<Arrivals>;
+  readonly playlists: Table<Playlist>;
+  readonly favorites: Table<Favorite>;
+  readonly history: Table<SavedHistory>;
+  /** Lets the writes already asked for land first. */
   close(): Promise<void>;
 }

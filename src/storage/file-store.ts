@@ -1,3 +1,6 @@
+export const IMPORTS_FOLDER = 'imports';
+export const DOWNLOADS_FOLDER = 'downloads';
+
 /** Storage that the system does not purge. Paths are relative: `folder/name`. */
 export interface FileStore {
   /** Undefined when there is no such file. */

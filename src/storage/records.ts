@@ -6,6 +6,7 @@ export type Transport = 'bluetooth' | 'usb' | 'network' | 'midi';
 export type DeviceSoundId = 'builtin' | 'grand';
 export type Repeat = 'off' | 'all' | 'one';
 
+// These are the stored format: read docs/storage.md before changing one.
 // Dates are ISO 8601 strings.
 
 export interface Song {
@@ -37,6 +38,29 @@ export interface Song {
   readonly movement?: number;
 }
 
+export interface SavedSong extends Song {
+  /** Its delete has begun. If that is cut off, the next launch finishes it. */
+  readonly deleting?: true;
+}
+
+/** Songs are stored many to a row, since the time to read them goes by the number of rows. */
+export interface SongPage {
+  readonly id: string;
+  readonly songs: readonly SavedSong[];
+}
+
+/** The songs whose files an import is writing, so that a file found alone gets its name back. */
+export interface Arrivals {
+  readonly id: 'arrivals';
+  readonly songs: readonly Song[];
+}
+
+/** Keyed by the song's id. */
+export interface Favorite {
+  readonly id: string;
+  readonly addedAt: string;
+}
+
 export interface Playlist {
   readonly id: string;
   readonly name: string;
@@ -50,6 +74,12 @@ export interface Play {
   readonly songId: string;
   readonly playedAt: string;
   readonly outputKind: Transport | DeviceSoundId;
+}
+
+export interface SavedHistory {
+  readonly id: 'history';
+  /** Newest first. */
+  readonly plays: readonly Play[];
 }
 
 /** A remembered instrument. Forgetting it removes the record. */

@@ -1,0 +1,67 @@
+import type { OutputDevice } from '../storage/records';
+import type { Manifest } from './backup-manifest';
+import { withoutDownload } from './catalog-songs';
+import type { Favorites } from './favorites';
+import type { ImportedSongs } from './imported-songs';
+import type { ImportSummary } from './importer';
+import type { ListContext } from './list-context';
+import type { Playlists } from './playlists';
+import type { SavedSongs } from './saved-songs';
+
+/** The remembered instruments, whose settings travel in a backup. */
+export interface RememberedInstruments {
+  all(): readonly OutputDevice[];
+  /** Returns how many were added. */
+  merge(devices: readonly OutputDevice[]): Promise<number>;
+}
+
+export type Restored = NonNullable<ImportSummary['restored']>;
+
+/** All that a backup is taken from and merged into. */
+export interface BackedUp extends ListContext {
+  readonly saved: SavedSongs;
+  readonly imports: ImportedSongs;
+  readonly playlists: Playlists;
+  readonly favorites: Favorites;
+  readonly instruments: RememberedInstruments;
+}
+
+export async function manifestOf(library: BackedUp): Promise<Manifest> {
+  const adjustments = await library.database.adjustments.all();
+  const playlists = [...library.playlists.all()];
+  const favorites = library.favorites.records();
+  const named = new Set(playlists.flatMap(({ songIds }) => songIds));
+  for (const { id } of [...favorites, ...adjustments]) named.add(id);
+  return {
+    imports: library.saved.all('imported'),
+    pieces: library.saved
+      .all('catalog')
+      .filter(({ id }) => named.has(id))
+      .map(withoutDownload),
+    playlists,
+    favorites,
+    adjustments,
+    instruments: [...library.instruments.all()],
+  };
+}
+
+/**
+ * Merges in the rest of a backup once its files are in. It only ever adds, songs before the lists
+ * that name them, so a restore that was cut off can simply be run again.
+ */
+export async function restore(library: BackedUp, manifest: Manifest): Promise<Restored> {
+  const { database, songs } = library;
+  await library.imports.addWithoutFiles(manifest.imports);
+  await library.saved.add(manifest.pieces);
+  await library.inTurn(async () => {
+    const adjusted = new Set((await database.adjustments.all()).map(({ id }) => id));
+    await database.adjustments.put(
+      manifest.adjustments.filter(({ id }) => !adjusted.has(id) && songs.get(id)),
+    );
+  });
+  return {
+    playlists: await library.playlists.merge(manifest.playlists),
+    favorites: await library.favorites.merge(manifest.favorites),
+    instruments: await library.instruments.merge(manifest.instruments),
+  };
+}

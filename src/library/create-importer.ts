@@ -1,0 +1,72 @@
+import pLimit from 'p-limit';
+import { createStore } from 'zustand/vanilla';
+import type { Clock } from '../runtime/clock';
+import type { Sha256 } from '../storage/database';
+import type { BackedUp } from './backup';
+import { ImportJob } from './import-job';
+import type { Importer, ImportSummary, IncomingFile } from './importer';
+import { pacer } from './pacer';
+
+/** Each report redraws the screen, which costs more than importing a small file. */
+const REPORT_EVERY_MS = 100;
+
+/** The file can then be disposed of as soon as it is done with, and again to be sure. */
+function disposedOnce(file: IncomingFile): IncomingFile {
+  let disposed = false;
+  const { name, folder, mimeType, sizeBytes } = file;
+  return {
+    name,
+    folder,
+    mimeType,
+    sizeBytes,
+    read: async (start, end) => file.read(start, end),
+    dispose() {
+      if (disposed) return;
+      disposed = true;
+      try {
+        file.dispose?.();
+      } catch {
+        // The system clears out temporary copies in the end.
+      }
+    },
+  };
+}
+
+export function createImporter(
+  library: BackedUp,
+  sha256: Sha256,
+  clock: Clock,
+): Importer & { settled(): Promise<void> } {
+  const state = createStore<ReturnType<Importer['state']['getState']>>(() => ({}));
+  const inTurn = pLimit(1);
+  /** Shared by the import in progress and those that wait behind it. */
+  let cancelling = new AbortController();
+
+  async function run(files: readonly IncomingFile[], signal: AbortSignal): Promise<ImportSummary> {
+    let reportAtMs = 0;
+    function onProgress(done: number, total: number): void {
+      if (total === 0 || (done > 0 && done < total && clock.nowMs() < reportAtMs)) return;
+      reportAtMs = clock.nowMs() + REPORT_EVERY_MS;
+      state.setState({ progress: { done, total } });
+    }
+
+    try {
+      onProgress(0, files.length);
+      const control = { signal, pace: pacer(clock), onProgress };
+      return await new ImportJob(library, sha256, control).run(files);
+    } finally {
+      for (const file of files) file.dispose?.();
+      state.setState({ progress: undefined });
+    }
+  }
+
+  return {
+    state,
+    importFiles: (files) => inTurn(run, files.map(disposedOnce), cancelling.signal),
+    cancel() {
+      cancelling.abort();
+      cancelling = new AbortController();
+    },
+    settled: () => inTurn(() => undefined),
+  };
+}

@@ -1,0 +1,150 @@
+import pLimit from 'p-limit';
+import type { Catalog, DownloadedPiece } from '../catalog/catalog';
+import { cancelled, type Transfer } from '../catalog/catalog-client';
+import { Failure } from '../runtime/failure';
+import { DOWNLOADS_FOLDER } from '../storage/file-store';
+import { writeFailure } from '../storage/write-failure';
+import { songOfEntry, withoutDownload } from './catalog-songs';
+import { unpaired, verifiedBytes, type SongFiles } from './song-files';
+import { catalogSongId } from './song-id';
+import type { Status } from './songs';
+
+interface Caller extends Transfer {
+  resolve(bytes: Uint8Array): void;
+  reject(error: unknown): void;
+}
+
+/** One fetch of a piece, for all who want it meanwhile. It stops when the last of them gives up. */
+interface Job {
+  readonly callers: Set<Caller>;
+  readonly stop: AbortController;
+}
+
+export interface Downloads {
+  fetch(catalogId: string, transfer: Transfer): Promise<Uint8Array>;
+  clear(): Promise<void>;
+  /** Puts right a download or a Clear Downloads that was cut off. */
+  recover(): Promise<void>;
+  close(): Promise<void>;
+}
+
+/** Being offline is no fault of the piece. */
+function statusAfter(error: unknown): Status | undefined {
+  if (!(error instanceof Failure) || error.reason === 'offline') return undefined;
+  if (error.reason !== 'piece-unavailable') return { downloadState: 'failed' };
+  return { downloadState: 'failed', problem: error.reason };
+}
+
+export function createDownloads(context: SongFiles, catalog: Catalog): Downloads {
+  const { files, saved, songs } = context;
+  const inTurn = pLimit(1);
+  const jobs = new Map<string, Job>();
+
+  const unmark = (ids: readonly string[]): Promise<void> =>
+    saved.update(ids, (song) => (song?.fileUri ? withoutDownload(song) : song));
+
+  async function keptBytes(id: string): Promise<Uint8Array | undefined> {
+    const song = saved.get(id);
+    if (!song?.fileUri) return undefined;
+    const bytes = await verifiedBytes(context, song);
+    if (!bytes) {
+      await unmark([id]);
+      await files.remove(song.fileUri);
+    }
+    return bytes;
+  }
+
+  async function keep({ entry, bytes, sha256 }: DownloadedPiece): Promise<void> {
+    const fileUri = `${DOWNLOADS_FOLDER}/${entry.catalogId}.mid`;
+    const song = { ...songOfEntry(entry), fileUri, sha256, downloadState: 'downloaded' as const };
+    try {
+      await files.write(fileUri, bytes);
+      await saved.update([song.id], (old) => ({ ...old, ...song }));
+    } catch (error) {
+      if (!saved.get(song.id)?.fileUri) await Promise.allSettled([files.remove(fileUri)]);
+      throw writeFailure(error);
+    }
+  }
+
+  async function obtain(
+    catalogId: string,
+    { callers, stop: { signal } }: Job,
+  ): Promise<Uint8Array> {
+    const id = catalogSongId(catalogId);
+    // A copy that cannot be read just now is left alone, and replaced if a download succeeds.
+    const kept = await inTurn(() => keptBytes(id)).catch(() => undefined);
+    if (kept) return kept;
+    if (signal.aborted) throw cancelled();
+    songs.setStatus([id], { downloadState: 'downloading' });
+    const onProgress = (fraction: number) =>
+      callers.forEach((caller) => caller.onProgress?.(fraction));
+    onProgress(0);
+    const piece = await catalog.download(catalogId, { signal, onProgress });
+    if (signal.aborted) throw cancelled();
+    await inTurn(() => keep(piece));
+    return piece.bytes;
+  }
+
+  function end(id: string, job: Job, status: Status | undefined, tell: (caller: Caller) => void) {
+    if (jobs.get(id) !== job) return;
+    jobs.delete(id);
+    songs.setStatus([id], status);
+    job.callers.forEach(tell);
+  }
+
+  function cancel(id: string, job: Job): void {
+    end(id, job, undefined, (caller) => caller.reject(cancelled()));
+    job.stop.abort();
+  }
+
+  function start(catalogId: string): Job {
+    const id = catalogSongId(catalogId);
+    const job = { callers: new Set<Caller>(), stop: new AbortController() };
+    jobs.set(id, job);
+    obtain(catalogId, job).then(
+      (bytes) => end(id, job, undefined, (caller) => caller.resolve(bytes)),
+      (error: unknown) => end(id, job, statusAfter(error), (caller) => caller.reject(error)),
+    );
+    return job;
+  }
+
+  async function sweep(): Promise<void> {
+    const { strayPaths, filelessIds } = await unpaired(
+      files,
+      DOWNLOADS_FOLDER,
+      saved.all('catalog'),
+    );
+    await unmark(filelessIds);
+    await pLimit(32).map(strayPaths, (path) => files.remove(path));
+  }
+
+  return {
+    fetch(catalogId, transfer) {
+      const id = catalogSongId(catalogId);
+      const job = jobs.get(id) ?? start(catalogId);
+      let giveUp: () => void;
+      return new Promise<Uint8Array>((resolve, reject) => {
+        const caller = { ...transfer, resolve, reject };
+        job.callers.add(caller);
+        giveUp = () => {
+          job.callers.delete(caller);
+          if (job.callers.size === 0) cancel(id, job);
+          reject(cancelled());
+        };
+        transfer.signal?.addEventListener('abort', giveUp);
+      }).finally(() => transfer.signal?.removeEventListener('abort', giveUp));
+    },
+    clear: () =>
+      inTurn(async () => {
+        await unmark(saved.all('catalog').map(({ id }) => id));
+        await sweep();
+      }).catch((error: unknown) => {
+        throw writeFailure(error);
+      }),
+    recover: () => inTurn(sweep),
+    close() {
+      jobs.forEach((job, id) => cancel(id, job));
+      return inTurn(() => undefined);
+    },
+  };
+}

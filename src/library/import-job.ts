@@ -1,0 +1,157 @@
+import { asFailure, Failure, type FailureReason } from '../runtime/failure';
+import type { Sha256 } from '../storage/database';
+import type { Song } from '../storage/records';
+import { writeFailure } from '../storage/write-failure';
+import { arrivalOf, type Arrival } from './arrival';
+import { restore, type BackedUp, type Restored } from './backup';
+import { MANIFEST_NAME, readManifest, type Manifest } from './backup-manifest';
+import { collectionsOf, pathOf, type Collection } from './collections';
+import type { ImportSummary, IncomingFile } from './importer';
+import type { Pace } from './pacer';
+import { timestamp } from './timestamp';
+
+/** Files are stored in batches, as each commit waits for the disk. Two fill a page of songs. */
+const BATCH_FILES = 64;
+const BATCH_BYTES = 2 * 1024 * 1024;
+
+export interface ImportControl {
+  readonly signal: AbortSignal;
+  readonly pace: Pace;
+  onProgress(done: number, total: number): void;
+}
+
+/** One run of the importer, from the files handed in to their summary. */
+export class ImportJob {
+  private readonly importedAt = timestamp();
+  private readonly imported: Song[] = [];
+  private readonly refused: { name: string; reason: FailureReason }[] = [];
+  private alreadyThere = 0;
+  private restored?: Restored;
+
+  private readonly manifests: Manifest[] = [];
+  /** What backups say of their songs, matched by content, so that renamed files do no harm. */
+  private readonly backedUp = new Map<string, Song>();
+  /** Lists wait until all their songs could be stored, so that a second try restores them exactly. */
+  private restoreHeldUpBy?: FailureReason;
+  private readonly batch = new Map<string, Arrival & { name: string }>();
+  private batchBytes = 0;
+
+  constructor(
+    private readonly library: BackedUp,
+    private readonly sha256: Sha256,
+    private readonly control: ImportControl,
+  ) {}
+
+  async run(incoming: readonly IncomingFile[]): Promise<ImportSummary> {
+    let cancelled = false;
+    try {
+      await this.takeAll(incoming);
+    } catch (error) {
+      cancelled = this.control.signal.aborted;
+      this.refuse(incoming[0]?.name ?? '', asFailure(error, 'file-unreadable').reason);
+      await this.storeBatch();
+    }
+    const { imported, alreadyThere, refused, restored } = this;
+    return { imported, alreadyThere, refused, cancelled, ...(restored && { restored }) };
+  }
+
+  /** Throws once the import is cancelled, which ends whatever step is under way. */
+  private readonly pace: Pace = async () => {
+    await this.control.pace();
+    if (this.control.signal.aborted) throw new Error('Cancelled');
+  };
+
+  /** A file that a cancel cut short is not at fault. */
+  private readonly refuse = (name: string, reason: FailureReason): void => {
+    if (!this.control.signal.aborted) this.refused.push({ name, reason });
+  };
+
+  private async takeAll(incoming: readonly IncomingFile[]): Promise<void> {
+    const collections: Collection[] = [];
+    for (const collection of await collectionsOf(incoming, this.pace, this.refuse)) {
+      collections.push(await this.withoutManifests(collection));
+    }
+    const files = collections.flat();
+    for (const [done, file] of files.entries()) {
+      this.control.onProgress(done, files.length);
+      await this.pace();
+      await this.take(file);
+    }
+    await this.pace();
+    await this.storeBatch();
+    this.control.onProgress(files.length, files.length);
+    for (const manifest of this.manifests) await this.restore(manifest);
+  }
+
+  private async withoutManifests(collection: Collection): Promise<Collection> {
+    for (const file of collection.filter(({ name }) => name === MANIFEST_NAME)) {
+      try {
+        const { manifest, damaged } = await readManifest(file, this.pace);
+        if (damaged) this.refuse(file.name, 'backup-damaged');
+        for (const song of manifest.imports) this.backedUp.set(song.id, song);
+        this.manifests.push(manifest);
+      } catch (error) {
+        const tooNew = asFailure(error, 'backup-damaged').reason === 'backup-too-new';
+        this.refuse(file.name, tooNew ? 'backup-too-new' : 'backup-damaged');
+        // Taken in now, its songs would count as duplicates later and never get their titles.
+        if (tooNew) return [];
+      }
+    }
+    return collection.filter(({ name }) => name !== MANIFEST_NAME);
+  }
+
+  private async take(file: IncomingFile): Promise<void> {
+    try {
+      const { song, bytes } = await arrivalOf(file, this.importedAt, this.sha256, this.pace);
+      if (this.batch.has(song.id)) {
+        this.alreadyThere++;
+        return;
+      }
+      const { durationMs, fileSizeBytes, sha256, artwork } = song;
+      const named = {
+        ...(this.backedUp.get(song.id) ?? song),
+        durationMs,
+        fileSizeBytes,
+        sha256,
+        artwork,
+      };
+      this.batch.set(song.id, { song: named, bytes, name: pathOf(file) });
+      this.batchBytes += bytes.length;
+    } catch (error) {
+      this.refuse(pathOf(file), asFailure(error, 'file-unreadable').reason);
+    } finally {
+      file.dispose?.();
+    }
+    if (this.batch.size >= BATCH_FILES || this.batchBytes >= BATCH_BYTES) await this.storeBatch();
+  }
+
+  private async storeBatch(): Promise<void> {
+    const arrivals = [...this.batch.values()];
+    this.batch.clear();
+    this.batchBytes = 0;
+    const refusals = await this.library.imports.add(arrivals);
+    for (const { song, name } of arrivals) {
+      const reason = refusals.get(song.id);
+      if (reason === 'already-imported') this.alreadyThere++;
+      else if (!reason) this.imported.push(this.library.saved.get(song.id) ?? song);
+      else {
+        this.refused.push({ name, reason });
+        if (this.backedUp.has(song.id)) this.restoreHeldUpBy = reason;
+      }
+    }
+  }
+
+  private async restore(manifest: Manifest): Promise<void> {
+    try {
+      if (this.restoreHeldUpBy) throw new Failure(this.restoreHeldUpBy);
+      const added = await restore(this.library, manifest);
+      this.restored = {
+        playlists: added.playlists + (this.restored?.playlists ?? 0),
+        favorites: added.favorites + (this.restored?.favorites ?? 0),
+        instruments: added.instruments + (this.restored?.instruments ?? 0),
+      };
+    } catch (error) {
+      this.refused.push({ name: MANIFEST_NAME, reason: writeFailure(error).reason });
+    }
+  }
+}

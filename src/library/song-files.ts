@@ -1,0 +1,34 @@
+import type { Sha256 } from '../storage/database';
+import { asFailure } from '../runtime/failure';
+import type { FileStore } from '../storage/file-store';
+import type { Song } from '../storage/records';
+import type { SavedSongs } from './saved-songs';
+import type { Songs } from './songs';
+
+/** What imports and downloads are built on. */
+export interface SongFiles {
+  readonly files: FileStore;
+  readonly sha256: Sha256;
+  readonly saved: SavedSongs;
+  readonly songs: Songs;
+}
+
+/** Undefined if the song's file is gone, or no longer has the song's hash. */
+export async function verifiedBytes(
+  { files, sha256 }: SongFiles,
+  song: Song,
+): Promise<Uint8Array | undefined> {
+  try {
+    const bytes = song.fileUri === undefined ? undefined : await files.read(song.fileUri);
+    return bytes && (await sha256(bytes)) === song.sha256 ? bytes : undefined;
+  } catch (error) {
+    throw asFailure(error, 'file-unreadable');
+  }
+}
+
+/** How the files in `folder` and the records of `songs` fail to pair up. */
+export async function unpaired(files: FileStore, folder: string, songs: readonly Song[]) {
+  const strayPaths = new Set(await files.list(folder));
+  const fileless = songs.filter(({ fileUri }) => fileUri && !strayPaths.delete(fileUri));
+  return { strayPaths, filelessIds: fileless.map(({ id }) => id) };
+}

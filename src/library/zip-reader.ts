@@ -1,0 +1,195 @@
+import { buf as crc32 } from 'crc-32';
+import { Inflate, strFromU8 } from 'fflate';
+import { asFailure, Failure } from '../runtime/failure';
+import type { IncomingFile } from './importer';
+import type { Pace } from './pacer';
+
+// fflate reads a zip's directory only with the whole zip in memory, so this reads it by ranges.
+// The layouts are those of PKWARE's APPNOTE.TXT, section 4.3.
+
+const FILE_HEADER = { signature: 0x04034b50, bytes: 30 };
+const DIRECTORY_HEADER = { signature: 0x02014b50, bytes: 46 };
+const END_RECORD = { signature: 0x06054b50, bytes: 22 };
+const ZIP64_LOCATOR = { signature: 0x07064b50, bytes: 20 };
+const ZIP64_END_RECORD = { signature: 0x06064b50, bytes: 56 };
+const LONGEST_COMMENT_BYTES = 0xffff;
+const SEE_ZIP64 = 0xffffffff;
+const ZIP64_FIELD = 0x0001;
+const UNICODE_PATH_FIELD = 0x7075;
+const ENCRYPTED_FLAG = 0x0001;
+const UTF8_FLAG = 0x0800;
+/** Unix and macOS, whose tools write names in UTF-8 and do not always set the flag. */
+const UNIX_SYSTEMS = [3, 19];
+const STORED = 0;
+const DEFLATED = 8;
+
+const READ_AHEAD_BYTES = 512 * 1024;
+/** Deflate can grow a thousandfold, so this much is at most 4 MB of work. */
+const STEP_BYTES = 4096;
+/** Twice the largest block that gives no output until its end. */
+const LONGEST_SILENCE_BYTES = 128 * 1024;
+
+export interface ZipEntry {
+  readonly path: string;
+  readonly fromUnix: boolean;
+  /** As claimed. Unpacking stops there, and fails unless the content is exactly that long. */
+  readonly sizeBytes: number;
+  readonly packedBytes: number;
+  readonly offset: number;
+  readonly flags: number;
+  readonly method: number;
+  readonly crc: number;
+}
+
+const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+const uint16 = (view: DataView, at: number): number => view.getUint16(at, true);
+const uint32 = (view: DataView, at: number): number => view.getUint32(at, true);
+const uint64 = (view: DataView, at: number) => uint32(view, at) + uint32(view, at + 4) * 2 ** 32;
+
+function extraField(fields: Uint8Array, id: number): Uint8Array | undefined {
+  const view = viewOf(fields);
+  for (let at = 0; at + 4 <= fields.length; at += 4 + uint16(view, at + 2)) {
+    if (uint16(view, at) === id) return fields.subarray(at + 4, at + 4 + uint16(view, at + 2));
+  }
+  return undefined;
+}
+
+function entryOf(header: DataView, name: Uint8Array, fields: Uint8Array): ZipEntry {
+  const flags = uint16(header, 8);
+  const unicodeName = extraField(fields, UNICODE_PATH_FIELD)?.subarray(5);
+  const fromUnix = UNIX_SYSTEMS.includes(header.getUint8(5));
+  const isUtf8 = fromUnix || (flags & UTF8_FLAG) !== 0;
+  let wideValues = 0;
+  const wide = (value: number): number =>
+    value === SEE_ZIP64
+      ? uint64(viewOf(extraField(fields, ZIP64_FIELD)!), 8 * wideValues++)
+      : value;
+  return {
+    path: unicodeName?.length ? strFromU8(unicodeName) : strFromU8(name, !isUtf8),
+    fromUnix,
+    // In the order in which the Zip64 field holds them.
+    sizeBytes: wide(uint32(header, 24)),
+    packedBytes: wide(uint32(header, 20)),
+    offset: wide(uint32(header, 42)),
+    flags,
+    method: uint16(header, 10),
+    crc: header.getInt32(16, true),
+  };
+}
+
+const damaged = (error?: unknown): Failure => asFailure(error, 'zip-damaged');
+
+/** Every method rejects with a `Failure`. */
+export class ZipReader {
+  private window: { start: number; bytes: Uint8Array } | undefined;
+
+  constructor(
+    private readonly file: IncomingFile,
+    private readonly pace: Pace,
+  ) {}
+
+  /** The name of the file that the zip opens with. Undefined if it does not begin as a zip. */
+  async firstPath(): Promise<string | undefined> {
+    if (this.file.sizeBytes < FILE_HEADER.bytes) return undefined;
+    const header = viewOf(await this.bytesAt(0, FILE_HEADER.bytes));
+    if (uint32(header, 0) !== FILE_HEADER.signature) return undefined;
+    return strFromU8(await this.bytesAt(FILE_HEADER.bytes, uint16(header, 26)));
+  }
+
+  /** Goes by the directory's real bytes, not by the count that it claims. `visit` may throw. */
+  async forEachEntry(visit: (entry: ZipEntry) => void): Promise<void> {
+    try {
+      const { start, length } = await this.findDirectory();
+      for (let at = start; at < start + length;) {
+        const header = await this.recordAt(at, DIRECTORY_HEADER);
+        const nameBytes = uint16(header, 28);
+        const rest = await this.bytesAt(at + header.byteLength, nameBytes + uint16(header, 30));
+        visit(entryOf(header, rest.subarray(0, nameBytes), rest.subarray(nameBytes)));
+        at += header.byteLength + rest.length + uint16(header, 32);
+        await this.pace();
+      }
+    } catch (error) {
+      throw damaged(error);
+    }
+  }
+
+  /** Check `entry.sizeBytes` first: that much memory is set aside. */
+  async unpack(entry: ZipEntry): Promise<Uint8Array> {
+    if (entry.flags & ENCRYPTED_FLAG) throw new Failure('zip-encrypted');
+    if (entry.method !== STORED && entry.method !== DEFLATED) throw new Failure('zip-method');
+    const content = new Uint8Array(entry.sizeBytes);
+    let filledBytes = 0;
+    let silentBytes = 0;
+    let crc = 0;
+    const take = (piece: Uint8Array): void => {
+      if (filledBytes + piece.length > content.length) throw damaged();
+      content.set(piece, filledBytes);
+      filledBytes += piece.length;
+      if (piece.length > 0) silentBytes = 0;
+      crc = crc32(piece, crc);
+    };
+    const decoder = entry.method === STORED ? { push: take } : new Inflate(take);
+
+    try {
+      const header = await this.recordAt(entry.offset, FILE_HEADER);
+      const start = entry.offset + header.byteLength + uint16(header, 26) + uint16(header, 28);
+      const end = start + entry.packedBytes;
+      for (let at = start; at < end && silentBytes < LONGEST_SILENCE_BYTES; at += STEP_BYTES) {
+        silentBytes += STEP_BYTES;
+        decoder.push(
+          await this.bytesAt(at, Math.min(STEP_BYTES, end - at)),
+          at + STEP_BYTES >= end,
+        );
+        await this.pace();
+      }
+    } catch (error) {
+      throw damaged(error);
+    }
+    if (filledBytes !== content.length || crc !== entry.crc) throw damaged();
+    return content;
+  }
+
+  /** Lets go of what was read ahead. The reader still works afterwards. */
+  release(): void {
+    this.window = undefined;
+  }
+
+  private async findDirectory(): Promise<{ start: number; length: number }> {
+    const longestTail = ZIP64_LOCATOR.bytes + END_RECORD.bytes + LONGEST_COMMENT_BYTES;
+    const tailBytes = Math.min(this.file.sizeBytes, longestTail);
+    const tail = viewOf(await this.bytesAt(this.file.sizeBytes - tailBytes, tailBytes));
+    let at = tailBytes - END_RECORD.bytes;
+    while (at >= 0 && uint32(tail, at) !== END_RECORD.signature) at--;
+    if (at < 0) throw damaged();
+
+    const locatorAt = at - ZIP64_LOCATOR.bytes;
+    if (locatorAt < 0 || uint32(tail, locatorAt) !== ZIP64_LOCATOR.signature) {
+      return { start: uint32(tail, at + 16), length: uint32(tail, at + 12) };
+    }
+    const record = await this.recordAt(uint64(tail, locatorAt + 8), ZIP64_END_RECORD);
+    return { start: uint64(record, 48), length: uint64(record, 40) };
+  }
+
+  private async recordAt(
+    start: number,
+    { signature, bytes }: typeof FILE_HEADER,
+  ): Promise<DataView> {
+    const record = viewOf(await this.bytesAt(start, bytes));
+    if (uint32(record, 0) !== signature) throw damaged();
+    return record;
+  }
+
+  private async bytesAt(start: number, length: number): Promise<Uint8Array> {
+    if (start + length > this.file.sizeBytes) throw damaged();
+    let { window } = this;
+    if (!window || start < window.start || start + length > window.start + window.bytes.length) {
+      const end = Math.min(start + Math.max(length, READ_AHEAD_BYTES), this.file.sizeBytes);
+      const bytes = await this.file.read(start, end).catch((error: unknown) => {
+        throw asFailure(error, 'file-unreadable');
+      });
+      if (bytes.length < length) throw damaged();
+      window = this.window = { start, bytes };
+    }
+    return window.bytes.subarray(start - window.start, start - window.start + length);
+  }
+}

@@ -1,0 +1,88 @@
+import { Dexie } from 'dexie';
+import { DOWNLOADS_FOLDER, IMPORTS_FOLDER, type FileStore } from '../../storage/file-store';
+import { writeFailure } from '../../storage/write-failure';
+
+/** IndexedDB copies a value on the main thread, so a sound pack in one piece would delay notes. */
+const PART_BYTES = 1024 * 1024;
+
+interface StoredFile {
+  readonly sizeBytes: number;
+  /** The rest, if any, is in `parts`, by path and offset. */
+  readonly firstPart: Uint8Array;
+}
+
+/** Files in IndexedDB. */
+export function browserFiles(): FileStore {
+  const database = new Dexie('files', { chromeTransactionDurability: 'strict', cache: 'disabled' });
+  database.version(1).stores({ files: '', parts: '' });
+  const files = database.table<StoredFile, string>('files');
+  const parts = database.table<Uint8Array, [string, number]>('parts');
+
+  async function store(path: string, bytes: Uint8Array | undefined): Promise<void> {
+    await parts.where(':id').between([path, 0], [path, Infinity]).delete();
+    if (!bytes) return files.delete(path);
+    // A copy, since storing a view would store the whole buffer behind it.
+    const partAt = (offset: number) => new Uint8Array(bytes.subarray(offset, offset + PART_BYTES));
+    await files.put({ sizeBytes: bytes.length, firstPart: partAt(0) }, path);
+    for (let offset = PART_BYTES; offset < bytes.length; offset += PART_BYTES) {
+      await parts.put(partAt(offset), [path, offset]);
+    }
+  }
+
+  // Changes asked for together share a transaction, and so one wait for the disk.
+  let batch: { changes: Map<string, Uint8Array | undefined>; done: Promise<void> } | undefined;
+
+  async function commit(): Promise<void> {
+    const changes = [...batch!.changes];
+    batch = undefined;
+    try {
+      await database.transaction('rw', files, parts, async () => {
+        await Promise.all(changes.map(([path, bytes]) => store(path, bytes)));
+      });
+    } catch (error) {
+      throw writeFailure(error);
+    }
+  }
+
+  function change(path: string, bytes: Uint8Array | undefined): Promise<void> {
+    batch ??= { changes: new Map(), done: Promise.resolve().then(commit) };
+    batch.changes.set(path, bytes);
+    return batch.done;
+  }
+
+  // Firefox puts the question to the listener, so it waits until they have music to lose.
+  let askedToPersist = false;
+  function askToPersist(path: string): void {
+    const isMusic = [IMPORTS_FOLDER, DOWNLOADS_FOLDER].some((folder) => path.startsWith(folder));
+    if (askedToPersist || !isMusic) return;
+    askedToPersist = true;
+    void Promise.allSettled([navigator.storage.persist()]);
+  }
+
+  return {
+    read: (path) =>
+      database.transaction('r', files, parts, async () => {
+        const file = await files.get(path);
+        if (!file || file.sizeBytes === file.firstPart.length) return file?.firstPart;
+        const bytes = new Uint8Array(file.sizeBytes);
+        bytes.set(file.firstPart);
+        for (let offset = file.firstPart.length; offset < bytes.length;) {
+          const part = (await parts.get([path, offset]))!;
+          bytes.set(part, offset);
+          offset += part.length;
+        }
+        return bytes;
+      }),
+    write(path, bytes) {
+      askToPersist(path);
+      return change(path, bytes);
+    },
+    remove: (path) => change(path, undefined),
+    list: (folder) => files.where(':id').startsWith(`${folder}/`).primaryKeys(),
+    async freeBytes() {
+      // Safari has `estimate` from version 17. Before that, a full disk shows when a write fails.
+      const { quota = Infinity, usage = 0 } = (await navigator.storage.estimate?.()) ?? {};
+      return Math.max(0, quota - usage);
+    },
+  };
+}

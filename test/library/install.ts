@@ -1,0 +1,148 @@
+import { zipSync } from 'fflate';
+import { expect } from 'vitest';
+import { ManualClock } from '../../dev/simulation/manual-clock';
+import { openCatalog } from '../../src/catalog/open-catalog';
+import { openLibrary } from '../../src/library/open-library';
+import { DEFAULT_PROFILE } from '../../src/music/profile';
+import { openDatabase } from '../../src/storage/open-database';
+import { FakeCatalogClient } from '../support/fake-catalog-client';
+import { memoryDatabase } from '../support/memory-database';
+import { MemoryFileStore, sha256 } from '../support/memory-file-store';
+import { midiFile, note, trackName } from '../support/midi-file';
+
+/** Each number gives a different file. */
+export const tune = (number, title) =>
+  midiFile(title ? trackName(title) : [], note('C4', { forMs: 500 + number }));
+
+export const incoming = (name, bytes, fields = {}) => ({
+  name,
+  sizeBytes: bytes.length,
+  read: async (start, end) => bytes.slice(start, end),
+  ...fields,
+});
+
+export const zipOf = (contents, options) => incoming('music.zip', zipSync(contents, options));
+
+export async function bytesOf(outgoing) {
+  const pieces = [];
+  await outgoing.writeTo((bytes) => pieces.push(bytes));
+  return new Uint8Array(Buffer.concat(pieces));
+}
+
+export const failure = (reason) => expect.objectContaining({ reason });
+
+export const PIANO = {
+  id: 'usb-1',
+  name: 'Upright',
+  transport: 'usb',
+  lastConnectedAt: '2027-01-01T10:00:00.000Z',
+  pianoVolumePct: 60,
+  profile: { ...DEFAULT_PROFILE, softest: 25 },
+  channelsUsed: [0],
+};
+
+/** One device's storage, on which the library can be launched again and again. */
+export class Install {
+  clock = new ManualClock();
+  backend = new FakeCatalogClient(this.clock);
+  files = new MemoryFileStore();
+  storage = memoryDatabase().storage;
+  /** Called before each write to a file or a table. It may throw, or hold the write back. */
+  beforeWrite = () => undefined;
+
+  async launch() {
+    this.catalog?.close();
+    const { clock, backend } = this;
+    const files = this.#watched(this.files, ['write', 'remove'], (path) => path);
+    const storage = {
+      ...this.storage,
+      createStorageInstance: async (params) =>
+        this.#watched(
+          await this.storage.createStorageInstance(params),
+          ['bulkWrite'],
+          () => params.collectionName,
+        ),
+    };
+    const database = await openDatabase({ storage, sha256 });
+    const catalog = await openCatalog({ catalogClient: backend, files: this.files, sha256, clock });
+    await catalog.refresh();
+    let devices = await database.devices.all();
+    const instruments = {
+      all: () => devices,
+      async merge(others) {
+        const added = others.filter(({ id }) => !devices.some((device) => device.id === id));
+        await database.devices.put(added);
+        devices = devices.concat(added);
+        return added.length;
+      },
+    };
+    const opened = await openLibrary({ database, files, sha256, catalog, clock, instruments });
+    while (!opened.library.changes.getState().loaded) await new Promise(setImmediate);
+    return Object.assign(this, opened, { database, catalog, instruments });
+  }
+
+  #watched(target, methods, describe) {
+    return new Proxy(target, {
+      get: (_, name) =>
+        methods.includes(name)
+          ? async (...args) => {
+              await this.beforeWrite(describe(...args));
+              return target[name](...args);
+            }
+          : target[name],
+    });
+  }
+
+  import(...files) {
+    return this.importer.importFiles(files);
+  }
+
+  /** Imports a song for each title, and returns their ids. */
+  async importTitles(...titles) {
+    const known = this.titles().length;
+    const files = titles.map((title, at) => incoming(`${title}.mid`, tune(known + at)));
+    return (await this.import(...files)).imported.map(({ id }) => id);
+  }
+
+  async backup() {
+    return incoming('backup.zip', await bytesOf(this.exports.backup()));
+  }
+
+  titles(ids = this.library.myMidiWithin('title', '')) {
+    return ids.map((id) => this.library.song(id).title);
+  }
+
+  /** All that a backup is to carry. */
+  async contents() {
+    const { library } = this;
+    return {
+      songs: library.myMidiWithin('date-added', '').map((id) => library.song(id)),
+      files: (await this.files.list('imports')).sort().map((path) => this.files.contents.get(path)),
+      playlists: library.playlists.all(),
+      favorites: library.favorites.songIds(),
+      adjustments: await this.database.adjustments.all(),
+      instruments: this.instruments.all(),
+    };
+  }
+}
+
+export const launched = () => new Install().launch();
+
+/** Has songs in folders, a download, and something in every list. */
+export async function livedIn(install = new Install()) {
+  install.backend.addPiece('study', tune(900), { title: 'Study in C', composer: 'A. Tester' });
+  install.backend.addPiece('waltz', tune(901), { title: 'Waltz', composer: 'A. Tester' });
+  const { library, database, instruments } = await install.launch();
+  const [air] = await install.importTitles('Air');
+  const zip = zipOf({ 'Rags/Slow/Étude 🎹.mid': tune(1), 'Rags/b.mid': tune(2, 'Two-Step') });
+  const [etude, twoStep] = (await install.import(zip)).imported.map(({ id }) => id);
+  await library.renameSong(twoStep, 'Two-Step "in F"');
+  await library.fetch('catalog-study');
+  await library.playlists.create('Evening', [air, 'catalog-study', etude, air]);
+  await library.playlists.create('Morning', [twoStep, air]);
+  for (const id of [air, 'catalog-waltz', etude]) await library.favorites.set(id, true);
+  for (const id of [air, 'catalog-study', air]) await library.history.record(id, 'usb');
+  await database.adjustments.put([{ id: air, tempoPct: 80, transpose: -2, mutedParts: [1] }]);
+  await instruments.merge([PIANO]);
+  return Object.assign(install, { air, etude, twoStep });
+}

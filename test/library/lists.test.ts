@@ -1,0 +1,141 @@
+import { describe, expect, test } from 'vitest';
+import { failure, incoming, launched, livedIn, tune } from './install';
+import { expectWhole } from './whole';
+
+describe('My MIDI', () => {
+  test('sorts by title as people would, or newest first, across renames and relaunches', async () => {
+    const install = await launched();
+    const [, , zebra] = await install.importTitles('No. 10', 'no. 2', 'Zebra');
+    await install.importTitles('Waltz', 'Étude');
+    expect(install.titles()).toEqual(['Étude', 'no. 2', 'No. 10', 'Waltz', 'Zebra']);
+    await install.library.renameSong(zebra, '  Air ');
+    const orders = () =>
+      ['title', 'date-added'].map((order) =>
+        install.titles(install.library.myMidi(order, '').songIds),
+      );
+    const expected = [
+      ['Air', 'Étude', 'no. 2', 'No. 10', 'Waltz'],
+      ['Étude', 'Waltz', 'Air', 'no. 2', 'No. 10'],
+    ];
+    expect(orders()).toEqual(expected);
+    await install.launch();
+    expect(orders()).toEqual(expected);
+  });
+
+  test('deleting a song takes it out of everything', async () => {
+    const install = await livedIn();
+    const { library, air, etude, twoStep } = install;
+    await library.deleteSong(air);
+    expect(library.song(air)).toBeUndefined();
+    expect(library.playlists.all().map(({ songIds }) => songIds)).toEqual([
+      ['catalog-study', etude],
+      [twoStep],
+    ]);
+    expect(library.favorites.songIds()).toEqual([etude, 'catalog-waltz']);
+    expect(library.history.plays()).toMatchObject([{ songId: 'catalog-study' }]);
+    await expectWhole(install);
+  });
+
+  test('commands that race a delete leave a whole library', async () => {
+    const install = await livedIn();
+    const { library, air, twoStep } = install;
+    await Promise.allSettled([
+      library.deleteSong(twoStep),
+      library.favorites.set(twoStep, true),
+      library.playlists.create('Late', [twoStep]),
+      library.renameSong(twoStep, 'Late'),
+      library.history.record(twoStep, 'builtin'),
+      library.deleteSong(air),
+      install.import(incoming('Air.mid', tune(0))),
+    ]);
+    await expectWhole(await install.launch());
+    expect(install.titles()).toEqual(['Air', 'Étude 🎹']);
+  });
+});
+
+describe('playlists', () => {
+  test('take a song twice, reorder, remove with Undo, and are there after a relaunch', async () => {
+    const install = await launched();
+    const [a, b] = await install.importTitles('A', 'B');
+    const { playlists } = install.library;
+    const { id } = await playlists.create(' Evening ', [a, b]);
+    await playlists.add(id, a);
+    const moving = playlists.move(id, 1, 2);
+    expect(playlists.all()[0].songIds).toEqual([a, a, b]);
+    await moving;
+    const undo = await playlists.removeAt(id, 1);
+    expect(playlists.all()[0].songIds).toEqual([a, b]);
+    await undo();
+    await playlists.delete((await playlists.create('Brief')).id);
+    expect((await install.launch()).library.playlists.all()).toMatchObject([
+      { name: 'Evening', songIds: [a, a, b] },
+    ]);
+  });
+
+  test.each(['', '   ', 'x'.repeat(61)])('cannot be named %j', async (name) => {
+    const { library } = await launched();
+    await expect(library.playlists.create(name)).rejects.toEqual(failure('invalid-name'));
+  });
+});
+
+test('history keeps the last 100 plays, newest first, until it is cleared', async () => {
+  const install = await launched();
+  const [a, b] = await install.importTitles('A', 'B');
+  for (let play = 0; play < 100; play++) await install.library.history.record(a, 'builtin');
+  await install.library.history.record(b, 'usb');
+  const { library } = await install.launch();
+  expect(library.history.plays()).toHaveLength(100);
+  expect(library.history.plays()[0]).toMatchObject({
+    songId: b,
+    outputKind: 'usb',
+    playedAt: library.song(b).lastPlayedAt,
+  });
+  await library.history.clear();
+  expect((await install.launch()).library.history.plays()).toEqual([]);
+});
+
+test('a command that cannot be saved says so and changes nothing', async () => {
+  const install = await livedIn();
+  const { library, air, twoStep } = install;
+  const { id } = library.playlists.all()[0];
+  const before = await install.contents();
+  install.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
+  const outcomes = await Promise.allSettled([
+    library.renameSong(air, 'Other'),
+    library.deleteSong(air),
+    library.favorites.set(air, false),
+    library.favorites.set(twoStep, true),
+    library.playlists.create('Other'),
+    library.playlists.rename(id, 'Other'),
+    library.playlists.add(id, air),
+    library.playlists.move(id, 0, 1),
+    library.playlists.removeAt(id, 0),
+    library.playlists.delete(id),
+    library.history.record(air, 'usb'),
+    library.history.clear(),
+    library.clearDownloads(),
+  ]);
+  for (const { reason } of outcomes) expect(reason).toEqual(failure('not-enough-storage'));
+  expect(await install.contents()).toEqual(before);
+  expect(library.history.plays()).toHaveLength(3);
+});
+
+test('readers return the same objects until what they describe changes', async () => {
+  const { library, air, twoStep } = await livedIn();
+  const read = () => [
+    library.song(air),
+    library.song('catalog-waltz'),
+    library.genres(),
+    library.downloaded(),
+    library.myMidi('date-added', 'Rags'),
+    library.myMidiWithin('title', ''),
+    library.playlists.all(),
+  ];
+  const before = read();
+  const { revision } = library.changes.getState();
+  await library.favorites.set(twoStep, true);
+  await library.history.record(twoStep, 'builtin');
+  await library.fetch(air);
+  read().forEach((answer, at) => expect(answer).toBe(before[at]));
+  expect(library.changes.getState().revision).toBeGreaterThan(revision);
+});

@@ -1,0 +1,207 @@
+import fc from 'fast-check';
+import { strToU8, zipSync } from 'fflate';
+import { expect, test, vi } from 'vitest';
+import { MANIFEST_NAME } from '../../src/library/backup-manifest';
+import { collectionsOf, MAX_ZIP_BYTES, MAX_ZIP_FILES } from '../../src/library/collections';
+import { MAX_FILE_BYTES } from '../../src/music/read-score';
+import { seeded } from '../support/seeded';
+import { damage } from './damage';
+import { incoming, launched, tune, zipOf } from './install';
+
+const DIRECTORY_HEADER = 'PK\x01\x02';
+
+/** A zip in which `edit` has changed each header of the directory. */
+function edited(contents, edit) {
+  const zip = Buffer.from(zipSync(contents));
+  for (
+    let at = zip.indexOf(DIRECTORY_HEADER);
+    at >= 0;
+    at = zip.indexOf(DIRECTORY_HEADER, at + 1)
+  ) {
+    edit(zip.subarray(at));
+  }
+  return incoming('music.zip', new Uint8Array(zip));
+}
+
+const numbered = (count, content) =>
+  Object.fromEntries(Array.from({ length: count }, (_, at) => [`${at}.mid`, content(at)]));
+
+async function opened(file) {
+  const reasons = [];
+  const collections = await collectionsOf(
+    [file],
+    async () => undefined,
+    (_, reason) => reasons.push(reason),
+  );
+  return { files: collections.flat(), reasons };
+}
+
+test('folders are kept, and other files and macOS litter are passed over quietly', async () => {
+  const install = await launched();
+  const summary = await install.import(
+    zipOf({
+      'Top.MID': tune(0),
+      Joplin: {
+        'Rag.mid': tune(1),
+        'Bad.mid': strToU8('no'),
+        Late: { 'Waltz.kar': [tune(2), { level: 0 }] },
+      },
+      'Joplin\\Windows.mid': tune(3),
+      'Joplin/notes.txt': strToU8('hello'),
+      'Joplin/.DS_Store': strToU8('x'),
+      'Joplin/._Rag.mid': strToU8('x'),
+      '__MACOSX/Joplin/._Rag.mid': strToU8('x'),
+      'More.zip': zipSync({ 'a.mid': tune(4) }),
+    }),
+  );
+  expect(summary.refused).toEqual([
+    { name: 'More.zip', reason: 'zip-in-zip' },
+    { name: 'Joplin/Bad.mid', reason: 'not-midi' },
+  ]);
+  const { library } = install;
+  expect(library.myMidi('title', '').folders).toEqual([
+    { name: 'Joplin', path: 'Joplin', songCount: 3 },
+  ]);
+  const joplin = library.myMidi('title', 'Joplin');
+  expect(joplin.folders).toEqual([{ name: 'Late', path: 'Joplin/Late', songCount: 1 }]);
+  expect(install.titles(joplin.songIds)).toEqual(['Rag', 'Windows']);
+  expect(install.titles(library.myMidiWithin('title', 'Joplin'))).toEqual([
+    'Rag',
+    'Waltz',
+    'Windows',
+  ]);
+});
+
+test('a dropped folder is treated as a zip is, and a zip in it is opened', async () => {
+  const install = await launched();
+  const { imported, refused } = await install.import(
+    incoming('a.mid', tune(1), { folder: 'Mine/Old' }),
+    incoming('cover.jpg', strToU8('x'), { folder: 'Mine' }),
+    { ...zipOf({ 'In/b.mid': tune(2) }), folder: 'Mine' },
+    incoming('cat.jpg', strToU8('x'), { folder: 'Photos' }),
+  );
+  expect(imported.map(({ folder }) => folder).sort()).toEqual(['Mine/In', 'Mine/Old']);
+  expect(refused).toEqual([{ name: 'Photos', reason: 'no-midi-inside' }]);
+});
+
+test('a zip with no name and a generic type is known by its bytes', async () => {
+  const file = { ...zipOf({ 'a.mid': tune(1) }), name: '', mimeType: 'application/octet-stream' };
+  expect((await opened(file)).files).toMatchObject([{ name: 'a.mid' }]);
+});
+
+test('names from macOS, which sets no UTF-8 flag and splits off accents, show as typed', async () => {
+  const install = await launched();
+  const fromMac = edited({ ['Dvořák/Étude.mid'.normalize('NFD')]: tune(1) }, (header) => {
+    header[5] = 3;
+    header.writeUInt16LE(0, 8);
+  });
+  expect((await install.import(fromMac)).imported).toMatchObject([
+    { title: 'Étude', folder: 'Dvořák' },
+  ]);
+});
+
+test('a Unicode name beside a legacy one is the one used', async () => {
+  const extra = { 0x7075: new Uint8Array([1, 0, 0, 0, 0, ...strToU8('Вальс.mid')]) };
+  const { files } = await opened(zipOf({ '_____.mid': [tune(1), { extra }] }));
+  expect(files).toMatchObject([{ name: 'Вальс.mid' }]);
+});
+
+test('sizes in a Zip64 field are read', async () => {
+  const sizes = Buffer.alloc(16);
+  sizes.writeUInt32LE(tune(1).length, 0);
+  sizes.writeUInt32LE(tune(1).length, 8);
+  const zip = edited({ 'a.mid': [tune(1), { level: 0, extra: { 2: sizes } }] }, (header) => {
+    header.fill(0xff, 20, 28).writeUInt16LE(1, 46 + 'a.mid'.length);
+  });
+  const [file] = (await opened(zip)).files;
+  expect(await file.read(0, file.sizeBytes)).toEqual(tune(1));
+});
+
+const ONE = { 'a.mid': tune(1) };
+
+test.each([
+  ['a password', edited(ONE, (header) => (header[8] |= 1)), 'zip-encrypted'],
+  ['LZMA', edited(ONE, (header) => (header[10] = 14)), 'zip-method'],
+  ['a wrong checksum', edited(ONE, (header) => (header[16] ^= 1)), 'zip-damaged'],
+  ['its end cut off', incoming('a.zip', zipSync(ONE).slice(0, -30)), 'zip-damaged'],
+  ['no bytes', incoming('a.zip', new Uint8Array()), 'zip-damaged'],
+  ['no entries', zipOf({}), 'no-midi-inside'],
+  [
+    'a file that claims 4 GB',
+    edited(ONE, (header) => header.writeUInt32LE(4e9, 24)),
+    'file-too-large',
+  ],
+  [
+    'a file larger than it claims',
+    edited({ 'a.mid': new Uint8Array(1e6) }, (header) => header.writeUInt32LE(50, 24)),
+    'zip-damaged',
+  ],
+])('a zip with %s is refused for that', async (_, file, reason) => {
+  const install = await launched();
+  expect(await install.import(file)).toMatchObject({ imported: [], refused: [{ reason }] });
+});
+
+test('a zip is read in ranges, and about once', async () => {
+  const zip = zipOf(
+    numbered(40, () => new Uint8Array(100_000)),
+    { level: 0 },
+  );
+  const read = vi.spyOn(zip, 'read');
+  for (const file of (await opened(zip)).files) await file.read(0, file.sizeBytes);
+  const lengths = read.mock.calls.map(([start, end]) => end - start);
+  expect(Math.max(...lengths)).toBeLessThan(zip.sizeBytes / 4);
+  expect(lengths.reduce((a, b) => a + b)).toBeLessThan(1.25 * zip.sizeBytes);
+});
+
+const HEADING = { [MANIFEST_NAME]: strToU8('{"backupVersion":1}') };
+
+test('a zip past the limit on size is refused, but not a backup', async () => {
+  // The same zip lies at both ends of a gigabyte of nothing.
+  function huge(contents) {
+    const zip = zipSync(contents);
+    const sizeBytes = MAX_ZIP_BYTES + 1;
+    const byteAt = (at) => zip[at] ?? zip[at - sizeBytes + zip.length] ?? 0;
+    const read = vi.fn(async (start, end) =>
+      new Uint8Array(end - start).map((_, at) => byteAt(start + at)),
+    );
+    return { name: 'a.zip', sizeBytes, read };
+  }
+  const plain = huge(ONE);
+  expect((await opened(plain)).reasons).toEqual(['zip-too-large']);
+  expect(plain.read).toHaveBeenCalledOnce();
+  expect((await opened(huge({ ...HEADING, ...ONE }))).files).toHaveLength(2);
+});
+
+test('a zip that would unpack past the limit is refused, but not a backup', async () => {
+  const songs = numbered(205, tune);
+  const claim = (header) => header.writeUInt32LE(MAX_FILE_BYTES, 24);
+  expect((await opened(edited(songs, claim))).reasons).toEqual(['zip-too-large']);
+  expect((await opened(edited({ ...HEADING, ...songs }, claim))).reasons).toEqual([]);
+});
+
+test('a zip with too many files is refused, but not a backup', async () => {
+  const empty = new Uint8Array();
+  const backup = zipSync({ ...HEADING, ...numbered(MAX_ZIP_FILES, () => empty) }, { level: 0 });
+  expect((await opened(incoming('a.zip', backup))).files.length).toBe(MAX_ZIP_FILES + 1);
+  const firstName = 30;
+  backup[firstName]++;
+  expect((await opened(incoming('a.zip', backup))).reasons).toEqual(['zip-too-many']);
+});
+
+test('a damaged zip gives each file exactly or refuses it', async () => {
+  const songs = { 'a.mid': tune(1, 'la '.repeat(40)), 'x/b.mid': tune(2) };
+  const zip = zipSync(
+    { ...songs, 'c.mid': [tune(2), { level: 0 }] },
+    { mtime: '2027-01-01T12:00' },
+  );
+  const property = fc.asyncProperty(damage(zip), async (bytes) => {
+    for (const file of (await opened(incoming('a.zip', bytes))).files) {
+      if (file.sizeBytes > MAX_FILE_BYTES) continue;
+      await file.read(0, file.sizeBytes).then(
+        (content) => content.length > 0 && expect(Object.values(songs)).toContainEqual(content),
+        (error) => expect(error.reason).toMatch(/^zip-/),
+      );
+    }
+  });
+  await fc.assert(property, seeded(300));
+});
