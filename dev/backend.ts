@@ -5,7 +5,7 @@ import path from 'node:path';
 import compression from 'compression';
 import sirv from 'sirv';
 
-// A stand-in for publish/nginx/. One contract test holds both to the same paths and headers.
+// A stand-in for publish/nginx.conf. One contract test holds both to the same paths and headers.
 
 const BACKEND_FILE = /^\/(catalog|sounds)\//;
 const HIDDEN_FILE = /\/(\.|%2e)/i;
@@ -36,6 +36,7 @@ function setFileHeaders(response: ServerResponse, pathname: string): void {
   const extension = path.extname(pathname);
   const lasting = extension === '.pack';
   response.setHeader('Content-Type', CONTENT_TYPES[extension] ?? 'application/octet-stream');
+  response.setHeader('Accept-Ranges', 'bytes');
   response.setHeader('Cache-Control', lasting ? 'public, max-age=31536000, immutable' : 'no-cache');
 }
 

@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import { openArchive, type ArchiveOptions } from './archive';
-import { liesWithin } from './likeness';
+import { isSameMusic } from './likeness';
 import { listComposers, listPieces } from './mutopia';
 import { groupsOf, programmeOf } from './programme';
 import { readPiece, type ArchivePiece, type LeftOut } from './read-piece';
@@ -23,12 +23,9 @@ export interface Build extends Published {
   readonly leftOut: readonly LeftOut[];
 }
 
-const isSameMusic = (a: ArchivePiece, b: ArchivePiece): boolean =>
+const isTwin = (a: ArchivePiece, b: ArchivePiece): boolean =>
   a.movements.length === b.movements.length &&
-  a.movements.every(({ notes }, index) => {
-    const other = b.movements[index]!.notes;
-    return liesWithin(notes, other) && liesWithin(other, notes);
-  });
+  a.movements.every(({ notes }, index) => isSameMusic(notes, b.movements[index]!.notes));
 
 /** Reads the whole archive before it writes anything, so a failure leaves the catalog as it was. */
 export async function buildCatalog(options: BuildOptions): Promise<Build> {
@@ -60,7 +57,7 @@ export async function buildCatalog(options: BuildOptions): Promise<Build> {
     const distinct: ArchivePiece[] = [];
     for (const piece of byComposer) {
       // The older piece stays, so that a new edition never takes a published id away.
-      const twin = distinct.find((older) => isSameMusic(piece, older));
+      const twin = distinct.find((older) => isTwin(piece, older));
       if (twin) leftOut.push({ leftOut: piece.folder, reason: 'same-music', detail: twin.folder });
       else distinct.push(piece);
     }

@@ -3,7 +3,11 @@
 export const MISSPELLINGS = [
   [/\bBourr[eè]e\b/g, 'Bourrée'],
   [/\b(Etüde|Etude)/g, 'Étude'],
-  [/\bFuge\b/g, 'Fugue'],
+  [/^Fuge\b/, 'Fugue'],
+  [/^Praeludium(?= Nr| \d| \S+-Dur)/, 'Prelude'],
+  [/^(Walzer|Valse)(?= Op| \S+-(dur|moll))/i, 'Waltz'],
+  [/^Keyboard (?=Sonata)/, ''],
+  [/^Sonate I+(?=, I)/, 'Sonata'],
   [/\bKinderscenen\b/g, 'Kinderszenen'],
   [/\bLied(er)? ohne Worte\b/gi, 'Lieder ohne Worte'],
   [/\bMusicalisches\b/g, 'Musikalisches'],
@@ -19,6 +23,20 @@ export const MISSPELLINGS = [
   [/(?<=Variations - )(?=\d+$)/, 'Variation '],
   [/(?<=Folk-Dansar), (\d)\w\w part, /, ', Part $1: '],
 ] as const;
+
+/** As found in the names of files. */
+export const ABBREVIATIONS = new Map([
+  ['adag', 'Adagio'],
+  ['alleg', 'Allegro'],
+  ['alleman', 'Allemanda'],
+  ['cpebach', 'C. P. E. Bach'],
+  ['lrghetto', 'Larghetto'],
+  ['minuett', 'Minuet'],
+  ['moder', 'Moderato'],
+  ['ornam', '(ornamented)'],
+  ['prel', 'Prelude'],
+  ['sarab', 'Sarabanda'],
+]);
 
 /** By the archive's code. */
 export const COMPOSER_NAMES = new Map([
@@ -59,17 +77,25 @@ export const CORRECTIONS: Readonly<Record<string, Correction>> = {
   'BachJS/4-Partita': { title: 'Partita No. 4 in D major', movements: 'Ouverture; Allemande; Courante; Aria; Sarabande; Menuet; Gigue' },
   'BachJS/5-Partita': { title: 'Partita No. 5 in G major', movements: 'Praeambulum; Allemande; Corrente; Sarabande; Tempo di Minuetta; Passepied; Gigue' },
   'BachJS/BWV-830': { title: 'Partita No. 6 in E minor', movements: 'Toccata; Allemande; Corrente; Sarabande; Tempo di Gavotta; Gigue' },
+  'BachJS/anna-magdalena-03': { title: 'Minuet in F major' },
+  'BachJS/anna-magdalena-04': { title: 'Minuet in G major' },
+  'BachJS/anna-magdalena-05': { title: 'Minuet in G minor' },
+  'BachJS/anna-magdalena-07': { title: 'Minuet in G major' },
+  'BachJS/bwv_454': { opus: 'BWV 454' },
+  'BachJS/bwv_462': { opus: 'BWV 462' },
   'BachJS/bwv895': { title: 'Prelude and Fugue in A minor', movements: 'Prelude; Fugue' },
   'BachJS/bwv903fan': { title: 'Chromatic Fantasy and Fugue: I. Fantasy' },
   'BachJS/bwv903fug': { title: 'Chromatic Fantasy and Fugue: II. Fugue' },
   'BachJS/bwv-944-1': { title: 'Fantasia and Fugue in A minor: I. Fantasia' },
   'BachJS/bwv-944-2': { title: 'Fantasia and Fugue in A minor: II. Fugue' },
-  'BachJS/contrapunctusXVII': { title: 'Die Kunst der Fuge: Contrapunctus XVII', movements: 'Rectus; Inversus' },
+  'BachJS/contrapunctusXVII': { title: 'Die Kunst der Fuge: Contrapunctus XVII' },
   'BachJS/piano': { movements: 'Allegro; Andante; Presto' },
   ...numbered(7, (n) => [`BachJS/bwv-1006a_${n}`, { title: `Suite in E major: ${n}. ${['Prélude', 'Loure', 'Gavotte en Rondeau', 'Menuet I', 'Menuet II', 'Bourrée', 'Gigue'][n - 1]}` }]),
   'BeethovenLv/beethoven_fifth_op67': { title: 'Symphony No. 5 in C minor: I. Allegro con brio' },
   'BeethovenLv/moonlight': { movements: 'Adagio sostenuto; Allegretto; Presto agitato' },
   'BizetG/actii': { title: 'Carmen: Entr’acte' },
+  'ChopinFF/chopin-nocturne-8': { title: 'Nocturne in D-flat major', opus: 'Op. 27 No. 2' },
+  'ChopinFF/nocturne_in_e_minor': { title: 'Nocturne in E minor' },
   'ChopinFF/chopin-op23-ballade-1': { title: 'Ballade No. 1' },
   'ChopinFF/chp-op-35-4-scholz-fi': { title: 'Sonata No. 2 in B-flat minor: IV. Finale' },
   'ClementiM/clementi-op42': { title: 'The Art of Playing on the Piano Forte' },
@@ -80,6 +106,7 @@ export const CORRECTIONS: Readonly<Record<string, Correction>> = {
   'DebussyC/debussy_Arabesque_2': { title: 'Arabesque No. 2', opus: 'L. 66' },
   ...numbered(4, (n) => [`DiabelliA/diabeli.op163.s1-${n}`, { title: `Sonatina “Jugendfreuden”: ${n}` }]),
   ...numbered(4, (n) => [`DiabelliA/diabeli.op163.s2-${n}`, { title: `Sonatina “Jugendfreuden”: ${n}` }]),
+  'FieldJ/Field_Nocturne_5': { title: 'Nocturne No. 5 in B-flat major' },
   'FrobergerJJ/Suite7': { movements: 'Allemande; Gigue; Courante; Sarabande' },
   'KuhlauF/sonatine-1-allegro': { title: 'Sonatina: I. Allegro', opus: 'Op. 20 No. 1' },
   'KuhlauF/sonatine-1-andante': { title: 'Sonatina: II. Andante', opus: 'Op. 20 No. 1' },
@@ -95,4 +122,5 @@ export const CORRECTIONS: Readonly<Record<string, Correction>> = {
   'MussorgskyM/pictures-at-an-exhibition': { movements: 'Promenade; Gnomus; Promenade; The Old Castle; Promenade; Tuileries; Bydło; Promenade; Ballet of the Unhatched Chicks; Samuel Goldenberg and Schmuÿle; Promenade; The Market at Limoges; Catacombs; Cum mortuis in lingua mortua; The Hut on Fowl’s Legs (Baba Yaga); The Great Gate of Kiev' },
   'SchumannR/16-berceuse': { title: 'Albumblätter: No. 16 Schlummerlied' },
   'ScriabinA/Scriabin_prelude_op11no1': { opus: 'Op. 11 No. 1' },
+  'VerdiG/Traviata_Preludio': { title: 'La Traviata: Act I, Preludio' },
 };

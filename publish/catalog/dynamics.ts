@@ -1,7 +1,8 @@
-import { parseMidi, writeMidi } from 'midi-file';
+import { parseMidi } from 'midi-file';
 import type { MidiControllerEvent, MidiEvent, MidiNoteOnEvent } from 'midi-file';
 import { clamp } from '../../src/runtime/clamp';
 import { strikesOf, timelineOf, type Timed } from './timeline';
+import { writeMidiFile } from './write-midi-file';
 
 // LilyPond, which made the archive's files, gives each dynamic mark a level: 69 for p, 86 for mf,
 // 101 for ff. Up to version 2.12 it sent that as channel volume and struck every key at 127; since
@@ -17,6 +18,8 @@ const USUAL_VELOCITY = 64;
 const GENTLE_VELOCITY = 72;
 /** LilyPond lets a diminuendo run down to 0, but a key pressed that slowly makes no sound. */
 const SOFTEST_VELOCITY = 28;
+/** It also stays at 127 from a sforzando until the next mark. */
+const LOUDEST_VELOCITY = 100;
 
 type Strike = Timed<MidiNoteOnEvent>;
 
@@ -75,15 +78,17 @@ function velocitiesFor(strikes: readonly Strike[], volumes: readonly Mark[]): nu
   const mean = levels.reduce((sum, level) => sum + level) / levels.length;
   // A piece marked loud throughout stays louder than one with no marks.
   const scale = mean <= GENTLE_VELOCITY ? 1 : USUAL_VELOCITY / Math.min(mean, UNMARKED_LEVEL);
-  return levels.map((level) => clamp(Math.round(level * scale), SOFTEST_VELOCITY, 127));
+  return levels.map((level) =>
+    clamp(Math.round(level * scale), SOFTEST_VELOCITY, LOUDEST_VELOCITY),
+  );
 }
 
 function withoutVolume(track: readonly MidiEvent[]): MidiEvent[] {
   let carriedTicks = 0;
-  return track.flatMap((event) => {
-    const deltaTime = carriedTicks + event.deltaTime;
-    carriedTicks = isVolume(event) ? deltaTime : 0;
-    return isVolume(event) ? [] : Object.assign(event, { deltaTime });
+  return track.filter((event) => {
+    event.deltaTime += carriedTicks;
+    carriedTicks = isVolume(event) ? event.deltaTime : 0;
+    return !isVolume(event);
   });
 }
 
@@ -92,13 +97,12 @@ export function adaptDynamics(bytes: Uint8Array): Uint8Array | undefined {
   const midi = parseMidi(bytes);
   const timeline = timelineOf(midi);
   const strikes = strikesOf(timeline);
-  const volumes = timeline.flatMap(({ beat, event }) =>
-    isVolume(event) ? { beat, channel: event.channel, level: event.value } : [],
-  );
+  const volumes = timeline
+    .filter((timed): timed is Timed<MidiControllerEvent> => isVolume(timed.event))
+    .map(({ beat, event }) => ({ beat, channel: event.channel, level: event.value }));
   const velocities = velocitiesFor(strikes, volumes);
   if (strikes.every(({ event }, index) => event.velocity === velocities[index])) return undefined;
   strikes.forEach(({ event }, index) => (event.velocity = velocities[index]!));
   // An instrument that obeys channel volume would otherwise get the dynamics twice.
-  const tracks = midi.tracks.map(withoutVolume);
-  return Uint8Array.from(writeMidi({ header: midi.header, tracks }, { running: true }));
+  return writeMidiFile({ header: midi.header, tracks: midi.tracks.map(withoutVolume) });
 }

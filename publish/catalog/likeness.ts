@@ -17,14 +17,18 @@ export function notesOf(bytes: Uint8Array): Notes {
   );
 }
 
-/** True of a copy, of one player's part and of another scoring. */
+/** True of a copy, of one player's part, and of a theme that a variation only adds to. */
 export function liesWithin(part: Notes, whole: Notes): boolean {
   let spare = part.size * (1 - CONTAINED_FRACTION);
   for (const note of part) if (!whole.has(note) && --spare < 0) return false;
   return true;
 }
 
+export const isSameMusic = (a: Notes, b: Notes): boolean => liesWithin(a, b) && liesWithin(b, a);
+
 /** True of a movement and the same with its repeats played out. */
-export function opensLike(shorter: Notes, longer: Notes): boolean {
-  return [...shorter].slice(0, OPENING_NOTES).every((note) => longer.has(note));
+export function opensAlike(a: Notes, b: Notes): boolean {
+  const opens = (one: Notes, other: Notes): boolean =>
+    [...one].slice(0, OPENING_NOTES).every((note) => other.has(note));
+  return opens(a, b) && opens(b, a);
 }

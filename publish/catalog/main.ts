@@ -1,6 +1,7 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { SingleBar } from 'cli-progress';
+import { runCommand } from '../command';
 import { buildCatalog, type Build } from './build-catalog';
 import { MUTOPIA_SITE } from './mutopia';
 import { groupsOf } from './programme';
@@ -51,8 +52,4 @@ async function main(): Promise<void> {
   report(build, out);
 }
 
-main().catch((error: Error) => {
-  console.error(`${error.message}\nNothing was published.`);
-  // Other requests may still be waiting to retry.
-  process.exit(1);
-});
+runCommand(main);

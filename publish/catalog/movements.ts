@@ -2,7 +2,8 @@ import path from 'node:path';
 import { unzipSync } from 'fflate';
 import { parseMidi } from 'midi-file';
 import { sortKey } from '../../src/catalog/order';
-import { liesWithin, opensLike, type Notes } from './likeness';
+import { liesWithin, opensAlike, type Notes } from './likeness';
+import { spellFileName, spellTitle } from './spelling';
 
 /** The dances of a Baroque suite, and what else files are named after, in playing order. */
 const SUITE = [
@@ -52,6 +53,12 @@ function inPlayingOrder<File extends MidiFile>(files: readonly File[]): File[] {
   return byName.sort((a, b) => placeInSuite(a.name) - placeInSuite(b.name));
 }
 
+/** Parts add up to their score, whereas a variation has notes that no other file has. */
+function isSplitUp(whole: Notes, files: readonly Candidate[]): boolean {
+  const parts = files.filter(({ notes }) => notes !== whole && liesWithin(notes, whole));
+  return liesWithin(whole, new Set(parts.flatMap(({ notes }) => [...notes])));
+}
+
 /** The movements among a zip's files, in order: no copies, other scorings or single parts. */
 export function movementsAmong<File extends Candidate>(files: readonly File[]): File[] {
   const ordered = inPlayingOrder(files);
@@ -62,7 +69,7 @@ export function movementsAmong<File extends Candidate>(files: readonly File[]): 
   for (const file of ordered.toSorted((a, b) => b.notes.size - a.notes.size)) {
     if (hasParts && ONE_PLAYER.test(file.name)) continue;
     const repeats = ({ notes }: File): boolean =>
-      liesWithin(file.notes, notes) || opensLike(file.notes, notes);
+      opensAlike(file.notes, notes) || (liesWithin(file.notes, notes) && isSplitUp(notes, files));
     if (!kept.some(repeats)) kept.push(file);
   }
   return ordered.filter((file) => kept.includes(file));
@@ -76,10 +83,34 @@ function sequenceNameOf({ midi }: MidiFile): string {
     .trim();
 }
 
-/** Undefined unless the files' names, or the names inside them, tell every movement apart. */
-export function movementNames(files: readonly MidiFile[]): string[] | undefined {
+export interface Label {
+  readonly number: number;
+  readonly name?: string;
+}
+
+/** Reads names such as `op42-les03-air`, which share a start and go on with a number. */
+function numberedLabels(files: readonly MidiFile[]): Label[] | undefined {
+  let start = files[0]!.name;
+  while (/\d$/.test(start) || !files.every(({ name }) => name.startsWith(start))) {
+    start = start.slice(0, -1);
+  }
+  const labels = files.map(({ name }) => {
+    const [, number, words = ''] = /^(\d{1,2})(?:[-_ ](.+))?$/.exec(name.slice(start.length)) ?? [];
+    return { number: Number(number), name: spellFileName(words) || undefined };
+  });
+  const numbers = [...new Set(labels.map(({ number }) => number))];
+  return numbers.length > 1 && numbers.every((number) => number > 0) ? labels : undefined;
+}
+
+/** The best that the files' names, or the names inside them, say of each movement. */
+export function labelsOf(files: readonly MidiFile[]): Label[] {
   const dances = files.map((file) => SUITE[placeInSuite(file.name)] ?? '');
-  return [dances, files.map(sequenceNameOf)].find(
+  const names = [dances, files.map(sequenceNameOf).map(spellTitle)].find(
     (names) => names.every(Boolean) && new Set(names).size === files.length,
   );
+  const numbered = numberedLabels(files);
+  return files.map((_, index) => ({
+    number: numbered?.[index]?.number ?? index + 1,
+    name: names?.[index] ?? numbered?.[index]?.name,
+  }));
 }

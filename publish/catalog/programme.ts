@@ -2,11 +2,10 @@ import path from 'node:path';
 import { sortKey } from '../../src/catalog/order';
 import { COMPOSER_NAMES, CORRECTIONS, SETS } from './corrections';
 import { attributionOf } from './credit';
-import { movementNames } from './movements';
+import { labelsOf } from './movements';
 import { MUTOPIA_SITE, type Composer } from './mutopia';
 import type { ArchivePiece, Movement } from './read-piece';
 import { genreOf } from './repertoire';
-import { spellTitle } from './spelling';
 import { MOST_MOVEMENTS, printTitle, readTitle, type Title } from './title';
 import type { CatalogPiece } from './write-catalog';
 
@@ -42,12 +41,13 @@ function titlesOf(piece: ArchivePiece): Title[] {
     return [set ? { work: set, opus: title.opus, part } : title];
   }
   const given = correction?.movements?.split('; ');
-  const names = given?.length === count ? given : movementNames(piece.movements)?.map(spellTitle);
-  return piece.movements.map((_, index) => {
-    const name = names?.[index];
+  return labelsOf(piece.movements).map((label, index) => {
+    const { number } = label;
+    const name = given?.length === count ? given[index] : label.name;
+    const section = name ? `${number}. ${name}` : `part ${number}`;
     const part = title.part
-      ? { ...title.part, name: `${title.part.name} (${name ?? `part ${index + 1}`})`.trim() }
-      : { isMovement: count <= MOST_MOVEMENTS, number: index + 1, name };
+      ? { ...title.part, name: `${title.part.name} (${section})`.trim() }
+      : { isMovement: count <= MOST_MOVEMENTS, number, name };
     return { ...title, part };
   });
 }

@@ -1,4 +1,4 @@
-import { MISSPELLINGS } from './corrections';
+import { ABBREVIATIONS, MISSPELLINGS } from './corrections';
 
 type Rule = readonly [RegExp, string | ((match: string, ...groups: string[]) => string)];
 
@@ -59,5 +59,19 @@ const OPUS: readonly Rule[] = [
   [/;/g, ','],
 ];
 
+const FILE_NAME: readonly Rule[] = [
+  [/[-_]+/g, ' '],
+  [/\band(?=$| alleg)/, 'andante'],
+  [/\bv(?:ar)?(?=\d)/g, 'variation '],
+  [/\p{L}+/gu, (word) => ABBREVIATIONS.get(word) ?? word[0]!.toUpperCase() + word.slice(1)],
+  // LilyPond's Dutch note names, as in "besmaj".
+  [
+    /\b([A-G])(is|es)?(maj|min)\b/g,
+    (_, letter, accidental, mode) =>
+      `in ${letter}${accidental ? (accidental === 'is' ? '-sharp' : '-flat') : ''} ${mode}or`,
+  ],
+];
+
+export const spellFileName = (name: string): string => rewrite(name, FILE_NAME);
 export const spellTitle = (title: string): string => rewrite(title, TITLE);
 export const spellOpus = (opus: string): string => rewrite(opus, OPUS);

@@ -7,13 +7,14 @@ export interface Timed<Event = MidiEvent> {
 
 /** The events of every track, in the order that they are played. */
 export function timelineOf({ header, tracks }: MidiData): Timed[] {
-  const timeline = tracks.flatMap((track) => {
+  const timeline: Timed[] = [];
+  for (const track of tracks) {
     let tick = 0;
-    return track.map((event) => {
+    for (const event of track) {
       tick += event.deltaTime;
-      return { beat: tick / (header.ticksPerBeat ?? 1), event };
-    });
-  });
+      timeline.push({ beat: tick / (header.ticksPerBeat ?? 1), event });
+    }
+  }
   return timeline.sort((a, b) => a.beat - b.beat);
 }
 

@@ -22,6 +22,8 @@ const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const IN_MOVEMENTS = /\b(sonat(?:in)?[ae]|suite|partita|concerto|symphony|variations|fugue)\b/i;
 const CATALOG_NUMBER =
   /(?:^|[,:]? (?:- )?)((?:Op\.|BWV(?: Anh\.)?|HWV|WoO|Anh\.|[KDS]\.) \d+[a-z]?(?:\/\d+[a-z]?| \(\d+[a-z]\))?(?: No\. \d+)?)/;
+/** "Étude, Op. 10 No. 2 in A minor" sorts by its number; "Étude in A minor, Op. 10 No. 2" not. */
+const BEFORE_ITS_NUMBER = /(?<=^\D+)( in \S+ m(?:aj|in)or| “.+”)(, Op\. \d+ No\. \d+)/;
 /** In each book of the Well-Tempered Clavier, every key comes in major and then in minor. */
 const TONICS = 'C C-sharp D E-flat E F F-sharp G A-flat A B-flat B'.split(' ');
 
@@ -111,6 +113,6 @@ function printPart({ isMovement, number, name }: Part): string {
 }
 
 export function printTitle({ work, opus, part }: Title): string {
-  const whole = opus ? `${work}, ${opus}` : work;
+  const whole = opus ? `${work}, ${opus}`.replace(BEFORE_ITS_NUMBER, '$2$1') : work;
   return part ? `${whole}: ${printPart(part)}` : whole;
 }

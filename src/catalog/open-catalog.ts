@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Cancel, Clock } from '../runtime/clock';
+import { coalesce } from '../runtime/coalesce';
 import { Failure, type FailureReason } from '../runtime/failure';
 import type { FileStore } from '../storage/file-store';
 import type { Catalog, CatalogEntry, CatalogState, DownloadedPiece } from './catalog';
@@ -89,17 +90,10 @@ export async function openCatalog(ports: CatalogPorts): Promise<Catalog> {
 
   // An answer that is already on its way may be older than the caller's reason to ask, so all who
   // ask meanwhile share the next one.
-  let latestRefresh = restored;
-  let refreshIsWaiting = false;
-  function refresh(): Promise<void> {
-    if (refreshIsWaiting) return latestRefresh;
-    refreshIsWaiting = true;
-    latestRefresh = latestRefresh.then(() => {
-      refreshIsWaiting = false;
-      return closed ? undefined : fetchIndex();
-    });
-    return latestRefresh;
-  }
+  const refresh = coalesce(async () => {
+    await restored;
+    if (!closed) await fetchIndex();
+  });
 
   const entryOf = (catalogId: string): CatalogEntry | undefined =>
     state.getState().entries.find((entry) => entry.catalogId === catalogId);

@@ -1,8 +1,11 @@
 const BEYOND_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
-const PLAIN_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd' };
-const APOSTROPHES = /['’]/g;
+// prettier-ignore
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i', ς: 'σ',
+};
+const APOSTROPHES = /['’‘ʼ´`]/g;
 const PUNCTUATION = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027]+/g;
 /** Only where it numbers something: "Fugue IX", "Suite: IV. Gigue", but not "When I Survey". */
 const ROMAN_NUMERAL = / (?=[IVX])(X{0,3})(IX|IV|V?I{0,3})(?=[.,:)]|$| in | [-–(])/g;
@@ -15,23 +18,25 @@ const inDigits = (_: string, tens: string, units: string): string =>
 const withLength = (_: string, digits: string): string =>
   String.fromCharCode(48 + Math.min(digits.length, 40)) + digits;
 
+/** Words in lower case with one space between them, and no accents or punctuation. */
+export function plainText(text: string): string {
+  const joined = text.replace(APOSTROPHES, '');
+  const letters = BEYOND_ASCII.test(joined)
+    ? joined
+        .normalize('NFKD')
+        .toLowerCase()
+        .replace(ACCENTS, '')
+        .replace(/[ßæœøłđıς]/g, (letter) => PLAIN_LETTERS[letter]!)
+    : joined.toLowerCase();
+  return letters.replace(PUNCTUATION, ' ').trim();
+}
+
 /**
  * Keys that `<` puts in a listener's order: No. 2 before No. 10, whatever the case, accents and
  * punctuation. Make one for each item and sort by it; `Intl.Collator` is far too slow on phones.
  */
 export function sortKey(text: string): string {
-  let key = text.replace(ROMAN_NUMERAL, inDigits).toLowerCase();
-  if (BEYOND_ASCII.test(key)) {
-    key = key
-      .normalize('NFD')
-      .replace(ACCENTS, '')
-      .replace(/[ßæœøłđ]/g, (letter) => PLAIN_LETTERS[letter]!);
-  }
-  return key
-    .replace(APOSTROPHES, '')
-    .replace(PUNCTUATION, ' ')
-    .trim()
-    .replace(/0*(\d+)/g, withLength);
+  return plainText(text.replace(ROMAN_NUMERAL, inDigits)).replace(/0*(\d+)/g, withLength);
 }
 
 const AFTER_THE_NAME = /(,.*| \(.*| (Jr|Sr)\.?| II?)$/;
