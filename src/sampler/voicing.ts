@@ -3,7 +3,7 @@ import { LOWEST_PIANO_KEY } from '../music/message';
 import type { Sample } from './pack';
 
 /** Of one note at velocity 127. Only a fortissimo chord then reaches the mixer's limiter. */
-const FULL_LOUDNESS = 0.11;
+const FULL_LOUDNESS = 0.17;
 /** Keeps velocity 1 audible, 42 dB below the loudest. */
 const LIGHTEST_TOUCH = 0.08;
 /** Short strings fade so fast that, for the same weight of attack, they measure quieter. */
