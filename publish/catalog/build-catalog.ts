@@ -23,7 +23,9 @@ export interface Build extends Published {
   readonly leftOut: readonly LeftOut[];
 }
 
+/** A tune that goes by two names is looked for under both, so its name or opus must match too. */
 const isTwin = (a: ArchivePiece, b: ArchivePiece): boolean =>
+  (a.title === b.title || (a.opus !== '' && a.opus === b.opus)) &&
   a.movements.length === b.movements.length &&
   a.movements.every(({ notes }, index) => isSameMusic(notes, b.movements[index]!.notes));
 

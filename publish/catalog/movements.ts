@@ -1,4 +1,3 @@
-import path from 'node:path';
 import { unzipSync } from 'fflate';
 import { parseMidi } from 'midi-file';
 import { sortKey } from '../../src/catalog/order';
@@ -26,7 +25,7 @@ const ONE_PLAYER =
   /(?<![a-z])(violin[oi]?|viola|(violon)?cello|bass|basso|continuo|flute|oboe|clarinet|horn|trumpet|trombone|tuba|soprano|alto|tenor|primo|secondo)(?![a-z])/i;
 
 export interface MidiFile {
-  /** Without folder or extension. */
+  /** Its path within the zip, without the extension. */
   readonly name: string;
   readonly midi: Uint8Array;
 }
@@ -38,7 +37,10 @@ export interface Candidate extends MidiFile {
 export function midiFilesIn(zip: Uint8Array): MidiFile[] {
   // A leading dot marks what macOS adds to a zip.
   const members = unzipSync(zip, { filter: ({ name }) => /(^|\/)[^./][^/]*\.midi?$/i.test(name) });
-  return Object.entries(members).map(([member, midi]) => ({ name: path.parse(member).name, midi }));
+  return Object.entries(members).map(([member, midi]) => ({
+    name: member.replace(/\.\w+$/, ''),
+    midi,
+  }));
 }
 
 /** -1 unless the text ends with the name of a suite's movement. */

@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { sortKey } from '../../src/catalog/order';
 import { COMPOSER_NAMES, CORRECTIONS, SETS } from './corrections';
@@ -86,8 +87,11 @@ function placesInWorks(items: readonly Item[]): Map<Item, { workId: string; move
 
 /** From the piece's number and the file's name, which outlast changes to its title and music. */
 function catalogIdOf({ piece, movement }: Item): string {
-  const member = movement.name.toLowerCase().replace(/[^a-z0-9_]+/g, '-');
-  return `mutopia-${piece.number}${piece.isZip ? `-${member.slice(-100)}` : ''}`;
+  if (!piece.isZip) return `mutopia-${piece.number}`;
+  const member = /^[\w-]{1,100}$/.test(movement.name)
+    ? movement.name.toLowerCase()
+    : createHash('sha256').update(movement.name).digest('hex').slice(0, 10);
+  return `mutopia-${piece.number}-${member}`;
 }
 
 /** Names, files and credits all the pieces of one composer, which must come oldest first. */

@@ -16,7 +16,7 @@ export const REASONS = {
   'no-midi': 'It has no MIDI file',
   'unreadable-midi': 'The file is damaged or has no notes',
   'part-or-copy': "One player's part, or a copy of another file in the zip",
-  'same-music': 'The same notes as another piece by the composer',
+  'same-music': 'Another edition of a piece that is taken, with the same notes',
 } as const;
 
 export interface LeftOut {

@@ -24,7 +24,7 @@ const fromCapitals = (text: string): string =>
 
 /** "O 68 n°1" and "Opus 68, Nr. 1" both become "Op. 68 No. 1". */
 const NUMBERS: readonly Rule[] = [
-  [/\b(?:N[or°º]?|n[or°º]|[Nn]umber)\.? ?(?=\d)/g, 'No. '],
+  [/(?:№|\bN[or°º]?|\bn[or°º]|\b[Nn]umber)\.? ?(?=\d)/g, 'No. '],
   [/\b(?:Opus|Op\.) (?=WoO|KV)/gi, ''],
   [/\b(?:[Oo]pus|[Oo]p|O)\.? ?(?=\d)/g, 'Op. '],
   [/\bKV?\.? ?(?=\d)/g, 'K. '],
@@ -42,6 +42,7 @@ const TITLE: readonly Rule[] = [
   [/(?:,? in)? ([A-G])[- ]?([b♭#♯]|flat|sharp)? (major|minor)\b/gi, englishKey],
   [/\('([^']+)'\)|"([^"]+)"/g, '“$1$2”'],
   [/'/g, '’'],
+  [/ (?=[,?!])/g, ''],
   [/,? ?\.\.\./g, '…'],
   [/\* \* \*[ *]*/, 'Untitled'],
   [/\.$/, ''],

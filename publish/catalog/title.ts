@@ -20,6 +20,8 @@ const ROMAN = 'I II III IV V VI VII VIII IX X XI XII XIII XIV XV XVI'.split(' ')
 export const MOST_MOVEMENTS = ROMAN.length;
 const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
 const IN_MOVEMENTS = /\b(sonat(?:in)?[ae]|suite|partita|concerto|symphony|variations|fugue)\b/i;
+/** Splits at the first colon or dash that is not in brackets. */
+const WORK_AND_PART = /^(.+?)(?:(?:: | - )(?![^(]*\))(.*))?$/;
 const CATALOG_NUMBER =
   /(?:^|[,:]? (?:- )?)((?:Op\.|BWV(?: Anh\.)?|HWV|WoO|Anh\.|[KDS]\.) \d+[a-z]?(?:\/\d+[a-z]?| \(\d+[a-z]\))?(?: No\. \d+)?)/;
 /** "Étude, Op. 10 No. 2 in A minor" sorts by its number; "Étude in A minor, Op. 10 No. 2" not. */
@@ -32,12 +34,12 @@ const ordinalMovement = (_: string, ordinal: string, name = ''): string =>
 
 /** Brings the many ways of naming a movement or a piece of a set to "work: number. name". */
 const PARTS = [
-  [/ \((\d)(?:st|nd|rd|th) (?:movement|part)(?:: (.+))?\)$/i, ordinalMovement],
-  [/ - (first|second|third|fourth|fifth) movement(?:: (.+))?$/i, ordinalMovement],
+  [/ \(([1-9])(?:st|nd|rd|th) (?:movement|part)(?: ?[:-] (.+))?\)$/i, ordinalMovement],
+  [/ (?:- |\()(first|second|third|fourth|fifth) movement(?: ?[:-] (.+?))?\)?$/i, ordinalMovement],
+  [/ \((No\. \d+): (.+)\)$/, ': $1 $2'],
   [/^(\d)\. Satz aus der (.+)$/, '$2: $1.'],
   [/, ([IVX]+) - /, ': $1. '],
   [/, (?=Contrapunctus|Ricercar)/, ': '],
-  [/ - (\d+) - (?=[A-G]\S* M)/, ' No. $1 in '],
   [/ \(([IVX]+)\)$/, (_: string, numeral: string) => ` No. ${ROMAN.indexOf(numeral) + 1}`],
   [/ \((No\. \d+)\)$/, ' $1'],
   [/^(?:No\. )?(\d+)\. (.+)$/, '$2 No. $1'],
@@ -94,7 +96,7 @@ export function readTitle(title: string, opusField: string): Title {
   const [mention = '', mentioned = ''] = CATALOG_NUMBER.exec(text) ?? [];
   if (mention !== text) text = text.replace(mention, '').replace(/^[ ,:-]+/, '');
   if (mentioned.startsWith(opus)) opus = mention === text ? '' : mentioned;
-  const [, work = '', part] = /^(.+?)(?:(?:: | - )(.*))?$/.exec(rewrite(text, PARTS).trim()) ?? [];
+  const [, work = '', part] = WORK_AND_PART.exec(rewrite(text, PARTS).trim()) ?? [];
   return (
     wellTemperedTitle(text, opus) ??
     withNumberInPlace({

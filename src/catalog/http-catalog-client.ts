@@ -3,6 +3,7 @@ import { asFailure, Failure } from '../runtime/failure';
 import { BACKEND_PATH, INDEX_PATH } from './backend-path';
 import { cancelled, type CatalogClient, type IndexReply, type Transfer } from './catalog-client';
 import { inSlices } from './in-slices';
+import { JsonReader } from './json-reader';
 import { soundPackListingSchema } from './schemas';
 
 const SILENCE_LIMIT_MS = 15_000;
@@ -32,18 +33,15 @@ function* partsOf(chunk: Uint8Array): Iterable<Uint8Array> {
 
 async function readJson(reply: Reply, clock: Clock): Promise<unknown> {
   if (reply.isWebPage) throw new Failure('offline');
-  const decoder = new TextDecoder();
-  const texts: string[] = [];
+  const json = new JsonReader();
   let receivedBytes = 0;
   for (let chunk = await reply.nextChunk(); chunk; chunk = await reply.nextChunk()) {
     receivedBytes += chunk.length;
     if (receivedBytes > MAX_JSON_BYTES) throw new Failure('download-damaged');
     // A phone decodes text in JavaScript, and may be handed the whole body as one chunk.
-    await inSlices(clock, partsOf(chunk), (part) =>
-      texts.push(decoder.decode(part, { stream: true })),
-    );
+    await inSlices(clock, partsOf(chunk), (part) => json.add(part));
   }
-  return JSON.parse(texts.join(''));
+  return json.finish();
 }
 
 /** Progress goes by the size that the index states: Content-Length counts compressed bytes. */
