@@ -61,7 +61,8 @@ export function compileKotlin({
   ]);
   const jar = path.join(folder, 'main.jar');
   runProgram(systemTool('kotlinc'), [...kotlinSources, '-Werror', '-include-runtime', '-d', jar]);
-  const java = ['-Xcheck:jni', `-Djava.library.path=${folder}`, '-cp', jar, mainClass];
-  return (args = [], options = {}) =>
-    runProgram(path.join(jdk, 'bin/java'), [...java, ...args], options);
+  const program = path.join(jdk, 'bin/java');
+  const javaArgs = ['-Xcheck:jni', `-Djava.library.path=${folder}`, '-cp', jar, mainClass];
+  const run = (args = [], options = {}) => runProgram(program, [...javaArgs, ...args], options);
+  return Object.assign(run, { command: [program, ...javaArgs] });
 }

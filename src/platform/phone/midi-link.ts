@@ -24,7 +24,11 @@ export class NativeLink implements PacketQueue {
     private readonly onLost: (silentForMs: number) => void,
   ) {}
 
-  /** Endings run in reverse order, while the link is still open. */
+  hasEnded(): boolean {
+    return this.last !== undefined;
+  }
+
+  /** Endings run in reverse order, before the module is told to disconnect. */
   atEnd(ending: Cancel): void {
     if (this.last) ending();
     else this.endings.unshift(ending);

@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Discovery, MidiPort, MidiProblem } from '../../instruments/midi-port';
 import { coalesce } from '../../runtime/coalesce';
-import { asFailure } from '../../runtime/failure';
+import { asFailure, Failure } from '../../runtime/failure';
 import { dial } from './midi-connect';
 import { listedPorts, type ListedPort } from './midi-destinations';
 import { NativeLink } from './midi-link';
@@ -73,10 +73,9 @@ export function createMidiPort(phone: MidiPhone): MidiPort {
       try {
         await link.step((done) => void relist().then(done));
         const queue = await dial({ phone, link, destination, ports, searches });
-        return await link.step((done) => {
-          isConnected = true;
-          done({ queue, close });
-        });
+        if (link.hasEnded()) throw new Failure('instrument-unreachable');
+        isConnected = true;
+        return { queue, close };
       } catch (error) {
         close();
         throw asFailure(error, 'instrument-unreachable');

@@ -1,0 +1,71 @@
+// Takes the commands of queue_driver.c, through the module's own Kotlin and its JNI glue.
+import app.midipianoplayer.midi.LinkListener
+import app.midipianoplayer.midi.MidiConnection
+import app.midipianoplayer.midi.MidiLink
+import app.midipianoplayer.midi.TimedQueue
+import app.midipianoplayer.midi.UdpPair
+import java.io.File
+import java.io.IOException
+import java.net.InetAddress
+import java.util.HexFormat
+
+const val REFUSING = 1
+const val BLOCKING = 2
+
+@Volatile var linkMode = 0
+val log = StringBuffer()
+val events = StringBuffer()
+val queue = TimedQueue()
+val connection = MidiConnection(queue) { name, body -> events.append("$name$body;") }
+
+class RecordingLink(private val sendWhenDue: Boolean) : MidiLink {
+  override fun open(listener: LinkListener) = listener.onUp(sendWhenDue) { bytes, nanoTime ->
+    while (linkMode == BLOCKING) Thread.sleep(1)
+    if (linkMode == REFUSING) throw IOException("Refused")
+    log.append(" ${System.nanoTime() / 1e6},${nanoTime / 1e6},${HexFormat.of().formatHex(bytes)}")
+  }
+
+  override fun close() {}
+}
+
+class LoopbackLink(private val controlPort: Int) : MidiLink {
+  private lateinit var udp: UdpPair
+
+  override fun open(listener: LinkListener) {
+    udp = UdpPair(InetAddress.getByName("127.0.0.1"), controlPort, listener::onDatagram)
+    listener.onUp(true) { bytes, _ -> udp.send(1, bytes) }
+  }
+
+  override fun sendDatagram(socket: Int, bytes: ByteArray) = udp.send(socket, bytes)
+
+  override fun close() = udp.close()
+}
+
+fun apply(name: String, number: Int, first: ByteArray, second: ByteArray): Any? = when (name) {
+  "open" -> {
+    connection.connect(1, RecordingLink(number == 1))
+    -queue.nowMs() + System.nanoTime() / 1e6
+  }
+  "openUdp" -> connection.connect(2, LoopbackLink(number))
+  "sendDatagram" -> connection.current?.sendDatagram(number, first)
+  "enqueue" -> if (queue.enqueue(first, second)) 1 else 0
+  "nowMs" -> queue.nowMs()
+  "cancel" -> queue.cancel()
+  "release" -> queue.release(first)
+  "stuckForMs" -> queue.stuckForMs()
+  "disconnect" -> connection.disconnect()
+  "mode" -> number.also { linkMode = it }
+  "events" -> events
+  else -> log
+}
+
+fun main(pipes: Array<String>) {
+  val input = File(pipes[0]).bufferedReader()
+  val output = File(pipes[1]).printWriter()
+  val bytesOf = { hex: String -> HexFormat.of().parseHex(hex.trim('-')) }
+  input.forEachLine { line ->
+    val (name, number, first, second) = line.split(" ")
+    output.println(apply(name, number.toInt(), bytesOf(first), bytesOf(second)))
+    output.flush()
+  }
+}
