@@ -125,8 +125,11 @@ export function withVirtualPiano(
       }),
       open: () => midi.open(),
       search: (transport) => midi.search(transport),
-      connect: (destination, options) =>
-        (destination.id === DESTINATION.id ? instrument : midi).connect(destination, options),
+      connect(destination, options) {
+        if (destination.id !== DESTINATION.id) return midi.connect(destination, options);
+        if (instrument.powered) strings.load();
+        return instrument.connect(destination, options);
+      },
     },
   };
 }

@@ -2,6 +2,7 @@ import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../layout';
 import { space, themedStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { Slider, snap, type SliderProps } from './Slider';
@@ -17,6 +18,8 @@ export interface StepperProps extends Omit<SliderProps, 'nudge' | 'onPreview'> {
 export function Stepper({ hint, live, ...slider }: StepperProps) {
   const { label, min, max, step = 1, valueText, onChange } = slider;
   const styles = useStyles();
+  // Large words always stack: were they to wrap, a longer value would move the slider in mid-drag.
+  const largeText = useLargeText();
   const [preview, setPreview] = useState<number>();
   const value = preview ?? slider.value;
 
@@ -28,7 +31,7 @@ export function Stepper({ hint, live, ...slider }: StepperProps) {
 
   return (
     <View>
-      <View style={styles.words}>
+      <View style={!largeText && styles.words}>
         <Text variant="label" style={styles.word}>
           {label}
         </Text>

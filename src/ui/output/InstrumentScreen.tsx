@@ -22,7 +22,8 @@ import { StartingPointSheet } from './StartingPointSheet';
 import { useInstrument } from './use-instrument';
 
 export function InstrumentScreen({ route, navigation }: ScreenProps<'Instrument'>) {
-  const { deviceId } = route.params;
+  // A typed address may name no instrument at all.
+  const deviceId = route.params?.deviceId;
   const { outputs } = useApp();
   const dialogs = useDialogs();
   const { device, status, change } = useInstrument(deviceId);
@@ -80,9 +81,9 @@ export function InstrumentScreen({ route, navigation }: ScreenProps<'Instrument'
         />
       </View>
       {setting('softest', (velocity) => Math.min(velocity, profile.loudest))}
-      {trial('Play the Softest', profile.softest)}
+      {trial('Play Softest', profile.softest)}
       {setting('loudest', (velocity) => Math.max(velocity, profile.softest))}
-      {trial('Play the Loudest', profile.loudest)}
+      {trial('Play Loudest', profile.loudest)}
 
       {hasMechanism(profile.kind) && (
         <>

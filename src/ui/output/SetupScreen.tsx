@@ -8,39 +8,52 @@ import { Text } from '../components/Text';
 import type { ScreenProps } from '../routes';
 import { space } from '../theme';
 import { ForgottenScreen, NotConnectedBanner } from './Absent';
+import { HelpStep } from './HelpStep';
 import { KeysStep } from './KeysStep';
+import type { StepProps } from './setup-step';
 import { SoftestStep } from './SoftestStep';
 import { useInstrument } from './use-instrument';
 
-/** Offered at an instrument's first connection. It plays only when a button that says so is pressed. */
+/** Offered at an instrument's first connection. It plays only at a press of a button that says so. */
 export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>) {
-  const { deviceId } = route.params;
-  const { notices } = useApp();
+  const deviceId = route.params?.deviceId;
+  const { notices, outputs } = useApp();
   const { device, status, change } = useInstrument(deviceId);
-  const [step, setStep] = useState<1 | 2>(1);
+  const [step, setStep] = useState<'keys' | 'help' | 'softest'>('keys');
   if (!device) return <ForgottenScreen />;
 
+  const allowed = (velocity: number) => Math.min(velocity, device.profile.loudest);
   const finish = (found: Partial<InstrumentProfile>) => {
     change(found);
     notices.post({ tone: 'info', text: `${device.name} is ready` });
     navigation.goBack();
   };
-  const instrument = { device, connected: status === 'connected' };
+  const shared: StepProps = {
+    device,
+    connected: status === 'connected',
+    onPlay: (velocity) => outputs.playTestNotes(allowed(velocity)),
+  };
   const skip = <Button kind="quiet" label="Skip" onPress={() => navigation.goBack()} />;
 
   return (
     <Screen key={step} back scroll title="Set-up" actions={skip}>
       <NotConnectedBanner deviceId={deviceId} />
       <View style={styles.step}>
-        <Text variant="detail" color="textSoft">{`${device.name} · Step ${step} of 2`}</Text>
-        {step === 1 ? (
-          <KeysStep
-            {...instrument}
-            onMoved={() => setStep(2)}
+        <Text variant="detail" color="textSoft" style={styles.count}>
+          {`Step ${step === 'softest' ? 2 : 1} of 2 · ${device.name}`}
+        </Text>
+        {step === 'keys' && (
+          <KeysStep {...shared} onAnswer={(moved) => setStep(moved ? 'softest' : 'help')} />
+        )}
+        {step === 'help' && (
+          <HelpStep
+            {...shared}
+            onMoved={() => setStep('softest')}
             onDigital={() => finish({ kind: 'digital-piano' })}
           />
-        ) : (
-          <SoftestStep {...instrument} onFound={(softest) => finish({ softest })} />
+        )}
+        {step === 'softest' && (
+          <SoftestStep {...shared} onFound={(velocity) => finish({ softest: allowed(velocity) })} />
         )}
       </View>
     </Screen>
@@ -48,5 +61,6 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>) {
 }
 
 const styles = StyleSheet.create({
-  step: { maxWidth: 560, gap: space.m, paddingHorizontal: space.margin },
+  step: { maxWidth: 600, gap: space.l, paddingHorizontal: space.margin },
+  count: { marginTop: space.s, marginBottom: -space.l },
 });

@@ -2,15 +2,12 @@ import Play from 'lucide-react-native/icons/play';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { clamp } from '../../runtime/clamp';
-import type { OutputDevice } from '../../storage/records';
-import { useApp } from '../app-context';
 import { Button, ButtonRow } from '../components/Button';
 import { Text } from '../components/Text';
 import { radius, space, themedStyles } from '../theme';
+import type { StepProps } from './setup-step';
 
-interface Props {
-  device: OutputDevice;
-  connected: boolean;
+interface Props extends StepProps {
   onFound(velocity: number): void;
 }
 
@@ -18,19 +15,17 @@ const VELOCITIES = [1, 5, 10, 15, 20, 25, 30, 35, 40, 45, 50, 55, 60];
 /** Just above where player pianos are reported to fall silent. */
 const FIRST_TRY = VELOCITIES.indexOf(30);
 
-export function SoftestStep({ device, connected, onFound }: Props) {
-  const { outputs } = useApp();
+export function SoftestStep({ connected, onPlay, onFound }: Props) {
   const styles = useStyles();
   const [heard, setHeard] = useState<number>();
   const rung = heard ?? FIRST_TRY;
-  const velocityOf = (at: number) => Math.min(VELOCITIES[at]!, device.profile.loudest);
 
   const playing = (rungs: number) => ({
     disabled: !connected,
     onPress() {
       const next = clamp(rung + rungs, 0, VELOCITIES.length - 1);
       setHeard(next);
-      outputs.playTestNotes(velocityOf(next));
+      onPlay(VELOCITIES[next]!);
     },
   });
 
@@ -52,7 +47,7 @@ export function SoftestStep({ device, connected, onFound }: Props) {
           ))}
         </View>
         <Text variant="label" color="accent" aria-live="polite">
-          {`Strike ${velocityOf(rung)}`}
+          {`Strike ${VELOCITIES[rung]}`}
         </Text>
       </View>
       <Button
@@ -70,7 +65,7 @@ export function SoftestStep({ device, connected, onFound }: Props) {
           <Button
             kind="primary"
             label="Use This as the Softest"
-            onPress={() => onFound(velocityOf(rung))}
+            onPress={() => onFound(VELOCITIES[rung]!)}
           />
         </>
       )}

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { testNotes } from '../../instruments/test-notes';
 import { isStrike, keyOf } from '../../music/message';
+import { useLargeText } from '../layout';
 import { laneLeft } from '../player/roll/key-layout';
 import { Keyboard } from '../player/roll/Keyboard';
 import { materials, palettes, radius, space } from '../theme';
@@ -13,6 +14,7 @@ const ZOOM = 2.75;
 /** The middle of a keyboard, with the keys that the test notes strike. */
 export function TestKeys() {
   const [width, setWidth] = useState(0);
+  if (useLargeText()) return null;
   return (
     <View aria-hidden style={styles.case}>
       <View

@@ -2,12 +2,12 @@ import { keyName } from '../../music/key-names';
 import type { InstrumentKind } from '../../music/profile';
 
 export const KIND_DETAILS: Record<InstrumentKind, string> = {
-  'player-piano': 'Any piano whose keys move by themselves',
-  disklavier: "Yamaha's player piano, with its input delay on",
-  pianodisc: 'Prodigy and other systems that take MIDI',
-  qrs: 'PNOmation, which moves 80 of the keys',
-  'digital-piano': 'Plays through speakers; no keys to move',
-  'general-midi': 'A keyboard or sound module that plays a whole band',
+  'player-piano': 'Any piano that moves its keys',
+  disklavier: 'Yamaha, with input delay on',
+  pianodisc: 'Such as the Prodigy II',
+  qrs: 'PNOmation, on 80 keys',
+  'digital-piano': 'Sounds without moving keys',
+  'general-midi': 'Plays a whole band, drums too',
 };
 
 export const NUMBER_SETTINGS = {
@@ -23,7 +23,7 @@ export const NUMBER_SETTINGS = {
   },
   loudest: {
     label: 'Loudest strike',
-    hint: 'Lower it to spare the hammers, and the room.',
+    hint: 'Lower it to spare the hammers.',
     valueText: String,
   },
   lowestKey: {

@@ -1,3 +1,5 @@
+import { useCallback } from 'react';
+import type { Link } from '../../application/app';
 import type { InstrumentProfile } from '../../music/profile';
 import { useApp } from '../app-context';
 import { useOutputs } from '../player/use-player';
@@ -6,11 +8,15 @@ import { useOutputs } from '../player/use-player';
 export function useInstrument(deviceId: string) {
   const { outputs } = useApp();
   const device = useOutputs((now) => now.remembered.find(({ id }) => id === deviceId));
-  const status = useOutputs(({ link }) =>
+  const status = useOutputs<Link['status']>(({ link }) =>
     link.status !== 'none' && link.instrument.id === deviceId ? link.status : 'none',
   );
-  function change(settings: Partial<InstrumentProfile>): void {
-    if (device) outputs.setProfile(deviceId, { ...device.profile, ...settings });
-  }
+  const change = useCallback(
+    (settings: Partial<InstrumentProfile>) => {
+      const latest = outputs.state.getState().remembered.find(({ id }) => id === deviceId);
+      if (latest) outputs.setProfile(deviceId, { ...latest.profile, ...settings });
+    },
+    [outputs, deviceId],
+  );
   return { device, status, change };
 }

@@ -1,55 +1,67 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from '../../runtime/clamp';
 import { useApp, useSong } from '../app-context';
 import { Text } from '../components/Text';
 import { formatTitle } from '../format';
 import { useLargeText } from '../layout';
-import { space } from '../theme';
+import { size, space } from '../theme';
 import { ListeningTools } from './ListeningTools';
 import { LostLinkOffer } from './LostLinkOffer';
 import { PianoVolume } from './PianoVolume';
 import { SeekBar } from './SeekBar';
-import { Stage } from './Stage';
+import { Stage, STAGE_HEIGHT } from './Stage';
 import { Transport } from './Transport';
 import { chosenInstrument, useOutputs, usePlayer } from './use-player';
 import { useSeen } from './use-seen';
 
 export interface DeckProps {
-  minHeight: number;
+  /** The height in view before any scrolling. */
+  viewHeight: number;
   /** Of the title, as a heading. */
   level: 1 | 2;
 }
 
-/** The current piece and its controls. The roll gets what they leave of `minHeight`. */
-export const Deck = memo(function Deck({ minHeight, level }: DeckProps) {
+/** The queue's heading and its first row. */
+const QUEUE_GLIMPSE = 72 + size.row;
+
+function heightOfDeck(viewHeight: number, controlsHeight: number): number {
+  const { least, snug, most } = STAGE_HEIGHT;
+  const spare = viewHeight - controlsHeight;
+  if (spare < least) return controlsHeight;
+  return controlsHeight + clamp(spare - QUEUE_GLIMPSE, Math.min(spare, snug), most);
+}
+
+/** The current piece and its controls, under a roll as tall as they leave room for. */
+export const Deck = memo(function Deck({ viewHeight, level }: DeckProps) {
   const song = useSong(usePlayer((now) => now.songId));
   const largeText = useLargeText();
-  const [height, setHeight] = useState(Infinity);
+  const [controlsHeight, setControlsHeight] = useState<number>();
+  const height = heightOfDeck(viewHeight, controlsHeight ?? viewHeight / 2);
   const seen = useSeen(height);
   return (
-    <View
-      style={{ minHeight }}
-      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
-    >
+    <View style={{ minHeight: height }}>
       <LostLinkOffer />
       <View style={styles.deck}>
         <Stage song={song} />
-        <View style={styles.names}>
-          {song && (
-            <Text variant={largeText ? 'label' : 'heading'} level={level}>
-              {formatTitle(song.title)}
-            </Text>
-          )}
-          {!!song?.composer && (
-            <Text variant={largeText ? 'detail' : 'body'} color="textSoft">
-              {song.composer}
-            </Text>
-          )}
+        <View onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
+          <View style={styles.names}>
+            {song && (
+              <Text variant={largeText ? 'label' : 'heading'} level={level}>
+                {formatTitle(song.title)}
+              </Text>
+            )}
+            {!!song?.composer && (
+              <Text variant={largeText ? 'detail' : 'body'} color="textSoft">
+                {song.composer}
+              </Text>
+            )}
+          </View>
+          <SeekBar seen={seen} />
+          <Transport />
+          <InstrumentVolume />
+          <ListeningTools />
         </View>
-        <SeekBar seen={seen} />
-        <Transport />
-        <InstrumentVolume />
-        <ListeningTools />
       </View>
     </View>
   );

@@ -1,9 +1,8 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { clamp } from '../../runtime/clamp';
 import { Button } from '../components/Button';
 import { Text } from '../components/Text';
-import { DarkPalette, palettes, size, space } from '../theme';
+import { DarkPalette, palettes, space } from '../theme';
 import { Deck, type DeckProps } from './Deck';
 import { LostLinkOffer } from './LostLinkOffer';
 import { Queue } from './Queue';
@@ -11,17 +10,6 @@ import { Stage } from './Stage';
 import { StatusLine, type StatusLineProps } from './StatusLine';
 import { usePlayer } from './use-player';
 import { createScroll, ScrollContext } from './use-seen';
-
-const QUEUE_HEADING_HEIGHT = 72;
-/** What the controls and a small roll need, and the most that they make good use of. */
-const SNUG_DECK_HEIGHT = 550;
-const TALLEST_DECK_HEIGHT = 720;
-
-/** The top of the queue shows below the deck, as far as that leaves room for a roll. */
-function deckHeightIn(height: number): number {
-  const aboveQueue = height - QUEUE_HEADING_HEIGHT - size.row;
-  return Math.min(height, clamp(aboveQueue, SNUG_DECK_HEIGHT, TALLEST_DECK_HEIGHT));
-}
 
 /** The phone's Now Playing screen, and the tablet's pane and slide-over. It fills its container. */
 export function NowPlaying(props: StatusLineProps) {
@@ -47,7 +35,7 @@ function Underway({ level }: Pick<DeckProps, 'level'>) {
       >
         {height > 0 && (
           <Queue>
-            <Deck level={level} minHeight={deckHeightIn(height)} />
+            <Deck level={level} viewHeight={height} />
           </Queue>
         )}
       </View>

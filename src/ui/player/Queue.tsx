@@ -1,4 +1,3 @@
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { use, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
@@ -7,44 +6,34 @@ import { Button } from '../components/Button';
 import { ReorderableSongList } from '../components/ReorderableSongList';
 import { Text } from '../components/Text';
 import { formatNumber } from '../format';
+import { useLargeText } from '../layout';
 import { space, themedStyles } from '../theme';
+import { foldAt, refold, unfolded } from './queue-fold';
 import { ScrollContext } from './use-seen';
 
-/** So few played entries take hardly more room than the button that would show them. */
-const TOO_FEW_TO_FOLD = 2;
-const FIRST_UNFOLDING = 10;
-
-/**
- * Played entries are folded away, so that the current one is right under the player even when it is
- * thousands down. The fold stays put while the listener is down in the list, or rows would jump.
- */
-function useFold(currentIndex: number) {
+function useFold(currentIndex: number, currentKey: number | undefined) {
   const atTop = useStore(use(ScrollContext), ({ offset }) => offset <= 0);
-  const [fold, setFold] = useState({ at: currentIndex, unfolded: 0 });
-  const behindFold = currentIndex < fold.at - fold.unfolded;
-  if (behindFold || (atTop && fold.at !== currentIndex)) setFold({ at: currentIndex, unfolded: 0 });
-
-  const played = fold.at - fold.unfolded;
-  const folded = played > TOO_FEW_TO_FOLD ? played : 0;
-  // Each press shows more than the last, so a few of them reach the top of any queue.
-  const next = Math.min(folded, Math.max(FIRST_UNFOLDING, fold.unfolded * 9));
-  return { folded, next, unfold: () => setFold({ ...fold, unfolded: fold.unfolded + next }) };
+  const [kept, setFold] = useState(() => foldAt(currentIndex, currentKey));
+  const fold = refold(kept, currentIndex, currentKey, atTop);
+  if (fold !== kept) setFold(fold);
+  return { folded: fold.hidden, unfold: () => setFold(unfolded(fold)) };
 }
 
 /** The queue, which scrolls as one with the player above it. */
 export function Queue({ children }: { children: ReactNode }) {
   const { queue } = useApp();
   const styles = useStyles();
+  const largeText = useLargeText();
   const scroll = use(ScrollContext);
   const entries = useStore(queue.state, (now) => now.entries);
   const currentIndex = useStore(queue.state, (now) => now.currentIndex);
-  const { folded, next, unfold } = useFold(currentIndex);
+  const { folded, unfold } = useFold(currentIndex, entries[currentIndex]?.key);
 
   const header = (
     <View>
       {children}
       <View style={styles.heading}>
-        <View style={styles.words}>
+        <View style={[styles.words, largeText && styles.ownLine]}>
           <Text variant="heading" level={2}>
             Queue
           </Text>
@@ -52,17 +41,11 @@ export function Queue({ children }: { children: ReactNode }) {
             {`${formatNumber(currentIndex + 1)} of ${formatNumber(entries.length)}`}
           </Text>
         </View>
+        {folded > 0 && (
+          <Button kind="quiet" label="Earlier" aria-label="Show Earlier Pieces" onPress={unfold} />
+        )}
         <Button kind="quiet" label="Clear" aria-label="Clear Queue" onPress={() => queue.clear()} />
       </View>
-      {folded > 0 && (
-        <Button
-          kind="quiet"
-          icon={ChevronUp}
-          label={`Show ${formatNumber(next)} Earlier`}
-          onPress={unfold}
-          style={styles.earlier}
-        />
-      )}
     </View>
   );
 
@@ -86,6 +69,7 @@ export function Queue({ children }: { children: ReactNode }) {
 const useStyles = themedStyles((colors) => ({
   heading: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     marginTop: space.l,
     paddingVertical: space.xs,
@@ -101,5 +85,5 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'baseline',
     columnGap: space.m,
   },
-  earlier: { borderRadius: 0 },
+  ownLine: { minWidth: '100%' },
 }));

@@ -7,8 +7,8 @@ import { paperOf } from '../theme';
 import { Roll } from './roll/Roll';
 import { useSeen } from './use-seen';
 
-const LEAST_HEIGHT = 88;
-const MOST_HEIGHT = 420;
+/** Below the least it is left out. It takes the queue's room to be snug, but no more. */
+export const STAGE_HEIGHT = { least: 88, snug: 132, most: 380 } as const;
 
 /** Reanimated knows the setting at once, but only as it was at launch. */
 function useReduceMotion(): boolean {
@@ -29,7 +29,7 @@ export function Stage({ song }: { song?: Song }) {
   const { width, height } = room;
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
-      {height >= LEAST_HEIGHT && (
+      {height >= STAGE_HEIGHT.least && (
         <View style={[StyleSheet.absoluteFill, styles.centred]}>
           {still ? (
             <View accessible role="img" aria-label="Artwork">
@@ -45,6 +45,6 @@ export function Stage({ song }: { song?: Song }) {
 }
 
 const styles = StyleSheet.create({
-  room: { flexGrow: 1, maxHeight: MOST_HEIGHT },
+  room: { flexGrow: 1, maxHeight: STAGE_HEIGHT.most },
   centred: { alignItems: 'center' },
 });

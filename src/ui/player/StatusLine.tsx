@@ -91,9 +91,10 @@ const useStyles = themedStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     paddingHorizontal: space.s,
-    paddingVertical: space.xs,
+    paddingTop: space.xs,
+    marginBottom: space.s,
   },
-  band: { backgroundColor: colors.accent },
+  band: { paddingTop: space.xs / 2, paddingBottom: space.xs / 2, backgroundColor: colors.accent },
   onBand: { outlineColor: colors.onAccent, outlineOffset: -3 },
   status: {
     flex: 1,

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../app-context';
 import { IconButton } from '../components/IconButton';
-import { size, space, themedStyles } from '../theme';
+import { size, themedStyles } from '../theme';
 import { PlayButton } from './PlayButton';
 import { SolidNext, SolidPrevious } from './solid-icons';
 
@@ -52,9 +52,11 @@ const useStyles = themedStyles((colors) => ({
   transport: {
     flexDirection: 'row',
     alignItems: 'center',
-    justifyContent: 'space-around',
-    // The five buttons need 312, which the narrowest phones have only with the margins.
-    marginHorizontal: -space.l,
+    justifyContent: 'space-between',
+    // The narrowest phones have room for the five buttons only with the margins.
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: size.play + 2 * (size.skip + size.target),
   },
   on: { backgroundColor: colors.textSoft },
 }));
