@@ -6,6 +6,12 @@ export function phoneMediaControls(engine: PhoneEngine): MediaControls {
   const listeners = new Set<(command: RemoteCommand) => void>();
   const send = (command: RemoteCommand): void => listeners.forEach((listener) => listener(command));
 
+  /** Without the engine, the app could be suspended with keys down. */
+  function onRefused(refusal: unknown): void {
+    console.warn('The audio engine did not start', refusal);
+    send({ kind: 'pause' });
+  }
+
   PianoSampler.addListener('samplerCommand', ({ kind, positionMs }) => {
     if (kind === 'dismiss') {
       send({ kind: 'pause' });
@@ -30,8 +36,7 @@ export function phoneMediaControls(engine: PhoneEngine): MediaControls {
         PianoSampler.showNowPlaying({ title, composer, durationMs, positionMs, rate, paused }),
       );
       if (paused) engine.letGo();
-      // Without the engine, the app could be suspended with keys down.
-      else engine.hold().catch(() => send({ kind: 'pause' }));
+      else engine.hold().catch(onRefused);
     },
     onCommand(listener) {
       listeners.add(listener);

@@ -36,10 +36,10 @@ export function phoneEngine(clock: Clock): PhoneEngine {
   let lastCall: Promise<unknown> = Promise.resolve();
   let cancelStep: Cancel | undefined;
 
-  function inTurn(call: () => Promise<void>): Promise<void> {
+  async function inTurn(call: () => Promise<void>): Promise<void> {
     const done = lastCall.then(call);
     lastCall = done.catch(() => undefined);
-    return done;
+    await done;
   }
 
   function stepAfter(delayMs: number, step: () => void): void {

@@ -1,0 +1,52 @@
+package app.midipianoplayer.sampler
+
+import java.io.File
+import java.net.URI
+import java.nio.ByteBuffer
+import java.util.Base64
+
+/**
+ * Answers calls, one to a line with tabs between the words, through the real JNI glue. The mpg123
+ * program stands for the system's decoder. The arguments are its path and the folder for banks.
+ */
+fun main(arguments: Array<String>) {
+  val decodeMp3 = { mp3: File ->
+    ProcessBuilder(arguments[0], "-q", "-s", "-e", "s16", mp3.path).start().inputStream.readBytes()
+  }
+  val banks = Banks(File(arguments[1]), decodeMp3)
+  for (words in generateSequence(::readlnOrNull).map { it.split('\t') }) {
+    val answer = answer(words, banks)
+    println(if (answer is ByteArray) Base64.getEncoder().encodeToString(answer) else answer)
+  }
+}
+
+private fun answer(words: List<String>, banks: Banks): Any = when (words[0]) {
+  "beginDecoding" -> banks.beginDecoding(URI(words[1]), words[2])
+  "decodeSample" -> banks.decodeSample(URI(words[1]), words[2], words[3].toInt())
+  "finishDecoding" -> banks.finishDecoding(words[1])
+  "removeBanks" -> banks.remove(words[1])
+  "openSound" -> banks.openSound(words[1])
+  "closeSound" -> Mixer.closeSound()
+  "loadSample" -> Mixer.loadSample(words[1].toInt())
+  "nowFrame" -> Mixer.nowFrame()
+  "leadFrames" -> Mixer.leadFrames()
+  "enqueue" -> Mixer.enqueue(Base64.getDecoder().decode(words[1]))
+  "cancel" -> Mixer.cancel(words[1].toDouble())
+  "silence" -> Mixer.silence()
+  "stopEngine" -> Mixer.reset()
+  "render" -> render(words[1].toInt(), words[2].toInt())
+  else -> error("Unknown call ${words[0]}")
+}
+
+private fun render(blocks: Int, blockFrames: Int): ByteArray {
+  val block = ByteBuffer.allocateDirect(blockFrames * 8)
+  val sound = ByteBuffer.allocate(blocks * block.capacity())
+  repeat(blocks) {
+    Mixer.render(block, 0)
+    block.rewind()
+    sound.put(block)
+  }
+  // Once the last block has had time to play, the mixer's clock stands at its end.
+  Thread.sleep(30)
+  return sound.array()
+}
