@@ -25,7 +25,7 @@ export function arrange(
   profile: InstrumentProfile,
   adjustments: SongAdjustments,
 ): Arrangement {
-  const { events, notes, channels } =
+  const { events, notes, channels, controlsAt } =
     profile.kind === 'general-midi'
       ? asWritten(score, castParts(score, adjustments.mutedParts), adjustments.transpose)
       : forPiano(score, profile, adjustments);
@@ -36,7 +36,7 @@ export function arrange(
     firstStrikeMs: notes.count > 0 ? notes.startsMs[0]! : durationMs,
     meanVelocity: meanVelocityOf(notes),
     channels,
-    controlsAt: indexControls(events.messages),
+    controlsAt,
     notesBetween: indexNotes(notes),
   };
 }
@@ -63,6 +63,6 @@ function forPiano(
 
   const lanes = dropPedalTwins(pedalMoves, cast, score.durationMs);
   const pedals = mergePedals(lanes, { channel, kind: profile.pedal, endMs: score.durationMs });
-  const thinned = thinPedals(pedals, keys.timesMs, pace);
-  return { events: interleave(keys, thinned), notes, channels: [channel] };
+  const events = interleave(keys, thinPedals(pedals, keys.timesMs, pace));
+  return { events, notes, channels: [channel], controlsAt: indexControls(events.messages) };
 }

@@ -51,11 +51,10 @@ export interface Arrangement {
    * What to send to a released instrument before playing from event `index`: the pedals then down
    * and, for General MIDI, programs and controllers. Its cost does not grow with the piece.
    *
-   * Whatever the events from `index` up to `reachedIndex` were first to change is put back to its
-   * default, so that no bend or fade outlasts a seek backwards. Left out, `reachedIndex` is the
-   * end of the piece, or 0 when playing from the top.
+   * On General MIDI, what the file has not set by then goes back to its default, so that no bend
+   * or fade outlasts a seek backwards or an earlier piece.
    */
-  controlsAt(index: number, reachedIndex?: number): Message[];
+  controlsAt(index: number): Message[];
   /** The notes that sound at any time in this span. Its cost does not grow with the piece. */
   notesBetween(fromMs: number, toMs: number): Note[];
 }

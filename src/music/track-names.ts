@@ -24,7 +24,7 @@ const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().spl
 const DRUM_WORDS = wordSet(`
   drum drums drumset drumkit drumtrack percussion percussions perc percs snare kick hihat hihats hat
   hats cymbal cymbals toms conga congas bongo bongos tambourine shaker cowbell maracas claves
-  schlagzeug batterie batteria bateria batería percusion percusión percussioni`);
+  schlagzeug slagverk slagwerk batterie batteria bateria batería percusion percusión percussioni`);
 
 /** Words that may stand beside a drum's name, but alone could be anything. */
 const DRUM_QUALIFIERS = wordSet(`
@@ -32,12 +32,14 @@ const DRUM_QUALIFIERS = wordSet(`
 
 const TRACK_WORDS = wordSet(`
   track trk spur piste pista traccia channel chan ch staff stave staves system part instrument inst
-  instr midi gm gs xg smf out sequence seq untitled unnamed unbenannt noname unknown default new
+  instr midi gm gs xg smf out export 音轨 トラック
+  sequence seq untitled unnamed unbenannt noname unknown default new
   control conductor tempo master meta setup marker markers words lyrics chords dynamics
   right left hand hands rh lh r l upper lower up down treble main droite gauche rechts links rechte
   linke mano destra sinistra derecha izquierda primo secondo solo melody accompaniment accomp lead
   rhythm pedal pedals i ii iii iv and
   piano pianoforte pno pf klavier flügel keyboard keys grand acoustic electric bright upright
+  steinway bösendorfer boesendorfer yamaha disklavier
   cembalo clavier clavecin organ orgel guitar bass string ensemble synth pad brass sax saxophone
   horn violino violoncello voice vocal vocals choir soprano alto tenor baritone basso ピアノ 钢琴`);
 

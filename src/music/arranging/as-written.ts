@@ -12,6 +12,8 @@ import {
 } from '../message';
 import type { Score } from '../score';
 import { type Cast, MUTED, PITCHED } from './cast';
+import { withDefaults } from './channel-defaults';
+import { indexControls } from './control-index';
 import { keyMap } from './key-range';
 import { NO_NOTE, type Rendition, roomForNotes } from './notes';
 
@@ -103,5 +105,7 @@ export function asWritten(score: Score, { roles }: Cast, transpose: number): Ren
     releaseKeys(channel, durationMs);
     liftPedals(channel, durationMs);
   }
-  return { events: events.finish(), notes, channels };
+  const written = events.finish();
+  const controlsAt = withDefaults(indexControls(written.messages), written.messages);
+  return { events: written, notes, channels, controlsAt };
 }

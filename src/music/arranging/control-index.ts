@@ -3,16 +3,11 @@ import {
   ALL_SOUND_OFF,
   CHANNEL_COUNT,
   channelOf,
-  CONTROL_CHANGE,
   controlChange,
   isPedal,
-  keyOf,
-  kindOf,
   type Message,
-  PITCH_BEND,
   RESET_CONTROLLERS,
   valueOf,
-  withValue,
 } from '../message';
 
 const DATA_ENTRY = 6;
@@ -23,22 +18,9 @@ const DATA_DECREMENT = 97;
 const MAKERS_PARAMETER = 99;
 const REGISTERED_PARAMETER = 101;
 
-/** Bank, modulation, volume, pan, expression, fine bank and portamento, as General MIDI starts. */
-const CONTROLLER_DEFAULTS: Record<number, number> = {
-  0: 0,
-  1: 0,
-  7: 100,
-  10: 64,
-  11: 127,
-  32: 0,
-  65: 0,
-};
-
 /** The parameter that data entry sets: choosing controller << 14 | coarse << 7 | fine number. */
 type Parameter = number;
 const NO_PARAMETER: Parameter = (REGISTERED_PARAMETER << 14) | 0x3fff;
-/** Bend range, fine tuning and coarse tuning, by their registered numbers. */
-const PARAMETER_DEFAULTS = [2, 64, 64];
 /** Well above what sixteen channels use. It bounds a seek in a file that sets every parameter. */
 const MOST_SETTINGS = 4096;
 
@@ -48,20 +30,16 @@ interface Setting {
   readonly changes: number[];
 }
 
+/** Gives the last message before an index for each thing that an instrument remembers. */
 export function indexControls(messages: Uint32Array): Arrangement['controlsAt'] {
   const settings = findSettings(messages);
 
-  return (index, reachedIndex = index > 0 ? messages.length : 0) => {
+  return (index) => {
     const controls: Message[] = [];
     const inForce: { change: number; parameter: Parameter | undefined }[] = [];
     for (const { changes, parameter } of settings) {
       const change = changes[indexAt(changes, index) - 1];
-      if (change !== undefined) {
-        inForce.push({ change, parameter });
-      } else if (changes[0]! < reachedIndex) {
-        const initial = defaultOf(messages[changes[0]!]!, parameter);
-        if (initial !== undefined) controls.push(...addressed(initial, parameter));
-      }
+      if (change !== undefined) inForce.push({ change, parameter });
     }
     // In the file's order, a bank comes before its program, and a reset before what outlasts it.
     for (const { change, parameter } of inForce.sort((a, b) => a.change - b.change)) {
@@ -137,17 +115,4 @@ function addressed(message: Message, parameter: Parameter | undefined): Message[
     controlChange(channelOf(message), chooser - 1, parameter & 0x7f),
     message,
   ];
-}
-
-/** The message that undoes this one, where its default is the same on every instrument. */
-function defaultOf(message: Message, parameter: Parameter | undefined): Message | undefined {
-  if (kindOf(message) !== CONTROL_CHANGE) {
-    return withValue(message & 0xff0000, kindOf(message) === PITCH_BEND ? 64 : 0);
-  }
-  let value = CONTROLLER_DEFAULTS[keyOf(message)];
-  if (parameter !== undefined) {
-    value = PARAMETER_DEFAULTS[parameter - (REGISTERED_PARAMETER << 14)];
-    if (value !== undefined && keyOf(message) === DATA_ENTRY_FINE) value = 0;
-  }
-  return value === undefined ? undefined : withValue(message, value);
 }

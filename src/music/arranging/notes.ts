@@ -1,3 +1,4 @@
+import type { Arrangement } from '../arrangement';
 import type { Events } from '../events';
 
 /**
@@ -17,6 +18,7 @@ export interface Rendition {
   readonly events: Events;
   readonly notes: Notes;
   readonly channels: readonly number[];
+  readonly controlsAt: Arrangement['controlsAt'];
 }
 
 /** In place of the index of a note. */
