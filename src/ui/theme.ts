@@ -97,13 +97,15 @@ function face(fontFamily: string, fontSize: number, lineHeight: number): TextSty
   };
 }
 
+export const TAB_TEXT = { fontSize: 14, lineHeight: 18 } as const;
+
 export const typography = StyleSheet.create({
   title: face(fonts.serif, 32, 42),
   heading: face(fonts.serif, 24, 32),
   label: face(fonts.semibold, 20, 26),
   body: face(fonts.regular, 19, 28),
   detail: face(fonts.regular, 17, 24),
-  tab: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 18 },
+  tab: face(fonts.semibold, TAB_TEXT.fontSize, TAB_TEXT.lineHeight),
 });
 
 export const PaletteContext = createContext<Palette>(light);

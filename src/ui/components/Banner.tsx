@@ -31,6 +31,7 @@ export function Banner({ text, icon, tone = 'info', action }: Props) {
 const useStyles = themedStyles((colors) => ({
   banner: {
     marginHorizontal: space.margin,
+    marginTop: space.s,
     marginBottom: space.m,
     padding: space.m,
     borderRadius: radius.artwork,

@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../layout';
 import { size, space, themedStyles } from '../theme';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
@@ -26,13 +27,14 @@ interface Props extends Action, Omit<TappableProps, 'children' | 'filled'> {
 
 export function Button({ label, icon, kind = 'secondary', style, ...props }: Props) {
   const styles = useStyles();
+  const largeText = useLargeText();
   return (
     <Tappable
       filled={INK[kind] === 'onAccent'}
       {...props}
       style={[styles.button, styles[kind], style]}
     >
-      {icon && <Icon icon={icon} color={INK[kind]} size={size.smallIcon} />}
+      {icon && !largeText && <Icon icon={icon} color={INK[kind]} size={size.smallIcon} />}
       <Text variant="label" color={INK[kind]} style={styles.label}>
         {label}
       </Text>

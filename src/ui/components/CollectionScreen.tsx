@@ -2,7 +2,7 @@ import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Play from 'lucide-react-native/icons/play';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useLibrary, useLibraryLoaded, useOffline } from '../app-context';
 import { useLargeText, useLayout } from '../layout';
@@ -32,7 +32,8 @@ interface Props extends CoverProps {
 
 /** Past this, the cover's title has left the screen and the bar takes it over. */
 const TITLE_SCROLLED_OUT = 56;
-const LONGEST_LARGE_TITLE = 11;
+/** From this width, a word as long as "Downloaded" fits beside the artwork in the largest face. */
+const ROOMY_WIDTH = 440;
 
 /** A list of songs under a cover with Play All and Shuffle. */
 export function CollectionScreen({ actions, banner, empty, children, ...cover }: Props) {
@@ -41,7 +42,13 @@ export function CollectionScreen({ actions, banner, empty, children, ...cover }:
   const hasSongs = cover.songIds.length > 0;
   if (scrolled && !hasSongs) setScrolled(false);
   return (
-    <Screen back title={cover.title} titleInContent={hasSongs && !scrolled} actions={actions}>
+    <Screen
+      back
+      title={cover.title}
+      ruled={scrolled}
+      titleInContent={hasSongs && !scrolled}
+      actions={actions}
+    >
       {banner}
       {hasSongs ? (
         children({
@@ -59,14 +66,18 @@ function Cover({ title, summary, songIds, extra }: CoverProps) {
   const { player } = useApp();
   const largeText = useLargeText();
   const phone = useLayout() === 'phone';
-  const compact = largeText || title.length > LONGEST_LARGE_TITLE;
+  const [roomy, setRoomy] = useState(!phone);
+  const measure = ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
+    // A hidden screen has no width.
+    if (layout.width > 0) setRoomy(layout.width >= ROOMY_WIDTH);
+  };
   const play = (shuffle: boolean) => player.playList(songIds, { shuffle });
   return (
-    <View style={styles.cover}>
+    <View style={styles.cover} onLayout={measure}>
       <View style={styles.identity}>
-        {!largeText && <Mosaic songIds={songIds} size={phone ? 104 : 120} />}
+        {!largeText && <Mosaic songIds={songIds} size={roomy ? 120 : 96} />}
         <View style={styles.words}>
-          <Text variant={compact ? 'heading' : 'title'} level={1}>
+          <Text variant={roomy && !largeText ? 'title' : 'heading'} level={1}>
             {title}
           </Text>
           <Text variant="detail" color="textSoft">
@@ -111,5 +122,5 @@ const styles = StyleSheet.create({
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.l },
   words: { flex: 1 },
   // A quiet button's padding hangs outside, so that its icon lines up with the title.
-  extra: { alignItems: 'flex-start', marginHorizontal: -space.m, marginBottom: -space.m },
+  extra: { alignItems: 'flex-start', marginHorizontal: -space.m, marginBottom: -space.s },
 });

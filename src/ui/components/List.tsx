@@ -1,5 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import type { ReactElement, Ref } from 'react';
+import { Platform } from 'react-native';
 import { size } from '../theme';
 
 /** What a screen puts around the rows of a list. */
@@ -13,9 +14,12 @@ export interface ListFrame {
 
 type Props<T> = LegendListProps<T> & ListFrame & { ref?: Ref<LegendListRef> };
 
-// In a browser the list hands its styles straight to the DOM, so they are plain CSS as well.
+// In a browser the list hands its styles, and props that it does not know, straight to the DOM.
 const FILL = { flex: 1, minHeight: 0 };
 const CONTENT = { paddingBottom: size.toastRoom };
+const ON_SCREEN_KEYBOARD = Platform.select({
+  native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
+});
 
 /** A list of any length. Its rows are recycled, so they must keep no state of their own. */
 export function List<T>({ header, empty, ...props }: Props<T>) {
@@ -23,8 +27,7 @@ export function List<T>({ header, empty, ...props }: Props<T>) {
     <LegendList
       recycleItems
       estimatedItemSize={size.row}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
+      {...ON_SCREEN_KEYBOARD}
       style={FILL}
       contentContainerStyle={CONTENT}
       ListHeaderComponent={header}

@@ -1,7 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { size, space, themedStyles, type ColorName } from '../theme';
+import { radius, size, space, themedStyles, type ColorName } from '../theme';
 import { Icon } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
@@ -80,7 +80,11 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.margin,
     paddingVertical: (size.row - size.artwork) / 2,
   },
-  besideAction: { paddingRight: space.xs },
+  besideAction: {
+    paddingRight: space.xs,
+    borderTopRightRadius: radius.sheet,
+    borderBottomRightRadius: radius.sheet,
+  },
   words: { flex: 1 },
   action: { flexDirection: 'row', alignItems: 'center', paddingRight: space.s },
 }));

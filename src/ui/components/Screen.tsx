@@ -1,10 +1,11 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLargeText, useLayout } from '../layout';
 import { useStack } from '../routes';
 import { size, space, themedStyles } from '../theme';
+import { FocusScope } from './FocusScope';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -12,6 +13,8 @@ interface Props {
   title: string;
   /** The content is showing the title, so the bar leaves it out. */
   titleInContent?: boolean;
+  /** Draws the bar's edge, as content has scrolled under it. */
+  ruled?: boolean;
   back?: boolean;
   actions?: ReactNode;
   /** Scrolls the content. Leave it out when the content is a list. */
@@ -19,12 +22,13 @@ interface Props {
   children: ReactNode;
 }
 
-export function Screen({ title, titleInContent, back, actions, scroll, children }: Props) {
+export function Screen({ title, titleInContent, ruled, back, actions, scroll, children }: Props) {
   const styles = useStyles();
   const stack = useStack();
   const layout = useLayout();
   const largeText = useLargeText();
   const insets = useSafeAreaInsets();
+  const [scrolled, setScrolled] = useState(false);
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: layout === 'phone' ? insets.left : 0,
@@ -37,8 +41,8 @@ export function Screen({ title, titleInContent, back, actions, scroll, children 
   useEffect(() => stack.setOptions({ title }), [stack, title]);
 
   return (
-    <View role="main" style={[styles.screen, safeArea]}>
-      <View style={[styles.bar, back && styles.barWithBack]}>
+    <FocusScope role="main" style={[styles.screen, safeArea]}>
+      <View style={[styles.bar, back && styles.barWithBack, (ruled ?? scrolled) && styles.ruled]}>
         {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => stack.goBack()} />}
         <View style={styles.fill}>
           {!titleInContent && (
@@ -50,18 +54,23 @@ export function Screen({ title, titleInContent, back, actions, scroll, children 
         {actions}
       </View>
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+        <ScrollView
+          scrollEventThrottle={100}
+          onScroll={(event) => setScrolled(event.nativeEvent.contentOffset.y > 0)}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={styles.content}
+        >
           {children}
         </ScrollView>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}
-    </View>
+    </FocusScope>
   );
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { flex: 1, backgroundColor: colors.page },
+  screen: { backgroundColor: colors.page },
   bar: {
     minHeight: size.row,
     flexDirection: 'row',
@@ -70,8 +79,11 @@ const useStyles = themedStyles((colors) => ({
     paddingLeft: space.margin,
     paddingRight: space.s,
     paddingVertical: space.s,
+    borderBottomWidth: 1,
+    borderColor: colors.page,
   },
+  ruled: { borderColor: colors.hairline },
   barWithBack: { minHeight: size.skip, paddingLeft: space.s, paddingVertical: 0 },
   fill: { flex: 1 },
-  scrolled: { flexGrow: 1, paddingBottom: size.toastRoom },
+  content: { flexGrow: 1, paddingBottom: size.toastRoom },
 }));

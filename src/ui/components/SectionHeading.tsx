@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { useLargeText } from '../layout';
 import { space, themedStyles } from '../theme';
 import { Text } from './Text';
 
@@ -13,10 +14,16 @@ interface Props {
 
 export function SectionHeading({ title, action, sticky }: Props) {
   const styles = useStyles();
+  const largeText = useLargeText();
   return (
     <View style={[styles.heading, sticky && styles.sticky]}>
       <View style={styles.ruled}>
-        <Text variant="heading" level={2} style={styles.title}>
+        <Text
+          variant={largeText ? 'label' : 'heading'}
+          color={largeText ? 'textSoft' : 'text'}
+          level={2}
+          style={styles.title}
+        >
           {title}
         </Text>
         {action}
@@ -27,7 +34,7 @@ export function SectionHeading({ title, action, sticky }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   heading: { paddingHorizontal: space.margin, paddingTop: space.xl, paddingBottom: space.xs },
-  sticky: { paddingTop: space.m, backgroundColor: colors.page },
+  sticky: { paddingTop: space.m, paddingBottom: 0, backgroundColor: colors.page },
   ruled: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -68,6 +68,7 @@ export const SongRow = memo(function SongRow(props: SongRowProps) {
     note,
   ];
 
+  const markSize = largeText ? size.icon : MARK_SIZE;
   const play = () => onPlay(index);
   const openMenu = () =>
     dialogs.open(
@@ -91,13 +92,13 @@ export const SongRow = memo(function SongRow(props: SongRowProps) {
       leading={!largeText && (current ? <CurrentMark /> : <Artwork song={song} />)}
       detail={
         <>
-          <View style={styles.facts}>
-            {current && largeText && <Icon icon={AudioLines} color="accent" />}
+          <View style={[styles.facts, largeText && styles.wrapped]}>
             <Text variant="detail" color="textSoft" style={styles.words}>
               {song.composer ? `${song.composer}\u00A0· ${time}` : time}
             </Text>
-            {downloaded && <Icon icon={CircleArrowDown} color="connected" size={MARK_SIZE} />}
-            {favorite && <Icon icon={Heart} color="accent" size={MARK_SIZE} />}
+            {current && largeText && <Icon icon={AudioLines} color="accent" />}
+            {downloaded && <Icon icon={CircleArrowDown} color="connected" size={markSize} />}
+            {favorite && <Icon icon={Heart} color="accent" size={markSize} />}
           </View>
           {!!note && (
             <Text variant="detail" color={trouble ? 'danger' : 'textSoft'}>
@@ -129,6 +130,7 @@ function CurrentMark() {
 const useStyles = themedStyles((colors) => ({
   unread: { height: size.row },
   facts: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+  wrapped: { flexWrap: 'wrap', rowGap: 0 },
   words: { flexShrink: 1 },
   currentMark: {
     width: size.artwork,

@@ -3,15 +3,20 @@ import Clock from 'lucide-react-native/icons/clock';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
+import { useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useApp, useLibrary, useLibraryLoaded } from '../app-context';
-import { Button } from '../components/Button';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { SectionHeading } from '../components/SectionHeading';
+import { usePlayFrom } from '../components/SongList';
+import { SongRow } from '../components/SongRow';
 import { Tile } from '../components/Tile';
 import { formatCount } from '../format';
 import type { ScreenProps } from '../routes';
-import { useImportAction } from './use-import-action';
+import { ImportButton } from './ImportButton';
+
+const PLAY_AGAIN_COUNT = 4;
 
 const SECTIONS = [
   { route: 'MyMidi', title: 'My MIDI', icon: FileMusic, noun: 'song' },
@@ -22,8 +27,7 @@ const SECTIONS = [
 ] as const;
 
 export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
-  const loaded = useLibraryLoaded();
-  const importAction = useImportAction();
+  const none = useLibraryLoaded() ? 'None yet' : 'Loading…';
   const order = useStore(useApp().settings.state, (settings) => settings.myMidiOrder);
   const counts = {
     MyMidi: useLibrary((library) => library.myMidiWithin(order, '').length),
@@ -34,10 +38,9 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
   };
 
   return (
-    <Screen title="Library" scroll actions={<Button kind="quiet" {...importAction} />}>
+    <Screen title="Library" scroll actions={<ImportButton />}>
       {SECTIONS.map(({ route, title, icon, noun }) => {
-        const counted = counts[route] === 0 ? 'None yet' : formatCount(counts[route], noun);
-        const detail = loaded ? counted : 'Loading…';
+        const detail = counts[route] > 0 ? formatCount(counts[route], noun) : none;
         return (
           <Row
             key={route}
@@ -50,6 +53,25 @@ export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
           />
         );
       })}
+      <PlayAgain />
     </Screen>
+  );
+}
+
+function PlayAgain() {
+  const plays = useLibrary((library) => library.history.plays());
+  const songIds = useMemo(
+    () => [...new Set(plays.map((play) => play.songId))].slice(0, PLAY_AGAIN_COUNT),
+    [plays],
+  );
+  const playFrom = usePlayFrom(songIds);
+  if (songIds.length === 0) return null;
+  return (
+    <>
+      <SectionHeading title="Play again" />
+      {songIds.map((songId, index) => (
+        <SongRow key={songId} songId={songId} index={index} onPlay={playFrom} />
+      ))}
+    </>
   );
 }

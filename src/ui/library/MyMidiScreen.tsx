@@ -16,7 +16,7 @@ import { SongList } from '../components/SongList';
 import { Tile } from '../components/Tile';
 import { formatCount } from '../format';
 import { useStack, type ScreenProps } from '../routes';
-import { useImportAction } from './use-import-action';
+import { ImportButton, useImportAction } from './ImportButton';
 import { useImportedSongItems } from './use-imported-song-items';
 
 const ORDERS = [
@@ -53,7 +53,7 @@ export function MyMidiScreen({ route, navigation }: ScreenProps<'MyMidi'>) {
       title={path.slice(path.lastIndexOf('/') + 1) || 'My MIDI'}
       summary={formatCount(within.length, 'song')}
       songIds={within}
-      actions={!path && within.length > 0 && <Button kind="quiet" {...importAction} />}
+      actions={!path && within.length > 0 && <ImportButton />}
       extra={<SortButton order={order} />}
       empty={
         path

@@ -1,14 +1,15 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { Linking } from 'react-native';
 import { useApp, useLibrary, useSong } from '../app-context';
 import { IconButton } from '../components/IconButton';
 import { List } from '../components/List';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
 import { SectionHeading } from '../components/SectionHeading';
 import { Text } from '../components/Text';
-import { formatTitle } from '../format';
+import { formatCount, formatTitle } from '../format';
 import { size } from '../theme';
 
 interface Credit {
@@ -51,27 +52,39 @@ const keyOf = (songId: string) => songId;
 const renderPiece = ({ item }: { item: string }) => <PieceCredit songId={item} />;
 
 export function LicensesScreen() {
-  const genres = useLibrary((library) => library.genres());
-  const songIds = useMemo(() => genres.flatMap((genre) => genre.songIds), [genres]);
+  const { library } = useApp();
+  const [query, setQuery] = useState('');
+  const genres = useLibrary(() => library.genres());
+  const found = useMemo(() => library.search(query)?.catalog, [library, query]);
+  const songIds = useMemo(() => found ?? genres.flatMap((genre) => genre.songIds), [found, genres]);
   const header = (
+    <>
+      {!found && <AppCredits />}
+      <SectionHeading title={formatCount(songIds.length, 'catalog piece')} />
+    </>
+  );
+  return (
+    <Screen back title="Licenses">
+      <SearchField query={query} onChange={setQuery} />
+      <List
+        header={header}
+        data={songIds}
+        dataKey={query}
+        keyExtractor={keyOf}
+        renderItem={renderPiece}
+      />
+    </Screen>
+  );
+}
+
+function AppCredits() {
+  return (
     <>
       <SectionHeading title="Sound, fonts and icons" />
       {APP_CREDITS.map((credit) => (
         <CreditRow key={credit.title} credit={credit} />
       ))}
-      {songIds.length > 0 && <SectionHeading title="Catalog pieces" />}
     </>
-  );
-  return (
-    <Screen back title="Licenses">
-      <List
-        header={header}
-        data={songIds}
-        estimatedItemSize={150}
-        keyExtractor={keyOf}
-        renderItem={renderPiece}
-      />
-    </Screen>
   );
 }
 

@@ -31,12 +31,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
           onChange={(defaultPianoVolumePct) => update({ defaultPianoVolumePct })}
         />
         <Text variant="detail" color="textSoft">
-          How hard the keys are struck on an instrument that you connect for the first time.
+          How hard a new instrument strikes its keys. Each then keeps its own setting.
         </Text>
       </View>
       <SwitchRow
         title="Auto-reconnect"
-        detail="If your piano drops out, try for 2 minutes and play on from the same place."
+        detail="If your piano drops out, keep trying for 2 minutes."
         value={settings.autoReconnect}
         onChange={(autoReconnect) => update({ autoReconnect })}
       />
@@ -72,7 +72,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <Row
         opens
         title="Licenses"
-        detail="The music, piano sound, fonts and icons"
+        detail="Music, sound, fonts and icons"
         onPress={() => navigation.navigate('Licenses')}
       />
     </Screen>

@@ -24,8 +24,6 @@ export function Dock({ children: tabs }: { children?: ReactNode }) {
       <Transfers lowest={!tabs && !miniPlayer} />
       {miniPlayer && (
         <SafeAreaView
-          role="region"
-          aria-label="Mini-player"
           edges={tabs ? ['left', 'right'] : ['left', 'right', 'bottom']}
           style={styles.miniPlayer}
         >

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
+import { FocusScope } from '../components/FocusScope';
 import { useLayout } from '../layout';
 import type { TabRoutes } from '../routes';
 import { Dock } from './Dock';
@@ -21,7 +22,7 @@ export function Home() {
   const layout = useLayout();
   const phone = layout === 'phone';
   return (
-    <View style={styles.columns}>
+    <FocusScope style={styles.columns}>
       <View style={styles.lists}>
         <Tab.Navigator
           initialRouteName="CatalogTab"
@@ -38,11 +39,11 @@ export function Home() {
         {!phone && <Dock />}
       </View>
       {layout === 'tablet-landscape' && <PlayerPane />}
-    </View>
+    </FocusScope>
   );
 }
 
 const styles = StyleSheet.create({
-  columns: { flex: 1, flexDirection: 'row' },
+  columns: { flexDirection: 'row' },
   lists: { flex: 1 },
 });

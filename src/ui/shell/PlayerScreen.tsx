@@ -1,15 +1,14 @@
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FocusScope } from '../components/FocusScope';
 import { Overlay } from '../components/Overlay';
 import { useLayout } from '../layout';
 import { NowPlaying } from '../player/NowPlaying';
 import { useOpenSection, useRootStack } from '../routes';
 import { DarkPalette, palettes, size } from '../theme';
 import { Transfers } from './Transfers';
-
-export const PANE_WIDTH = { width: '32%', minWidth: size.paneMin, maxWidth: size.paneMax } as const;
 
 function useSafeArea() {
   const { top, right, bottom } = useSafeAreaInsets();
@@ -21,11 +20,7 @@ export function PlayerPane() {
   const safeArea = useSafeArea();
   const openOutput = useOpenSection('Output');
   return (
-    <View
-      role="complementary"
-      aria-label="Now Playing"
-      style={[styles.player, styles.beside, PANE_WIDTH, safeArea]}
-    >
+    <View role="complementary" style={[styles.player, styles.beside, styles.pane, safeArea]}>
       <NowPlaying onOpenOutput={openOutput} />
     </View>
   );
@@ -40,6 +35,9 @@ export function PlayerScreen() {
   const phone = layout === 'phone';
   const paneShown = layout === 'tablet-landscape';
   const close = () => root.goBack();
+  const escape: object | undefined = Platform.select({
+    web: { onKeyDown: ({ key }: KeyboardEvent) => key === 'Escape' && close() },
+  });
 
   useEffect(() => {
     if (paneShown) root.goBack();
@@ -47,11 +45,10 @@ export function PlayerScreen() {
 
   if (paneShown) return null;
   return (
-    <View style={styles.stage}>
+    <FocusScope {...escape} style={styles.stage}>
       {phone && <StatusBar style="light" />}
       <Overlay
         role="main"
-        aria-label="Now Playing"
         from={phone ? 'below' : 'right'}
         onDismiss={close}
         onAccessibilityEscape={close}
@@ -62,14 +59,15 @@ export function PlayerScreen() {
           <Transfers />
         </DarkPalette>
       </Overlay>
-    </View>
+    </FocusScope>
   );
 }
 
 const styles = StyleSheet.create({
-  stage: { flex: 1, alignItems: 'flex-end' },
+  stage: { alignItems: 'flex-end' },
   player: { backgroundColor: palettes.dark.page },
   beside: { borderLeftWidth: 1, borderColor: palettes.dark.hairline },
+  pane: { width: '32%', minWidth: size.paneMin, maxWidth: size.paneMax },
   whole: { flex: 1, width: '100%' },
   slideOver: { maxWidth: size.paneMax },
 });

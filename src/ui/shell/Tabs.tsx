@@ -11,7 +11,7 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useLargeText } from '../layout';
 import type { Section, TabRoutes } from '../routes';
-import { radius, size, space, themedStyles } from '../theme';
+import { radius, size, space, TAB_TEXT, themedStyles } from '../theme';
 import { APP_NAME } from './addresses';
 
 const SECTIONS: Record<keyof TabRoutes, { name: Section; icon: LucideIcon }> = {
@@ -58,7 +58,12 @@ export function BottomTabs(props: BottomTabBarProps) {
             <View style={[styles.pill, selected && styles.selected]}>
               <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} size={24} />
             </View>
-            <Text variant="tab" color={selected ? 'text' : 'textSoft'} allowFontScaling={false}>
+            <Text
+              variant="tab"
+              color={selected ? 'text' : 'textSoft'}
+              allowFontScaling={false}
+              style={TAB_TEXT}
+            >
               {name}
             </Text>
           </Tappable>

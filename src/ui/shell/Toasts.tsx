@@ -31,7 +31,15 @@ export function Toasts({ playerOpen, dockHeight }: Props) {
   const layout = useLayout();
   const insets = useSafeAreaInsets();
 
-  useEffect(() => notices.onNotice(show), [notices]);
+  useEffect(() => {
+    // A mere confirmation makes way for the next notice. An error or an Undo stays its time.
+    let confirmationId: string | number | undefined;
+    return notices.onNotice((notice) => {
+      if (confirmationId !== undefined) toast.dismiss(confirmationId);
+      const id = show(notice);
+      confirmationId = notice.tone === 'info' && !notice.action ? id : undefined;
+    });
+  }, [notices]);
 
   const column = playerOpen
     ? { right: 0, width: size.paneMax }
@@ -55,11 +63,12 @@ export function Toasts({ playerOpen, dockHeight }: Props) {
   );
 }
 
-function show(notice: Notice): void {
+function show(notice: Notice): string | number {
   AccessibilityInfo.announceForAccessibility(notice.text);
   const id = toast.custom(<Toast notice={notice} onDone={() => toast.dismiss(id)} />, {
     duration: notice.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
   });
+  return id;
 }
 
 function Toast({ notice: { tone, text, action }, onDone }: { notice: Notice; onDone(): void }) {
