@@ -1,4 +1,4 @@
-import { writeMidi } from 'midi-file';
+import { writeTracks } from './midi-chunks';
 
 // Builds MIDI files in which one tick is one millisecond. Channels count from 0, as on the wire.
 //
@@ -69,15 +69,13 @@ export function midiFile(...contents) {
   const loose = items.filter((item) => !item.events);
   const tracks = items.filter((item) => item.events).map(({ events }) => events.flat(Infinity));
   if (loose.length > 0 || tracks.length === 0) tracks.unshift(loose);
-  const header = { format: tracks.length > 1 ? 1 : 0, ticksPerBeat: TICKS_PER_QUARTER };
-  return Uint8Array.from(writeMidi({ header, tracks: tracks.map(withDeltas) }, { running: true }));
+  return writeTracks(tracks.map(withDeltas), TICKS_PER_QUARTER);
 }
 
 function withDeltas(events) {
   const inOrder = [...events].sort((a, b) => a.atMs - b.atMs);
-  const timed = inOrder.map(({ atMs, ...fields }, index) => ({
+  return inOrder.map(({ atMs, ...fields }, index) => ({
     ...fields,
     deltaTime: Math.round(atMs) - Math.round(inOrder[index - 1]?.atMs ?? 0),
   }));
-  return [...timed, { type: 'endOfTrack', deltaTime: 0 }];
 }
