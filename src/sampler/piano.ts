@@ -28,8 +28,12 @@ import {
 const RESTRUCK_DAMPING_PER_S = 12;
 /** Gone in some 50 ms: quick, but no click. */
 const STOLEN_DAMPING_PER_S = 150;
-/** No voice is stolen sooner, which bounds the mixer's work in a file of impossible density. */
-const SHORTEST_LIFE_FRAMES = SAMPLE_RATE / 4;
+/**
+ * Some files hold thousands of notes a second, which would choke a mixer. Beyond a burst that is
+ * larger than the keyboard, they are thinned to a rate that is still ten times a virtuoso's.
+ */
+const STRIKES_AT_ONCE = 100;
+const STRIKES_PER_S = 200;
 
 /** The voice and the sample that a strike is given. */
 export interface Casting {
@@ -55,6 +59,8 @@ export class Piano {
   private damperContact = 1;
   private softPedal = 0;
   private voices: Voice[] = [];
+  /** When the strikes so far would be done, at `STRIKES_PER_S`. */
+  private busyUntilFrame = 0;
 
   copy(): Piano {
     return Object.assign(new Piano(), this, {
@@ -73,7 +79,8 @@ export class Piano {
     const key = keyOf(message);
     if (isStrike(message)) {
       this.keysDown[key] = 1;
-      if (casting) this.strike(frame, key, valueOf(message), casting, commands);
+      if (casting && this.admits(frame))
+        this.strike(frame, key, valueOf(message), casting, commands);
     } else if (isNoteOff(message)) {
       this.keysDown[key] = 0;
       this.moveDampers(frame, commands, key);
@@ -111,6 +118,13 @@ export class Piano {
     }
   }
 
+  private admits(frame: number): boolean {
+    const strikeFrames = SAMPLE_RATE / STRIKES_PER_S;
+    if (this.busyUntilFrame - frame >= STRIKES_AT_ONCE * strikeFrames) return false;
+    this.busyUntilFrame = Math.max(this.busyUntilFrame, frame) + strikeFrames;
+    return true;
+  }
+
   private strike(
     frame: number,
     key: number,
@@ -120,7 +134,7 @@ export class Piano {
   ): void {
     this.dropEnded(frame);
     const { voices } = this;
-    if (voices.length >= RINGING_VOICES && !this.steal(frame, commands)) return;
+    if (voices.length >= RINGING_VOICES) this.stealQuietest(frame, commands);
 
     for (let index = 0; index < voices.length; index++) {
       const voice = voices[index]!;
@@ -151,25 +165,19 @@ export class Piano {
     voices.length = kept;
   }
 
-  /** Fades the quietest voice that has had its turn. Returns whether there was one. */
-  private steal(frame: number, commands?: VoiceCommand[]): boolean {
+  private stealQuietest(frame: number, commands?: VoiceCommand[]): void {
     const { voices } = this;
-    let quietest = -1;
+    let quietest = 0;
     let least = Infinity;
     for (let index = 0; index < voices.length; index++) {
-      const voice = voices[index]!;
-      // Voices are kept oldest first.
-      if (frame - voice.start.atFrame < SHORTEST_LIFE_FRAMES) break;
-      const loudness = roughLoudnessAt(voice, frame);
+      const loudness = roughLoudnessAt(voices[index]!, frame);
       if (loudness < least) {
         least = loudness;
         quietest = index;
       }
     }
-    if (quietest < 0) return false;
     this.replace(quietest, dampedVoice(voices[quietest]!, frame, STOLEN_DAMPING_PER_S), commands);
     voices.splice(quietest, 1);
-    return true;
   }
 
   private replace(index: number, damped: Voice, commands?: VoiceCommand[]): void {

@@ -9,7 +9,7 @@ import { SampleBank } from './sample-bank';
 import { VoiceQueue } from './voice-queue';
 
 /** The music waits for the samples of this much of it. The rest load as they are fed. */
-const OPENING_MS = 400;
+const OPENING_MS = 250;
 const MIDDLE_C = 60;
 const MEZZO_FORTE = 64;
 

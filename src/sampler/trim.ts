@@ -1,3 +1,4 @@
+import { clamp } from '../runtime/clamp';
 import { Failure } from '../runtime/failure';
 import type { Sample } from './pack';
 
@@ -13,7 +14,7 @@ export type Stereo = readonly [Float32Array, Float32Array];
  * the first frame where either channel reaches ±`markLevel` (of 32,768) becomes frame `markFrame`.
  * Frames that the decoder did not give are 0. Both ends then fade along a straight line.
  *
- * `trimmed` must start out silent.
+ * `trimmed` may be `decoded` itself. Whatever it holds beyond `frameCount` becomes silence.
  */
 export function trim(sample: Sample, decoded: Stereo, trimmed: Stereo): void {
   const { frameCount, fadeFrames, markFrame } = sample;
@@ -26,8 +27,11 @@ export function trim(sample: Sample, decoded: Stereo, trimmed: Stereo): void {
 
   const first = mark - markFrame;
   trimmed.forEach((frames, channel) => {
-    const kept = decoded[channel]!.subarray(Math.max(0, first), Math.max(0, first + frameCount));
-    frames.set(kept, Math.min(frameCount, Math.max(0, -first)));
+    const length = Math.min(frameCount, frames.length);
+    const missing = clamp(-first, 0, length);
+    const kept = decoded[channel]!.subarray(first + missing, first + length);
+    frames.set(kept, missing);
+    frames.fill(0, 0, missing).fill(0, missing + kept.length);
     for (let at = 0; at < FADE_IN_FRAMES; at++) frames[at]! *= at / FADE_IN_FRAMES;
     for (let back = 0; back < fadeFrames; back++)
       frames[frameCount - 1 - back]! *= back / fadeFrames;

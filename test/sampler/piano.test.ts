@@ -134,7 +134,7 @@ test('every step of velocity is a little louder, also where the layer changes', 
 
 test('the 129th voice fades out the quietest, and not the oldest', async () => {
   const all = Array.from({ length: RINGING_VOICES }, (_, key) => [
-    100 + key,
+    100 + key * 5,
     strike(key, key === 50 ? 5 : 100),
   ]);
   const { voicesAt } = await playing([...all, [1000, strike(70)]]);
@@ -143,13 +143,13 @@ test('the 129th voice fades out the quietest, and not the oldest', async () => {
   expect(voicesAt(1060).map(({ key }) => key)).not.toContain(50);
 });
 
-test('ten thousand strikes a second stay within what a mixer can play', async () => {
+test('ten thousand strikes a second are thinned to what a mixer can play', async () => {
   const flood = Array.from({ length: 20_000 }, (_, index) => [
     100 + index / 10,
     strike(21 + (index % 88), 127),
   ]);
   const { mixer, voicesAt } = await playing(flood);
-  expect(mixer.starts().length).toBeLessThan(1200);
+  expect(mixer.starts().length).toBeCloseTo(500, -1);
   for (let atMs = 100; atMs < 2100; atMs += 40) {
     expect(voicesAt(atMs).length).toBeLessThanOrEqual(MIXER_VOICES - RINGING_VOICES);
   }

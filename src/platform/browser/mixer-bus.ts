@@ -6,20 +6,36 @@ import {
 } from '../../sampler/mixer';
 import { SAMPLE_RATE } from '../../sampler/pack';
 
-/** Web Audio cannot halt a fade in every browser, but it can slow one until it does not move. */
-const UNDAMPED_TIME_CONSTANT_S = 1e9;
+/** A stretch of a voice's life, from its start or from a `damp`. */
+interface Stage {
+  readonly atFrame: number;
+  readonly gain: number;
+  readonly dampingPerS: number;
+  readonly endFrame: number;
+}
 
 interface VoiceNodes {
   readonly source: AudioBufferSourceNode;
   readonly envelope: GainNode;
-  readonly startFrame: number;
-  /** Safely after its sample has run out, even if it started late. */
-  readonly overFrame: number;
-  readonly damps: DampVoice[];
+  readonly stages: Stage[];
 }
 
 const seconds = (frame: number): number => frame / SAMPLE_RATE;
-const endOf = (voice: VoiceNodes): number => voice.damps.at(-1)?.endFrame ?? voice.overFrame;
+const endOf = (voice: VoiceNodes): number => voice.stages.at(-1)!.endFrame;
+
+function gainAt({ stages }: VoiceNodes, frame: number): number {
+  const { atFrame, gain, dampingPerS } = stages.at(-1)!;
+  return gain * Math.exp(-dampingPerS * seconds(frame - atFrame));
+}
+
+/** States the gain outright, as browsers have differed on where one fade takes over from another. */
+function followLastStage(voice: VoiceNodes, fromFrame: number): void {
+  const { dampingPerS, endFrame } = voice.stages.at(-1)!;
+  voice.envelope.gain.setValueAtTime(gainAt(voice, fromFrame), seconds(fromFrame));
+  if (dampingPerS > 0) voice.envelope.gain.setTargetAtTime(0, seconds(fromFrame), 1 / dampingPerS);
+  // Of several calls to `stop`, the last one counts.
+  voice.source.stop(seconds(endFrame));
+}
 
 /**
  * The voices between one silence and the next. All of their future is scheduled on their nodes, so
@@ -40,36 +56,33 @@ export class VoiceBus {
   start({ voice: id, atFrame, rate, gain }: StartVoice, buffer: AudioBuffer): void {
     const source = new AudioBufferSourceNode(this.sum.context, { buffer, playbackRate: rate });
     const envelope = new GainNode(this.sum.context, { gain });
-    const overFrame = atFrame + buffer.length / rate + SAMPLE_RATE;
-    const voice = { source, envelope, startFrame: atFrame, overFrame, damps: [] };
+    // Safely after its sample has run out, even if it starts late.
+    const endFrame = atFrame + buffer.length / rate + SAMPLE_RATE;
+    const voice = { source, envelope, stages: [{ atFrame, gain, dampingPerS: 0, endFrame }] };
     source.connect(envelope).connect(this.sum);
     source.onended = () => this.free(id, voice);
     source.start(seconds(atFrame));
     this.voices.set(id, voice);
   }
 
-  damp(command: DampVoice): void {
-    const voice = this.voices.get(command.voice);
-    if (!voice || command.atFrame >= endOf(voice)) return;
-    const timeConstantS = Math.min(1 / command.dampingPerS, UNDAMPED_TIME_CONSTANT_S);
-    voice.envelope.gain.setTargetAtTime(0, seconds(command.atFrame), timeConstantS);
-    // Of several calls to `stop`, the last one counts.
-    voice.source.stop(seconds(command.endFrame));
-    voice.damps.push(command);
+  damp({ voice: id, atFrame, dampingPerS, endFrame }: DampVoice): void {
+    const voice = this.voices.get(id);
+    if (!voice || atFrame >= endOf(voice)) return;
+    voice.stages.push({ atFrame, gain: gainAt(voice, atFrame), dampingPerS, endFrame });
+    followLastStage(voice, atFrame);
   }
 
   cancel(fromFrame: number): void {
     for (const [id, voice] of this.voices) {
-      if (voice.startFrame >= fromFrame) {
+      const first = voice.stages.findIndex((stage) => stage.atFrame >= fromFrame);
+      if (first === 0) {
         voice.source.stop();
         this.free(id, voice);
-        continue;
+      } else if (first > 0) {
+        voice.stages.length = first;
+        voice.envelope.gain.cancelScheduledValues(seconds(fromFrame));
+        followLastStage(voice, fromFrame);
       }
-      const first = voice.damps.findIndex((damp) => damp.atFrame >= fromFrame);
-      if (first < 0) continue;
-      voice.damps.length = first;
-      voice.envelope.gain.cancelScheduledValues(seconds(fromFrame));
-      voice.source.stop(seconds(endOf(voice)));
     }
   }
 

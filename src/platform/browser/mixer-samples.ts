@@ -1,13 +1,15 @@
 import { Failure } from '../../runtime/failure';
 import type { GrandStorage, Mixer } from '../../sampler/mixer';
 import { readPack, SAMPLE_RATE, type Pack, type Sample } from '../../sampler/pack';
-import { trim, type Stereo } from '../../sampler/trim';
+import { trim } from '../../sampler/trim';
 import type { FileStore } from '../../storage/file-store';
 
 // The file store reads whole files, so the Grand is kept as its table and a file for each sample.
 const GRAND_FOLDER = 'grand';
 const GRAND_TABLE = `${GRAND_FOLDER}/table`;
 const grandSamplePath = (number: number): string => `${GRAND_FOLDER}/${number}.mp3`;
+/** About a megabyte: few waits for the disk, and no long hold on the main thread. */
+const SAMPLES_PER_WRITE = 8;
 
 interface OpenSound {
   readonly pack: Pack;
@@ -20,11 +22,6 @@ export interface SampleStore extends GrandStorage, Pick<Mixer, 'open' | 'load' |
 
 const mp3In = (pack: Uint8Array, { offset, sizeBytes }: Sample): Uint8Array =>
   pack.subarray(offset, offset + sizeBytes);
-
-const channelsOf = (buffer: AudioBuffer): Stereo => [
-  buffer.getChannelData(0),
-  buffer.getChannelData(1),
-];
 
 export function sampleStore(builtinUrl: string, files: FileStore): SampleStore {
   // Unlike a live context, this one needs no gesture.
@@ -57,9 +54,9 @@ export function sampleStore(builtinUrl: string, files: FileStore): SampleStore {
     if (!current || !sample) throw new Failure('sound-failed');
     // The decoder takes the buffer for itself, so it gets a copy.
     const decoded = await decoder.decodeAudioData((await current.mp3(number)).slice().buffer);
-    const trimmed = decoder.createBuffer(2, sample.frameCount, SAMPLE_RATE);
-    trim(sample, channelsOf(decoded), channelsOf(trimmed));
-    loaded.set(number, trimmed);
+    const channels = [decoded.getChannelData(0), decoded.getChannelData(1)] as const;
+    trim(sample, channels, channels);
+    loaded.set(number, decoded);
   }
 
   return {
@@ -78,9 +75,14 @@ export function sampleStore(builtinUrl: string, files: FileStore): SampleStore {
     keepsDecodedCopy: false,
     async installGrand(bytes, signal) {
       const { samples, tableBytes } = readPack(bytes);
-      for (const [number, sample] of samples.entries()) {
+      for (let first = 0; first < samples.length; first += SAMPLES_PER_WRITE) {
         if (signal.aborted) return;
-        await files.write(grandSamplePath(number), mp3In(bytes, sample));
+        const group = samples.slice(first, first + SAMPLES_PER_WRITE);
+        await Promise.all(
+          group.map((sample, index) =>
+            files.write(grandSamplePath(first + index), mp3In(bytes, sample)),
+          ),
+        );
       }
       await files.write(GRAND_TABLE, bytes.subarray(0, tableBytes));
     },
