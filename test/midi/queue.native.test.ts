@@ -100,7 +100,7 @@ describe.each([...SANITIZERS, 'JNI'])('the C queue on its own thread, checked fo
   });
 
   test('under random commands, exactly the strikes counted and every release are sent', async () => {
-    const { queue, feed, messages, setLink } = start();
+    const { queue, feed, messages, sent, setLink } = start();
     const steps = fc.constantFrom('feed', 'feed', 'pause', 'refusing', 'blocking', 'accepting');
     const expected = [];
     let fed = [];
@@ -119,6 +119,7 @@ describe.each([...SANITIZERS, 'JNI'])('the C queue on its own thread, checked fo
     expect(expected.some(isStrike)).toBe(true);
     await eventually(() => messages().length).toBe(expected.length);
     expect(messages()).toEqual(expected);
+    expect(sent().filter(({ atMs }, index, all) => atMs <= all[index - 1]?.atMs)).toEqual([]);
   });
 
   if (check !== 'JNI') return;

@@ -27,7 +27,7 @@ function commandSection(messages: readonly Message[]): number[] {
   for (const message of messages) {
     // Every message but the first comes after a delta time.
     if (bytes.length > 0) bytes.push(0);
-    bytes.push(...bytesOf(message));
+    for (const byte of bytesOf(message)) bytes.push(byte);
   }
   if (bytes.length < 16) bytes.unshift(HAS_JOURNAL | bytes.length);
   else bytes.unshift(HAS_JOURNAL | LONG_LENGTH, bytes.length);

@@ -93,7 +93,9 @@ export class Repeats {
     for (let tick = Math.ceil(fromMs / TICK_MS); tick <= lastTick; tick++) {
       const messages: Message[] = [];
       for (const delay of DELAYS) {
-        for (const change of this.changes.get(tick - delay) ?? []) {
+        const changes = this.changes.get(tick - delay);
+        if (!changes) continue;
+        for (const change of changes) {
           const stands = this.latest.get(change.subject) === change;
           if (stands && change.delays.includes(delay)) messages.push(change.message);
         }

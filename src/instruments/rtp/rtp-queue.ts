@@ -1,10 +1,5 @@
 import type { Message } from '../../music/message';
-import {
-  LOOK_AHEAD_MS,
-  type Batch,
-  type TimedMessage,
-  type TimedQueue,
-} from '../../playback/output';
+import type { Batch, TimedMessage, TimedQueue } from '../../playback/output';
 import type { Clock } from '../../runtime/clock';
 import { timestampOf } from './session-packets';
 import { Stream, type StreamPacket } from './stream';
@@ -14,6 +9,8 @@ import type { PacketQueue } from './udp-port';
 const FAILSAFE_DELAYS_MS = [0, 70, 140, 210, 280];
 /** A repeat that fell due while its batch was being written would set the whole timeline back. */
 const WRITING_TIME_MS = 50;
+/** This much is handed over first, and plays while the seconds after it are being written. */
+const NEAR_MS = 400;
 
 /**
  * Turns music into finished RTP-MIDI packets, seconds ahead. Each packet's number and journal depend
@@ -50,8 +47,7 @@ export class RtpQueue implements TimedQueue {
 
   enqueue({ events, fedUntilMs, failsafe }: Batch): void {
     const nowMs = this.catchUp();
-    // The first notes do not wait for seconds of packets to be written.
-    const near = events.filter(({ atMs }) => atMs <= nowMs + LOOK_AHEAD_MS);
+    const near = events.filter(({ atMs }) => atMs <= nowMs + NEAR_MS);
     if (near.length > 0) this.packets.enqueue(this.write(near, nowMs), this.tail);
     const far = this.write(events.slice(near.length), nowMs);
 
