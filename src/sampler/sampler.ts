@@ -56,7 +56,7 @@ export function createSampler(mixer: Mixer): Sampler {
   }
 
   async function switchTo(sound: DeviceSoundId, earlier?: Promise<unknown>): Promise<SampleBank> {
-    await Promise.allSettled([earlier]);
+    await earlier?.catch(() => {});
     for (const output of Object.values(outputs)) {
       const { bank } = output;
       output.release();

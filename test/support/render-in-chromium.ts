@@ -5,7 +5,7 @@ import { BLANK_ORIGIN, loadInPage } from '../browser/support/in-page';
 import { chromiumLaunchOptions } from './system-tool';
 
 /** Gives the page the exports of render-in-page.ts as `subject`. `pack` replaces the built-in one. */
-export async function loadRenderer(page, pack) {
+export async function loadRenderer(page, pack?) {
   await page.route(`${BLANK_ORIGIN}/builtin.pack`, async (route) =>
     route.fulfill(pack ? { body: Buffer.from(pack) } : { path: await ensureBuiltinPack() }),
   );
@@ -16,7 +16,7 @@ export async function loadRenderer(page, pack) {
 }
 
 /** For tests outside Playwright's own runner: hands `use` a page with the renderer loaded. */
-export async function withRenderer(use, pack) {
+export async function withRenderer(use, pack?) {
   const browser = await chromium.launch(chromiumLaunchOptions());
   try {
     const page = await browser.newPage();
