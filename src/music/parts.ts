@@ -9,10 +9,9 @@ export interface PartTally {
   readonly id: Part['id'];
   readonly track: number;
   readonly channel: number;
-  readonly firstNoteMs: number;
   /** The one in force at its first note. */
-  program: number;
-  noteCount: number;
+  readonly program: number;
+  readonly noteCount: number;
 }
 
 /** General MIDI's first family: the pianos, with harpsichord and clavinet. */
@@ -30,7 +29,7 @@ export function describeParts(tallies: PartTally[], trackNames: readonly string[
     const namedDrums = mayBeTitle ? onlyNamesDrums(trackName) : mentionsDrums(trackName);
     const isDrums = channel === DRUM_CHANNEL || namedDrums;
 
-    const label = sharesTrack ? '' : trackName.replace(/^(\\new)?:|:(\\new)?$|^\\new$/g, '');
+    const label = sharesTrack ? '' : labelOf(trackName);
     return {
       id,
       name: isCleanText(label) ? label : isDrums ? 'Drums' : PROGRAM_NAMES[program]!,
@@ -39,6 +38,13 @@ export function describeParts(tallies: PartTally[], trackNames: readonly string[
     };
   });
   return numberNamesakes(parts);
+}
+
+/** Spells out what LilyPond's typesetters call their staves. */
+function labelOf(trackName: string): string {
+  const label = trackName.replace(/^(\\new)?:|:(\\new)?$|^\\new$/g, '');
+  if (/^(rh|right|upper|up)$/i.test(label)) return 'Right hand';
+  return /^(lh|left|lower|down)$/i.test(label) ? 'Left hand' : label;
 }
 
 function numberNamesakes(parts: Part[]): Part[] {

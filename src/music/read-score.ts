@@ -37,16 +37,16 @@ function startReading(bytes: Uint8Array): () => Score | undefined {
   if (bytes.length > MAX_FILE_BYTES) throw new Failure('file-too-large');
   const layout = readLayout(bytes);
   const reader = new TrackReader(bytes, layout);
-  const survey = new Survey(reader.events);
+  const survey = new Survey(reader.events, layout.spans.length);
 
   return () => {
-    reader.read(EVENTS_PER_STEP);
+    const done = reader.read(EVENTS_PER_STEP);
     survey.advanceTo(reader.count);
-    if (!reader.done) return undefined;
-    if (survey.parts.size === 0) throw new Failure('no-notes');
+    if (!done) return undefined;
+    if (survey.lastStrike < 0) throw new Failure('no-notes');
 
     const { count, events, trackNames } = reader;
-    const parts = describeParts([...survey.parts.values()], trackNames);
+    const parts = describeParts(survey.parts(), trackNames);
     return {
       format: layout.format,
       timesMs: events.timesMs.subarray(0, count),

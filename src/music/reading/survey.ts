@@ -13,22 +13,10 @@ import type { TrackEvents } from '../score';
 const RING_OUT_MS = 2000;
 /** A recorded pedal seldom comes back to 0. Below a quarter of its travel it holds nothing. */
 const PEDAL_HOLDS_FROM = 32;
-const PEDAL_BITS = PEDALS.reduce((bits, pedal) => bits | (1 << (pedal - SUSTAIN_PEDAL)), 0);
-
-interface Channel {
-  /** For each key: twice the strikes that await a note-off, plus 1 if the last event was one. */
-  readonly keys: Int32Array;
-  struck: boolean;
-  /** A bit for each pedal that is down. */
-  pedals: number;
-  program: number;
-  /** The part that struck last, which nearly always strikes next. */
-  part: PartTally | undefined;
-}
+const SLOTS_PER_CHANNEL = 0x100;
 
 /** Follows a file's events as they are read, to learn who plays and when the music ends. */
 export class Survey {
-  readonly parts = new Map<number, PartTally>();
   // Indexes of events, or -1.
   firstStrike = -1;
   lastStrike = -1;
@@ -37,71 +25,78 @@ export class Survey {
   private lastSweep = -1;
 
   private readonly events: TrackEvents;
-  private readonly channels: (Channel | undefined)[] = [];
   private count = 0;
+  /**
+   * By channel and key, the strikes that await a note-off: above zero while the key is down, and
+   * below it once a note-off has followed the last of them.
+   */
+  private readonly awaited = new Int32Array(CHANNEL_COUNT * SLOTS_PER_CHANNEL);
+  /** Keys that no note-off has lifted, and how many of those an All Notes Off has. */
+  private keysDown = 0;
+  private keysSwept = 0;
+  /** By the id of the part. */
+  private readonly noteCounts: Uint32Array;
+  private readonly entrances: { id: number; atMs: number; program: number }[] = [];
+  // By channel.
+  private readonly pedalBits = new Uint8Array(CHANNEL_COUNT);
+  private readonly programs = new Uint8Array(CHANNEL_COUNT);
+  private readonly sweptAt = new Int32Array(CHANNEL_COUNT);
+  private readonly latestEntrances = new Map<number, { atMs: number; program: number }>();
 
-  constructor(events: TrackEvents) {
+  constructor(events: TrackEvents, trackCount: number) {
     this.events = events;
+    this.noteCounts = new Uint32Array(trackCount * CHANNEL_COUNT);
   }
 
   advanceTo(count: number): void {
     const { messages, tracks } = this.events;
-    let { lastStrike, lastKeyRelease } = this;
-    let number = 0;
-    let channel = this.channel(number);
-    let { keys } = channel;
+    const { awaited, noteCounts } = this;
+    let { lastStrike, lastKeyRelease, keysDown } = this;
 
     for (let index = this.count; index < count; index++) {
       const message = messages[index]!;
-      const kind = message >> 20;
-      const key = (message >> 8) & 0x7f;
-      if (((message >> 16) & 0x0f) !== number) {
-        number = (message >> 16) & 0x0f;
-        channel = this.channels[number] ?? this.channel(number);
-        keys = channel.keys;
+      if (message >= 0xa00000) {
+        this.followControl(message, index, lastStrike);
+        continue;
       }
-
-      if (kind === 0x9 && (message & 0x7f) > 0) {
-        const track = tracks[index]!;
-        let { part } = channel;
-        if (part === undefined || part.track !== track) {
-          part = channel.part = this.part(track, number, index);
+      const slot = (message >> 8) & 0xfff;
+      const strikes = awaited[slot]!;
+      if (message >= 0x900000 && message & 0x7f) {
+        const id = tracks[index]! * 16 + (slot >> 8);
+        if (noteCounts[id]!++ < 1) this.enter(id, index);
+        if (strikes > 0) {
+          awaited[slot] = strikes + 1;
+        } else {
+          awaited[slot] = 1 - strikes;
+          keysDown++;
         }
-        part.noteCount++;
-        keys[key] = (keys[key]! + 2) | 1;
-        channel.struck = true;
         lastStrike = index;
-      } else if (kind <= 0x9) {
-        const awaited = keys[key]!;
-        if (awaited > 0) {
-          keys[key] = (awaited - 2) & ~1;
-          lastKeyRelease = index;
-        }
-      } else if (kind === 0xb && key >= SUSTAIN_PEDAL) {
-        const pedal = key < SUSTAIN_PEDAL + 8 ? (1 << (key - SUSTAIN_PEDAL)) & PEDAL_BITS : 0;
-        if (pedal === 0) {
-          this.sweep(channel, key, index);
-        } else if ((message & 0x7f) >= PEDAL_HOLDS_FROM) {
-          channel.pedals |= pedal;
-        } else if (channel.pedals & pedal) {
-          channel.pedals &= ~pedal;
-          this.lastPedalRelease = index;
-        }
-      } else if (kind === 0xc) {
-        this.changeProgram(channel, key, index);
+      } else if (strikes > 0) {
+        awaited[slot] = 1 - strikes;
+        keysDown--;
+        lastKeyRelease = index;
+      } else if (strikes < 0) {
+        awaited[slot] = strikes + 1;
+        lastKeyRelease = index;
       }
     }
-    this.count = count;
-    this.lastStrike = lastStrike;
-    this.lastKeyRelease = lastKeyRelease;
+    Object.assign(this, { count, lastStrike, lastKeyRelease, keysDown });
+  }
+
+  parts(): PartTally[] {
+    return this.entrances.map(({ id, program }) => ({
+      id,
+      track: Math.floor(id / CHANNEL_COUNT),
+      channel: id % CHANNEL_COUNT,
+      program,
+      noteCount: this.noteCounts[id]!,
+    }));
   }
 
   durationMs(): number {
     const timeOf = (index: number): number => this.events.timesMs[index] ?? 0;
     const lastNoteEventMs = timeOf(Math.max(this.lastStrike, this.lastKeyRelease));
-    const leftDown = this.channels.some(
-      (channel) => channel && (channel.pedals !== 0 || channel.keys.some((key) => key & 1)),
-    );
+    const leftDown = this.keysDown > this.keysSwept || this.pedalBits.some((bits) => bits > 0);
     // Sequencers write their resets at the end of the track, however far off that is.
     const sweptMs = leftDown ? Infinity : timeOf(this.lastSweep);
     return Math.max(
@@ -111,45 +106,55 @@ export class Survey {
     );
   }
 
-  private sweep(channel: Channel, controller: number, index: number): void {
-    if (controller === RESET_CONTROLLERS && channel.pedals !== 0) {
-      channel.pedals = 0;
+  private enter(id: number, index: number): void {
+    const channel = id % CHANNEL_COUNT;
+    const entrance = { id, atMs: this.events.timesMs[index]!, program: this.programs[channel]! };
+    this.entrances.push(entrance);
+    this.latestEntrances.set(channel, entrance);
+    if (this.firstStrike < 0) this.firstStrike = index;
+  }
+
+  private followControl(message: number, index: number, lastStrike: number): void {
+    const kind = message >> 20;
+    const channel = (message >> 16) & 0x0f;
+    const number = (message >> 8) & 0x7f;
+    if (kind === 0xc) this.changeProgram(channel, number, index);
+    if (kind !== 0xb || number < SUSTAIN_PEDAL) return;
+
+    const down = this.pedalBits[channel]!;
+    if (number === SUSTAIN_PEDAL || PEDALS.includes(number)) {
+      const bit = 1 << (number - SUSTAIN_PEDAL);
+      if ((message & 0x7f) >= PEDAL_HOLDS_FROM) {
+        if (!(down & bit)) this.pedalBits[channel] = down | bit;
+      } else if (down & bit) {
+        this.pedalBits[channel] = down & ~bit;
+        this.lastPedalRelease = index;
+      }
+    } else if (number === RESET_CONTROLLERS && down > 0) {
+      this.pedalBits[channel] = 0;
       this.lastSweep = index;
-    } else if (channel.struck && endsAllNotes(controller)) {
-      if (channel.keys.some((key) => key & 1)) this.lastSweep = index;
-      channel.keys.fill(0);
-      channel.struck = false;
+    } else if (endsAllNotes(number) && lastStrike >= this.sweptAt[channel]!) {
+      this.sweepKeys(channel, index);
     }
   }
 
-  private changeProgram(channel: Channel, program: number, index: number): void {
-    channel.program = program;
+  private sweepKeys(channel: number, index: number): void {
+    const { awaited } = this;
+    this.sweptAt[channel] = index;
+    for (let slot = channel * SLOTS_PER_CHANNEL, end = slot + KEY_COUNT; slot < end; slot++) {
+      const strikes = awaited[slot]!;
+      if (strikes === 0) continue;
+      awaited[slot] = 0;
+      if (strikes < 0) continue;
+      this.keysSwept++;
+      this.lastSweep = index;
+    }
+  }
+
+  private changeProgram(channel: number, program: number, index: number): void {
+    this.programs[channel] = program;
     // On one tick, a later track's program change is meant for an earlier track's first notes.
-    if (channel.part && channel.part.firstNoteMs === this.events.timesMs[index]) {
-      channel.part.program = program;
-    }
-  }
-
-  private channel(number: number): Channel {
-    return (this.channels[number] ??= {
-      keys: new Int32Array(KEY_COUNT),
-      struck: false,
-      pedals: 0,
-      program: 0,
-      part: undefined,
-    });
-  }
-
-  private part(track: number, channel: number, index: number): PartTally {
-    const id = track * CHANNEL_COUNT + channel;
-    let part = this.parts.get(id);
-    if (!part) {
-      const { program } = this.channel(channel);
-      const firstNoteMs = this.events.timesMs[index]!;
-      part = { id, track, channel, program, firstNoteMs, noteCount: 0 };
-      this.parts.set(id, part);
-      if (this.firstStrike < 0) this.firstStrike = index;
-    }
-    return part;
+    const entrance = this.latestEntrances.get(channel);
+    if (entrance && entrance.atMs === this.events.timesMs[index]) entrance.program = program;
   }
 }

@@ -1,11 +1,26 @@
+import type { TrackSpan } from './chunks';
+
 /** How far one track has been read. It rests between an event's delta time and the event. */
 export interface TrackCursor {
   readonly track: number;
   readonly end: number;
   position: number;
-  /** When the next event is due: `Infinity` once there is none. */
-  tick: number;
+  /**
+   * The tick of the next event plus the track's number as a fraction, so that one comparison orders
+   * events by time and then by track. `Infinity` once there is none.
+   */
+  turn: number;
   runningStatus: number;
+}
+
+export const TURNS_PER_TICK = 2 ** 16;
+/** Up to here a turn is exact. */
+export const LATEST_TICK = 2 ** 36;
+
+export function cursorAt(bytes: Uint8Array, { start, end }: TrackSpan, track: number): TrackCursor {
+  const cursor = { track, end, position: start, turn: track / TURNS_PER_TICK, runningStatus: 0 };
+  cursor.turn += readQuantity(bytes, cursor);
+  return cursor;
 }
 
 /** Reads a variable-length number. One that is cut off or over four bytes long is `Infinity`. */
@@ -19,29 +34,18 @@ export function readQuantity(bytes: Uint8Array, cursor: TrackCursor): number {
   return Infinity;
 }
 
-/**
- * Puts `cursor` in place of the first of a binary heap, which is ordered by tick and then by
- * track, and returns the new first.
- */
-export function replaceFirst(heap: TrackCursor[], cursor: TrackCursor): TrackCursor {
-  const { tick, track } = cursor;
+/** Takes the earliest out of a binary heap, and puts `cursor` in. */
+export function replaceEarliest(heap: TrackCursor[], cursor: TrackCursor): TrackCursor {
+  const earliest = heap[0]!;
   const size = heap.length;
-  let first = cursor;
   let hole = 0;
   for (let place = 1; place < size; place = 2 * hole + 1) {
     let child = heap[place]!;
-    if (place + 1 < size) {
-      const right = heap[place + 1]!;
-      if (right.tick < child.tick || (right.tick === child.tick && right.track < child.track)) {
-        child = right;
-        place++;
-      }
-    }
-    if (tick < child.tick || (tick === child.tick && track < child.track)) break;
-    if (hole === 0) first = child;
+    if (place + 1 < size && heap[place + 1]!.turn < child.turn) child = heap[++place]!;
+    if (cursor.turn <= child.turn) break;
     heap[hole] = child;
     hole = place;
   }
   heap[hole] = cursor;
-  return first;
+  return earliest;
 }

@@ -1,7 +1,15 @@
+import { PITCH_BEND, PROGRAM_CHANGE } from '../message';
 import type { TrackEvents } from '../score';
 import { decodeName } from '../track-names';
 import type { Layout } from './chunks';
-import { readQuantity, replaceFirst, type TrackCursor } from './track-cursor';
+import {
+  cursorAt,
+  LATEST_TICK,
+  readQuantity,
+  replaceEarliest,
+  type TrackCursor,
+  TURNS_PER_TICK,
+} from './track-cursor';
 
 const SYSEX = 0xf0;
 const TIME_CODE = 0xf1;
@@ -13,6 +21,8 @@ const TRACK_NAME = 0x03;
 const END_OF_TRACK = 0x2f;
 const SET_TEMPO = 0x51;
 
+/** A status, two data bytes and the next event's delta time. */
+const LONGEST_PLAIN_BYTES = 5;
 const DEFAULT_QUARTER_MS = 500;
 /** Over three weeks. Only damage puts an event later, where milliseconds would lose precision. */
 const LATEST_MS = 2 ** 31 - 1;
@@ -30,8 +40,10 @@ export class TrackReader {
   private readonly bytes: Uint8Array;
   private readonly division: number;
   private current: TrackCursor;
-  /** A heap of the other tracks, which is never empty. */
-  private readonly waiting: TrackCursor[];
+  /** The track whose turn comes after the current one's. */
+  private rival: TrackCursor;
+  /** A heap of the rest, which is never empty. */
+  private readonly others: TrackCursor[];
   private tempoTick = 0;
   private tempoMs = 0;
   private msPerTick: number;
@@ -50,93 +62,121 @@ export class TrackReader {
       tracks: new Uint16Array(capacity),
     };
 
-    this.waiting = [...spans, { start: 0, end: 0 }].map(({ start, end }, track) => {
-      const cursor = { track, end, position: start, tick: 0, runningStatus: 0 };
-      cursor.tick = readQuantity(bytes, cursor);
-      return cursor;
-    });
-    this.waiting.sort((a, b) => (a.tick === b.tick ? a.track - b.track : a.tick - b.tick));
-    this.current = this.waiting.shift()!;
+    const empty = { start: 0, end: 0 };
+    this.others = [...spans, empty, empty].map((span, track) => cursorAt(bytes, span, track));
+    this.others.sort((a, b) => (a.turn === b.turn ? 0 : a.turn - b.turn));
+    this.current = this.others.shift()!;
+    this.rival = this.others.shift()!;
   }
 
-  get done(): boolean {
-    return this.current.tick === Infinity;
+  /** Reads on by roughly `eventCount` events, and says whether that was all. */
+  read(eventCount: number): boolean {
+    for (let stop = this.count + eventCount; this.count < stop; stop--) {
+      const cursor = this.readPlainEvents(stop);
+      const tick = Math.floor(cursor.turn);
+      const timeMs = this.tempoMs + (tick - this.tempoTick) * this.msPerTick;
+      if (tick > LATEST_TICK || timeMs > LATEST_MS) return true;
+
+      const status = this.bytes[cursor.position] ?? META;
+      if (status >= SYSEX) this.readSystemEvent(status, cursor, tick, timeMs);
+      else this.readChannelEvent(cursor, timeMs);
+      cursor.turn += readQuantity(this.bytes, cursor);
+    }
+    return false;
   }
 
-  /** Reads on by at most `eventLimit` events. All of a file's notes pass through this one loop. */
-  read(eventLimit: number): void {
-    const { bytes, waiting } = this;
+  /**
+   * The fast path, for what nearly all of a file is: messages with two data bytes, whose delta
+   * times take one byte or two. Returns the track whose turn it is when it meets anything else.
+   * Hermes copies a loop's variables at every branch, so the inner loop has as few as it can.
+   */
+  private readPlainEvents(stop: number): TrackCursor {
+    const { bytes, others, tempoTick, tempoMs, msPerTick } = this;
     const { timesMs, messages, tracks } = this.events;
-    const never = Infinity;
-    const latestMs = LATEST_MS;
-    let { count, tempoTick, tempoMs, msPerTick, current: cursor } = this;
-    let { track, end, position, tick, runningStatus } = cursor;
-    let rival = waiting[0]!;
-    let rivalTick = rival.tick;
+    const latestTurn = Math.min(tempoTick + (LATEST_MS - tempoMs) / msPerTick, LATEST_TICK);
+    let { count, current: cursor, rival } = this;
+    let { turn } = cursor;
+    let rivalTurn = rival.turn;
+    let othersTurn = others[0]!.turn;
 
-    for (let left = eventLimit; left > 0 && tick !== never; left--) {
-      const timeMs = tempoMs + (tick - tempoTick) * msPerTick;
-      let first = position < end ? bytes[position++]! : -1;
-
-      if (first < 0 || timeMs > latestMs) {
-        position = end;
-      } else if (first >= 0xf0) {
-        // The standard has these cancel running status, but files count on it surviving.
-        cursor.position = position;
-        this.readSystemEvent(first, cursor, tick, timeMs);
-        position = cursor.position;
-        ({ tempoTick, tempoMs, msPerTick } = this);
-      } else if (first >= 0x80 || runningStatus !== 0) {
-        if (first >= 0x80) {
-          runningStatus = first;
-          first = bytes[position++]! & 0x7f;
-        }
-        // Program change (0xC0) and channel pressure (0xD0) have one data byte.
-        const second = (runningStatus & 0xe0) === 0xc0 ? 0 : bytes[position++]!;
-        if (position <= end) {
-          timesMs[count] = timeMs;
-          messages[count] = (runningStatus << 16) | (first << 8) | (second > 127 ? 127 : second);
-          if (track !== 0) tracks[count] = track;
-          count++;
+    do {
+      if (turn > rivalTurn) {
+        const overtaken = cursor;
+        const overtakenTurn = turn;
+        cursor = rival;
+        turn = rivalTurn;
+        // Two hands take turns without troubling the heap.
+        rival = overtaken;
+        rivalTurn = overtakenTurn;
+        if (rivalTurn > othersTurn) {
+          rival = replaceEarliest(others, overtaken);
+          rivalTurn = othersTurn;
+          othersTurn = others[0]!.turn;
         }
       }
 
-      // Nearly every delta time takes one byte or two, and is read without a call.
-      if (position + 1 >= end) {
-        tick = never;
-      } else {
-        const high = bytes[position++]!;
-        if (high < 0x80) {
-          tick += high;
-        } else {
-          const low = bytes[position++]!;
-          if (low < 0x80) {
-            tick += ((high & 0x7f) << 7) | low;
+      const { track } = cursor;
+      let { position, runningStatus } = cursor;
+      const lastPosition = cursor.end - LONGEST_PLAIN_BYTES;
+      const lastTurn = rivalTurn < latestTurn ? rivalTurn : latestTurn;
+      const tempoTurn = tempoTick + track / TURNS_PER_TICK;
+
+      while (turn < lastTurn && position <= lastPosition && count < stop) {
+        let first = bytes[position]!;
+        if (first >= 0x80) {
+          if (first >= 0xc0 && (first < 0xe0 || first >= 0xf0)) break;
+          runningStatus = first;
+          position += 1;
+          first = bytes[position]! & 0x7f;
+        } else if (runningStatus < 0x80 || (runningStatus >= 0xc0 && runningStatus < 0xe0)) {
+          break;
+        }
+
+        const second = bytes[position + 1]!;
+        timesMs[count] = tempoMs + (turn - tempoTurn) * msPerTick;
+        messages[count] = runningStatus * 0x10000 + first * 0x100 + (second > 127 ? 127 : second);
+        if (track > 0) tracks[count] = track;
+        count += 1;
+
+        let delta = bytes[position + 2]!;
+        position += 3;
+        if (delta >= 0x80) {
+          if (bytes[position]! < 0x80) {
+            delta = (delta - 0x80) * 0x80 + bytes[position]!;
+            position += 1;
           } else {
-            cursor.position = position - 2;
-            tick += readQuantity(bytes, cursor);
+            cursor.position = position - 1;
+            delta = readQuantity(bytes, cursor);
             position = cursor.position;
           }
         }
+        turn += delta;
       }
+      cursor.position = position;
+      cursor.turn = turn;
+      cursor.runningStatus = runningStatus;
+    } while (turn > rivalTurn);
 
-      if (tick >= rivalTick && (tick > rivalTick || track > rival.track)) {
-        cursor.position = position;
-        cursor.tick = tick;
-        cursor.runningStatus = runningStatus;
-        const overtaken = cursor;
-        cursor = rival;
-        rival = replaceFirst(waiting, overtaken);
-        rivalTick = rival.tick;
-        ({ track, end, position, tick, runningStatus } = cursor);
-      }
-    }
-
-    this.current = Object.assign(cursor, { position, tick, runningStatus });
     this.count = count;
+    this.rival = rival;
+    return (this.current = cursor);
+  }
+
+  private readChannelEvent(cursor: TrackCursor, timeMs: number): void {
+    const { bytes, events } = this;
+    if (bytes[cursor.position]! >= 0x80) cursor.runningStatus = bytes[cursor.position++]!;
+    const status = cursor.runningStatus;
+    const hasSecond = status >= 0x80 && (status < PROGRAM_CHANGE || status >= PITCH_BEND);
+    const first = bytes[cursor.position++]! & 0x7f;
+    const second = hasSecond ? Math.min(bytes[cursor.position++]!, 127) : 0;
+    if (status === 0 || cursor.position > cursor.end) return;
+    events.timesMs[this.count] = timeMs;
+    events.messages[this.count] = (status << 16) | (first << 8) | second;
+    events.tracks[this.count++] = cursor.track;
   }
 
   private readSystemEvent(status: number, cursor: TrackCursor, tick: number, timeMs: number): void {
+    cursor.position++;
     if (status === META) {
       this.readMetaEvent(cursor, tick, timeMs);
     } else if (status === SYSEX || status === SYSEX_ESCAPE) {
