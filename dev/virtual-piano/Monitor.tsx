@@ -1,6 +1,9 @@
+import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useRef, type CSSProperties } from 'react';
+import { useStore } from 'zustand';
 import { isStrike, type Message } from '../../src/music/message';
-import { palettes, space } from '../../src/ui/theme';
+import { IconButton } from '../../src/ui/components/IconButton';
+import { palettes, size, space } from '../../src/ui/theme';
 import { describeMessage } from './describe';
 import { obeys, type PianoState, type VirtualPiano } from './virtual-piano';
 
@@ -17,6 +20,7 @@ function lineOf(message: Message): HTMLElement {
 /** Lines are added to the page directly: going over hundreds in React for each note would cost time. */
 export function Monitor({ piano }: { piano: VirtualPiano }) {
   const linesRef = useRef<HTMLDivElement>(null);
+  const empty = useStore(piano.state, (now) => now.receivedCount === 0);
   useEffect(() => {
     const lines = linesRef.current!;
     let shownCount = 0;
@@ -33,23 +37,42 @@ export function Monitor({ piano }: { piano: VirtualPiano }) {
   }, [piano]);
 
   return (
-    <div role="log" aria-label="MIDI monitor" aria-live="off" tabIndex={0} style={LOG}>
-      <div ref={linesRef} />
-    </div>
+    <>
+      <div role="log" aria-label="MIDI monitor" aria-live="off" tabIndex={0} style={LOG}>
+        <div ref={linesRef} style={LINES} />
+      </div>
+      {empty && (
+        <div style={HINT}>Choose this piano under Output. What it receives shows here.</div>
+      )}
+      <IconButton
+        label="Erase MIDI monitor"
+        icon={Eraser}
+        iconSize={size.smallIcon}
+        color="textSoft"
+        onPress={() => piano.clearMonitor()}
+        style={ERASE}
+      />
+    </>
   );
 }
 
+const TYPE: CSSProperties = {
+  padding: `${space.xs}px ${space.m}px`,
+  font: '13px/18px ui-monospace, Menlo, Consolas, monospace',
+  color: colors.textSoft,
+};
+const HINT: CSSProperties = { ...TYPE, position: 'absolute', marginRight: size.skip };
+const LINES: CSSProperties = { flexGrow: 1 };
+const ERASE = { position: 'absolute', top: 0, right: space.s } as const;
 const LOG: CSSProperties = {
+  ...TYPE,
   flex: 1,
   // Reversed, it stays scrolled to the newest line by itself.
   display: 'flex',
   flexDirection: 'column-reverse',
   overflowY: 'auto',
   contain: 'strict',
-  padding: `${space.xs}px ${space.m}px`,
-  font: '13px/18px ui-monospace, Menlo, Consolas, monospace',
   whiteSpace: 'nowrap',
-  color: colors.textSoft,
   background: colors.page,
   colorScheme: 'dark',
   outlineOffset: -2,

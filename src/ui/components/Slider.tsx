@@ -58,7 +58,8 @@ export function Slider(props: SliderProps) {
     .failOffsetY([-space.s, space.s])
     .onUpdate(({ x }) => (onPreview ?? change)(valueAt(x)))
     .onEnd(({ x }, released) => {
-      if (released) change(valueAt(x));
+      // After a preview `value` is the new one already, but nothing has been changed.
+      if (released) (onPreview ? onChange : change)(valueAt(x));
       onPreview?.(undefined);
     });
   const tap = Gesture.Tap()

@@ -29,7 +29,7 @@ export function NotConnectedBanner({ deviceId }: { deviceId: string }) {
   return (
     <Banner
       icon={Unplug}
-      text="Not connected, so it can't play test notes."
+      text="Connect it to hear test notes."
       action={{ label: 'Connect', onPress: () => void outputs.connect({ id, name, transport }) }}
     />
   );

@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { ADJUSTMENT_LIMITS, AS_WRITTEN, type SongAdjustments } from '../../music/arrangement';
 import { useApp, useSong } from '../app-context';
 import { Button } from '../components/Button';
@@ -41,7 +41,7 @@ function Adjustments() {
   const { player } = useApp();
   const { tempoPct, transpose } = usePlayer((now) => now.adjustments);
   return (
-    <>
+    <View style={styles.adjustments}>
       <SheetBody>
         <Stepper
           label="Tempo"
@@ -60,10 +60,11 @@ function Adjustments() {
       </SheetBody>
       <Parts />
       <Button label="Reset All" onPress={() => player.adjust(AS_WRITTEN)} style={styles.reset} />
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  adjustments: { marginTop: space.m },
   reset: { marginHorizontal: space.margin, marginVertical: space.s },
 });

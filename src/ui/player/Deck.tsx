@@ -1,11 +1,13 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../runtime/clamp';
+import type { Song } from '../../storage/records';
 import { useApp, useSong } from '../app-context';
 import { Text } from '../components/Text';
 import { formatTitle } from '../format';
 import { useLargeText } from '../layout';
 import { size, space } from '../theme';
+import { Invitation } from './Invitation';
 import { ListeningTools } from './ListeningTools';
 import { LostLinkOffer } from './LostLinkOffer';
 import { PianoVolume } from './PianoVolume';
@@ -34,38 +36,51 @@ function heightOfDeck(viewHeight: number, controlsHeight: number): number {
 
 /** The current piece and its controls, under a roll as tall as they leave room for. */
 export const Deck = memo(function Deck({ viewHeight, level }: DeckProps) {
-  const song = useSong(usePlayer((now) => now.songId));
-  const largeText = useLargeText();
-  const [controlsHeight, setControlsHeight] = useState<number>();
-  const height = heightOfDeck(viewHeight, controlsHeight ?? viewHeight / 2);
+  const songId = usePlayer((now) => now.songId);
+  const song = useSong(songId);
+  const [controlsHeight, setControlsHeight] = useState(viewHeight / 2);
+  const height = heightOfDeck(viewHeight, controlsHeight);
   const seen = useSeen(height);
+  // The offer of another sound then takes the roll's place.
+  const lost = useOutputs(({ link }) => link.status === 'lost');
   return (
-    <View style={{ minHeight: height }}>
+    <View style={!lost && { minHeight: height }}>
       <LostLinkOffer />
       <View style={styles.deck}>
         <Stage song={song} />
         <View onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
-          <View style={styles.names}>
-            {song && (
-              <Text variant={largeText ? 'label' : 'heading'} level={level}>
-                {formatTitle(song.title)}
-              </Text>
-            )}
-            {!!song?.composer && (
-              <Text variant={largeText ? 'detail' : 'body'} color="textSoft">
-                {song.composer}
-              </Text>
-            )}
-          </View>
-          <SeekBar seen={seen} />
-          <Transport />
-          <InstrumentVolume />
-          <ListeningTools />
+          {songId === undefined ? (
+            <Invitation level={level} />
+          ) : (
+            <>
+              {song && <Names song={song} level={level} />}
+              <SeekBar seen={seen} />
+              <Transport />
+              <InstrumentVolume />
+              <ListeningTools />
+            </>
+          )}
         </View>
       </View>
     </View>
   );
 });
+
+function Names({ song, level }: { song: Song } & Pick<DeckProps, 'level'>) {
+  const largeText = useLargeText();
+  return (
+    <View style={styles.names}>
+      <Text variant={largeText ? 'label' : 'heading'} level={level}>
+        {formatTitle(song.title)}
+      </Text>
+      {!!song.composer && (
+        <Text variant={largeText ? 'detail' : 'body'} color="textSoft">
+          {song.composer}
+        </Text>
+      )}
+    </View>
+  );
+}
 
 function InstrumentVolume() {
   const { outputs } = useApp();

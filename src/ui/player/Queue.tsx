@@ -7,7 +7,7 @@ import { ReorderableSongList } from '../components/ReorderableSongList';
 import { Text } from '../components/Text';
 import { formatNumber } from '../format';
 import { useLargeText } from '../layout';
-import { space, themedStyles } from '../theme';
+import { size, space, themedStyles } from '../theme';
 import { foldAt, refold, unfolded } from './queue-fold';
 import { ScrollContext } from './use-seen';
 
@@ -28,6 +28,7 @@ export function Queue({ children }: { children: ReactNode }) {
   const entries = useStore(queue.state, (now) => now.entries);
   const currentIndex = useStore(queue.state, (now) => now.currentIndex);
   const { folded, unfold } = useFold(currentIndex, entries[currentIndex]?.key);
+  const empty = entries.length === 0;
 
   const header = (
     <View>
@@ -38,13 +39,22 @@ export function Queue({ children }: { children: ReactNode }) {
             Queue
           </Text>
           <Text variant="detail" color="textSoft">
-            {`${formatNumber(currentIndex + 1)} of ${formatNumber(entries.length)}`}
+            {empty
+              ? 'Empty'
+              : `${formatNumber(currentIndex + 1)} of ${formatNumber(entries.length)}`}
           </Text>
         </View>
         {folded > 0 && (
           <Button kind="quiet" label="Earlier" aria-label="Show Earlier Pieces" onPress={unfold} />
         )}
-        <Button kind="quiet" label="Clear" aria-label="Clear Queue" onPress={() => queue.clear()} />
+        {!empty && (
+          <Button
+            kind="quiet"
+            label="Clear"
+            aria-label="Clear Queue"
+            onPress={() => queue.clear()}
+          />
+        )}
       </View>
     </View>
   );
@@ -52,6 +62,11 @@ export function Queue({ children }: { children: ReactNode }) {
   return (
     <ReorderableSongList
       header={header}
+      empty={
+        <Text variant="detail" color="textSoft" style={styles.hint}>
+          What you play or add lines up here.
+        </Text>
+      }
       entries={useMemo(() => entries.slice(folded), [entries, folded])}
       currentIndex={currentIndex - folded}
       onPlay={useCallback((index: number) => queue.playAt(folded + index), [queue, folded])}
@@ -68,6 +83,7 @@ export function Queue({ children }: { children: ReactNode }) {
 
 const useStyles = themedStyles((colors) => ({
   heading: {
+    minHeight: size.button,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
@@ -85,5 +101,6 @@ const useStyles = themedStyles((colors) => ({
     alignItems: 'baseline',
     columnGap: space.m,
   },
+  hint: { paddingHorizontal: space.margin },
   ownLine: { minWidth: '100%' },
 }));

@@ -3,7 +3,7 @@ import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Song } from '../../storage/records';
 import { Artwork } from '../components/Artwork';
-import { paperOf } from '../theme';
+import { paperOf, radius } from '../theme';
 import { Roll } from './roll/Roll';
 import { useSeen } from './use-seen';
 
@@ -30,9 +30,14 @@ export function Stage({ song }: { song?: Song }) {
   return (
     <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
       {height >= STAGE_HEIGHT.least && (
-        <View style={[StyleSheet.absoluteFill, styles.centred]}>
+        <View style={StyleSheet.absoluteFill}>
           {still ? (
-            <View accessible role="img" aria-label="Artwork">
+            <View
+              accessible
+              role="img"
+              aria-label="Artwork"
+              style={[styles.sheet, { backgroundColor: paperOf(song) }]}
+            >
               <Artwork song={song} size={Math.min(width, height)} />
             </View>
           ) : (
@@ -46,5 +51,5 @@ export function Stage({ song }: { song?: Song }) {
 
 const styles = StyleSheet.create({
   room: { flexGrow: 1, maxHeight: STAGE_HEIGHT.most },
-  centred: { alignItems: 'center' },
+  sheet: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.artwork },
 });

@@ -67,9 +67,9 @@ export function StatusLine({ onClose, onOpenOutput }: StatusLineProps) {
         aria-label={[words, where, 'change output'].filter(Boolean).join(', ')}
         filled={brass}
         onPress={onOpenOutput}
-        style={[styles.status, brass && styles.onBand]}
+        style={[styles.status, onClose && styles.besideClose, brass && styles.onBand]}
       >
-        {!largeText && <Icon icon={icon} color={color} size={size.smallIcon} />}
+        {!largeText && !onClose && <Icon icon={icon} color={color} size={size.smallIcon} />}
         <View style={styles.words}>
           <Text variant={largeText ? 'tab' : 'label'} color={color}>
             {words}
@@ -105,5 +105,6 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.m,
     borderRadius: radius.sheet,
   },
+  besideClose: { gap: 0, paddingLeft: space.xs, paddingRight: space.xs },
   words: { flex: 1 },
 }));
