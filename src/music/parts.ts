@@ -1,7 +1,7 @@
 import type { Part } from './arrangement';
 import { DRUM_CHANNEL } from './message';
 import { PROGRAM_NAMES } from './program-names';
-import { isCleanText, mentionsDrums, onlyNamesDrums } from './track-names';
+import { isCleanText, namesDrums } from './track-names';
 
 /** What the reader learns of a part. */
 export interface PartTally {
@@ -24,10 +24,8 @@ export function describeParts(tallies: PartTally[], trackNames: readonly string[
   const parts = tallies.map(({ id, track, channel, program, noteCount }, index): Part => {
     const trackName = trackNames[track] ?? '';
     const sharesTrack = tallies[index - 1]?.track === track || tallies[index + 1]?.track === track;
-    // A piece called "The Drums of War" is still for the keys.
     const mayBeTitle = track === 0 || hasOneTrack || sharesTrack;
-    const namedDrums = mayBeTitle ? onlyNamesDrums(trackName) : mentionsDrums(trackName);
-    const isDrums = channel === DRUM_CHANNEL || namedDrums;
+    const isDrums = channel === DRUM_CHANNEL || namesDrums(trackName, mayBeTitle);
 
     const label = sharesTrack ? '' : labelOf(trackName);
     return {

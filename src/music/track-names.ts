@@ -22,20 +22,25 @@ export function isCleanText(name: string): boolean {
 const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
 
 const DRUM_WORDS = wordSet(`
-  drum drums drumset drumkit drumtrack percussion percussions perc percs snare kick hihat hihats hat
-  hats cymbal cymbals toms conga congas bongo bongos tambourine shaker cowbell maracas claves
-  schlagzeug slagverk slagwerk batterie batteria bateria batería percusion percusión percussioni`);
+  drum drums drumset drumkit drumtrack percussion percussions perc percs snare hihat hihats cymbal
+  cymbals schlagzeug slagverk slagwerk batterie batteria bateria batería percusion percusión
+  percussioni ドラム`);
+
+/** Drums whose names are also dances, songs or everyday words. */
+const KIT_WORDS = wordSet(`
+  kit kick hat hats toms crash ride conga congas bongo bongos tambourine shaker cowbell maracas
+  claves clap claps`);
 
 /** Words that may stand beside a drum's name, but alone could be anything. */
 const DRUM_QUALIFIERS = wordSet(`
-  kit set hi high low open closed crash ride standard room power rock jazz latin brush electronic`);
+  set hi high low open closed standard room power rock jazz latin brush electronic`);
 
 const TRACK_WORDS = wordSet(`
   track trk spur piste pista traccia channel chan ch staff stave staves system part instrument inst
   instr midi gm gs xg smf out export 音轨 トラック
   sequence seq untitled unnamed unbenannt noname unknown default new
   control conductor tempo master meta setup marker markers words lyrics chords dynamics
-  right left hand hands rh lh r l upper lower up down treble main droite gauche rechts links rechte
+  right left hand hands rh lh r l h upper lower up down treble main droite gauche rechts links rechte
   linke mano destra sinistra derecha izquierda primo secondo solo melody accompaniment accomp lead
   rhythm pedal pedals i ii iii iv and
   piano pianoforte pno pf klavier flügel keyboard keys grand acoustic electric bright upright
@@ -61,8 +66,8 @@ export function onlyNamesTrack(name: string): boolean {
   if (words.length === 0) return !/\d{3}/.test(name);
   return (
     isStaffName(name) ||
-    onlyNamesDrums(name) ||
-    TRACK_PHRASES.has(words.join(' ')) ||
+    namesDrums(name, true) ||
+    TRACK_PHRASES.has(words.join(' ').replace(/ (i+|iv)$/, '')) ||
     words.every((word) => TRACK_WORDS.has(word))
   );
 }
@@ -72,18 +77,13 @@ function isStaffName(name: string): boolean {
   return /^[\w\\-]*:[\w\\-]*$/.test(name);
 }
 
-export function mentionsDrums(name: string): boolean {
-  return (
-    wordsOf(name).some((word) => DRUM_WORDS.has(word)) &&
-    !/steel|chromatic|\b(tuned|pitched)|organ|piano/i.test(name)
-  );
-}
-
-export function onlyNamesDrums(name: string): boolean {
-  return (
-    mentionsDrums(name) &&
-    wordsOf(name).every(
-      (word) => DRUM_WORDS.has(word) || DRUM_QUALIFIERS.has(word) || TRACK_WORDS.has(word),
-    )
-  );
+/** A name that may be the piece's title has to be plain about it: "The Drums of War" is for the keys. */
+export function namesDrums(name: string, mayBeTitle: boolean): boolean {
+  const words = wordsOf(name);
+  const hasDrumWord = words.some((word) => DRUM_WORDS.has(word));
+  if (!hasDrumWord && (mayBeTitle || !words.some((word) => KIT_WORDS.has(word)))) return false;
+  if (/steel|chromatic|\b(tuned|pitched)|organ|piano/i.test(name)) return false;
+  if (hasDrumWord && !mayBeTitle) return true;
+  const known = [DRUM_WORDS, KIT_WORDS, DRUM_QUALIFIERS, TRACK_WORDS];
+  return words.every((word) => known.some((set) => set.has(word)));
 }

@@ -20,7 +20,8 @@ const SEARCH_DEPTH = 8;
 /**
  * Takes from a score what a piano can play: the pitched parts' strikes, each paired with its
  * note-off, and their pedals, still on the file's channels. The file's own All Notes Off and Reset
- * All Controllers become the releases that they stand for, as many pianos obey neither.
+ * All Controllers become the releases that they stand for, as many pianos obey neither. At the
+ * very start they only tidy up after an earlier piece, though another track may have begun.
  */
 export function pairNotes(score: Score, cast: Cast): { notes: Notes; pedalMoves: Events } {
   const { timesMs, messages, tracks, durationMs } = score;
@@ -59,6 +60,7 @@ export function pairNotes(score: Score, cast: Cast): { notes: Notes; pedalMoves:
         noteTracks[count] = track;
         below[count] = open;
         newest[slot] = count++;
+        struckChannels |= 1 << channel;
       } else if (open >= 0) {
         const buried =
           noteTracks[open] === track ? NO_NOTE : takeOwn(open, track, below, noteTracks);
@@ -71,10 +73,10 @@ export function pairNotes(score: Score, cast: Cast): { notes: Notes; pedalMoves:
         if ((pedalChannels & channelBit) === 0) continue;
         pedalledChannels |= channelBit;
         pedalMoves.add(timeMs, message);
-      } else if (key === RESET_CONTROLLERS && pedalledChannels & channelBit) {
+      } else if (timeMs > 0 && key === RESET_CONTROLLERS && pedalledChannels & channelBit) {
         pedalledChannels &= ~channelBit;
         for (const pedal of PEDALS) pedalMoves.add(timeMs, controlChange(channel, pedal, 0));
-      } else if (struckChannels & channelBit && endsAllNotes(key)) {
+      } else if (timeMs > 0 && struckChannels & channelBit && endsAllNotes(key)) {
         struckChannels &= ~channelBit;
         endChannel(channel, timeMs, newest, endsMs);
       }

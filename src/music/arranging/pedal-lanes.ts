@@ -1,6 +1,16 @@
 import { type Events, EventWriter } from '../events';
-import { CHANNEL_COUNT, controlChange, PEDAL_DOWN_FROM, PEDALS } from '../message';
+import {
+  CHANNEL_COUNT,
+  controlChange,
+  PEDAL_DOWN_FROM,
+  SOFT_PEDAL,
+  SOSTENUTO_PEDAL,
+  SUSTAIN_PEDAL,
+} from '../message';
 import type { InstrumentProfile } from '../profile';
+
+/** The sostenuto comes last, as it may have to wait for strikes that the others lead. */
+const PEDALS = [SUSTAIN_PEDAL, SOFT_PEDAL, SOSTENUTO_PEDAL];
 
 interface Target {
   readonly channel: number;

@@ -130,6 +130,8 @@ export class Survey {
         this.pedalBits[channel] = down & ~bit;
         this.lastPedalRelease = index;
       }
+    } else if (this.events.timesMs[index] === 0) {
+      // An opening reset tidies up after an earlier piece, and ends nothing of this one.
     } else if (number === RESET_CONTROLLERS && down > 0) {
       this.pedalBits[channel] = 0;
       this.lastSweep = index;

@@ -1,0 +1,161 @@
+import { describe, expect, test } from 'vitest';
+import { CABLE_MS_PER_MESSAGE, isPedal } from '../../src/music/message';
+import {
+  controller,
+  melody,
+  midiFile,
+  note,
+  pedalDown,
+  pedalUp,
+  track,
+} from '../support/midi-file';
+import { arranged, inWords, sent } from './arranged';
+
+const HANDS = [note('C4', { forMs: 1000 }), note('C3', { forMs: 1000, channel: 1 })];
+const lane = (channel, depths) =>
+  Object.entries(depths).map(([atMs, depth]) => controller(64, depth, { atMs: +atMs, channel }));
+const pedalling = (bytes, settings = {}) =>
+  sent(bytes, settings).filter((line) => !/up|down/.test(line));
+
+describe('merging', () => {
+  test('a pedal is as far down as any part holds it', () => {
+    const bytes = midiFile(
+      HANDS,
+      lane(0, { 100: 127, 500: 0 }),
+      lane(1, { 300: 70, 700: 40, 900: 0 }),
+    );
+    expect(pedalling(bytes)).toEqual([
+      '100 sustain 127',
+      '500 sustain 70',
+      '700 sustain 40',
+      '900 sustain 0',
+    ]);
+  });
+
+  test('a recorded position counts in place of its on/off twin', () => {
+    const bytes = midiFile(
+      HANDS,
+      lane(0, { 150: 127, 650: 0 }),
+      lane(2, { 100: 30, 200: 90, 600: 50, 700: 0 }),
+    );
+    expect(pedalling(bytes)).toEqual([
+      '100 sustain 30',
+      '200 sustain 90',
+      '600 sustain 50',
+      '700 sustain 0',
+    ]);
+  });
+
+  test('an on/off pedal that goes its own way is no twin', () => {
+    const bytes = midiFile(HANDS, lane(2, { 100: 50, 200: 0 }), lane(1, { 500: 127, 900: 0 }));
+    expect(pedalling(bytes).slice(2)).toEqual(['500 sustain 127', '900 sustain 0']);
+  });
+
+  test('both hands changing pedal on one tick let the dampers fall between the chords', () => {
+    const hand = (keys, channel) =>
+      track(
+        pedalDown({ channel }),
+        melody(keys, { channel }),
+        pedalUp({ atMs: 500, channel }),
+        pedalDown({ atMs: 500, channel }),
+      );
+    const atChange = sent(midiFile(hand('C4 D4', 0), hand('C3 D3', 1))).filter((line) =>
+      line.startsWith('500 '),
+    );
+    expect(atChange.map((line) => line.slice(4))).toEqual([
+      'C4 up',
+      'C3 up',
+      'sustain 0',
+      'sustain 127',
+      'D4 down',
+      'D3 down',
+    ]);
+  });
+
+  test('the soft pedal leads a strike, and the sostenuto follows it', () => {
+    const bytes = midiFile(pedalDown({ pedal: 66 }), note('C4'), pedalDown({ pedal: 67 }));
+    expect(sent(bytes)).toEqual([
+      '0 soft 127',
+      '0 C4 down',
+      '0 sostenuto 127',
+      '500 C4 up',
+      '2500 soft 0',
+      '2500 sostenuto 0',
+    ]);
+  });
+
+  test('the pedals of drums and muted parts are left out', () => {
+    const bytes = midiFile(HANDS, lane(9, { 0: 127 }), lane(1, { 0: 127 }));
+    expect(pedalling(bytes, { mutedParts: [1] })).toEqual([]);
+  });
+
+  test('Reset All Controllers lifts the pedals, which a real piano would not do', () => {
+    const bytes = midiFile(HANDS, pedalDown(), controller(121, 0, { atMs: 400 }));
+    expect(pedalling(bytes)).toEqual(['0 sustain 127', '400 sustain 0']);
+  });
+
+  test('an on/off instrument gets only presses and lifts', () => {
+    const bytes = midiFile(HANDS, lane(0, { 100: 20, 200: 64, 300: 100, 400: 63, 500: 0 }));
+    expect(pedalling(bytes, { pedal: 'on-off' })).toEqual(['200 sustain 127', '400 sustain 0']);
+  });
+});
+
+describe('on a cable', () => {
+  function worstDelayMs({ timesMs, messages }, tempoPct) {
+    let freeMs = 0;
+    let worstMs = 0;
+    messages.forEach((message, index) => {
+      const dueMs = (timesMs[index] * 100) / tempoPct;
+      if (!isPedal(message)) worstMs = Math.max(worstMs, freeMs - dueMs);
+      freeMs = Math.max(freeMs, dueMs) + CABLE_MS_PER_MESSAGE;
+    });
+    return worstMs;
+  }
+
+  test.each([
+    ['expression', 11, (index) => index % 128, 100],
+    ['pedal positions', 64, (index) => 64 + (index % 63), 100],
+    ['pedal positions at double tempo', 64, (index) => 64 + (index % 63), 200],
+    ['presses and lifts', 64, (index) => (index % 2) * 127, 100],
+  ])('behaviour 8: thousands of %s move no note', (_, number, valueAt, tempoPct) => {
+    const tune = melody('C4 D4 E4 F4 G4 A4', { atMs: 101, everyMs: 333, forMs: 250 });
+    const flood = Array.from({ length: 6000 }, (_, index) =>
+      controller(number, valueAt(index), { atMs: index / 3 }),
+    );
+    const keys = sent(midiFile(tune, flood), { tempoPct }).filter((line) => /up|down/.test(line));
+    expect(keys).toEqual(sent(midiFile(tune)));
+    expect(worstDelayMs(arranged(midiFile(tune, flood), { tempoPct }), tempoPct)).toBeCloseTo(0);
+  });
+
+  test('a position that falls on a chord waits until the chord is through', () => {
+    expect(pedalling(midiFile(HANDS, lane(0, { 0: 40, 900: 0 })))).toEqual([
+      '1.92 sustain 40',
+      '900 sustain 0',
+    ]);
+  });
+
+  test('a flutter that is too fast to send still ends where it was written', () => {
+    const bytes = midiFile(
+      HANDS,
+      lane(0, { 100: 127, 101: 0, 102: 127, 103: 0, 104: 127, 105: 0, 900: 127 }),
+    );
+    expect(pedalling(bytes).slice(-3)).toEqual([
+      '106 sustain 0',
+      '900 sustain 127',
+      '3000 sustain 0',
+    ]);
+  });
+});
+
+test('a seek restores the pedals then down, at their depth', () => {
+  const bytes = midiFile(
+    HANDS,
+    lane(0, { 100: 127, 300: 80, 600: 0 }),
+    pedalDown({ pedal: 67, atMs: 200 }),
+  );
+  const { timesMs, controlsAt } = arranged(bytes, { channel: 3 });
+  const controlsAtMs = (timeMs) => controlsAt(timesMs.indexOf(timeMs)).map(inWords);
+  expect(controlsAtMs(100)).toEqual([]);
+  expect(controlsAtMs(600)).toEqual(['soft 127 @3', 'sustain 80 @3']);
+  expect(controlsAtMs(1000)).toEqual(['soft 127 @3']);
+});
