@@ -15,7 +15,12 @@ export interface ListFrame {
 type Props<T> = LegendListProps<T> & ListFrame & { ref?: Ref<LegendListRef> };
 
 // In a browser the list hands its styles, and props that it does not know, straight to the DOM.
-const FILL = { flex: 1, minHeight: 0 };
+const FILL = {
+  flex: 1,
+  minHeight: 0,
+  // Keeps the row that the keyboard moves to from under a sticky heading.
+  ...Platform.select({ web: { scrollPaddingBlock: size.row } }),
+};
 const CONTENT = { paddingBottom: size.toastRoom };
 const ON_SCREEN_KEYBOARD = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,

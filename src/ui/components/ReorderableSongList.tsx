@@ -143,13 +143,16 @@ function LiftedRow({ entries }: Pick<Props, 'entries'>) {
       aria-hidden
       style={[styles.lifted, { transform: [{ translateY: drag.liftedTop }] }]}
     >
-      <SongRow
-        songId={entry.songId}
-        index={from}
-        current={false}
-        onPlay={onPlay}
-        style={styles.besideHandle}
-      />
+      <View style={styles.fullWidth}>
+        {' '}
+        <SongRow
+          songId={entry.songId}
+          index={from}
+          current={false}
+          onPlay={onPlay}
+          style={styles.besideHandle}
+        />
+      </View>{' '}
       <View style={styles.handle}>
         <Icon icon={GripVertical} color="accent" />
       </View>
@@ -170,16 +173,19 @@ const useStyles = themedStyles((colors) => ({
     cursor: 'pointer',
   },
   vacated: { opacity: 0.25 },
+  // It stops short of the menu buttons, so that the line where it will land shows beside it.
   lifted: {
     position: 'absolute',
     top: 0,
     left: 0,
-    right: 0,
-    opacity: 0.9,
+    right: size.button,
+    overflow: 'hidden',
+    borderRadius: radius.artwork,
     pointerEvents: 'none',
-    backgroundColor: colors.surface,
+    backgroundColor: colors.selected,
     boxShadow: '0 4px 16px rgba(0, 0, 0, 0.35)',
   },
+  fullWidth: { marginRight: -size.button },
   landing: {
     position: 'absolute',
     left: space.s,

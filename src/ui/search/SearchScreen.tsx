@@ -11,7 +11,7 @@ import { SearchField } from '../components/SearchField';
 import { SectionHeading } from '../components/SectionHeading';
 import { SongList, type Insert } from '../components/SongList';
 import { Text } from '../components/Text';
-import { formatCount, formatNumber } from '../format';
+import { formatCount, formatNumber, formatTitle } from '../format';
 import { useImportedSongItems } from '../library/use-imported-song-items';
 
 /** While both groups have results, the first shows only so many, lest it bury the second. */

@@ -1,7 +1,7 @@
-import { createContext, use, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
+import { create, useStore } from 'zustand';
 import { useApp } from '../app-context';
 import { useLayout } from '../layout';
 import { MiniPlayer } from '../player/MiniPlayer';
@@ -9,21 +9,25 @@ import { useRootStack } from '../routes';
 import { palettes } from '../theme';
 import { Transfers } from './Transfers';
 
-/** Is told the dock's height, so that toasts can stay above it. */
-export const DockHeightListener = createContext<(height: number) => void>(() => undefined);
+/** Lists and toasts stay above the dock. */
+export const useDockHeight = create<number>(() => 0);
 
 /** What stays at the foot of every list: work in progress, the mini-player and a phone's tabs. */
 export function Dock({ children: tabs }: { children?: ReactNode }) {
-  const onHeight = use(DockHeightListener);
   const root = useRootStack();
   const layout = useLayout();
   const hasSong = useStore(useApp().player.state, (player) => player.songId !== undefined);
   const miniPlayer = hasSong && layout !== 'tablet-landscape';
   return (
-    <View onLayout={(event) => onHeight(event.nativeEvent.layout.height)}>
+    <View
+      style={!!tabs && styles.pinned}
+      onLayout={(event) => useDockHeight.setState(event.nativeEvent.layout.height)}
+    >
       <Transfers lowest={!tabs && !miniPlayer} />
       {miniPlayer && (
         <SafeAreaView
+          role="region"
+          aria-label="Mini-player"
           edges={tabs ? ['left', 'right'] : ['left', 'right', 'bottom']}
           style={styles.miniPlayer}
         >
@@ -35,4 +39,7 @@ export function Dock({ children: tabs }: { children?: ReactNode }) {
   );
 }
 
-const styles = StyleSheet.create({ miniPlayer: { backgroundColor: palettes.dark.surface } });
+const styles = StyleSheet.create({
+  pinned: { position: 'absolute', left: 0, right: 0, bottom: 0, zIndex: 1 },
+  miniPlayer: { backgroundColor: palettes.dark.surface },
+});

@@ -3,7 +3,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { FocusScope } from '../components/FocusScope';
 import { useLayout } from '../layout';
 import type { TabRoutes } from '../routes';
-import { Dock } from './Dock';
+import { Dock, useDockHeight } from './Dock';
 import { PlayerPane } from './PlayerScreen';
 import { CatalogStack, LibraryStack, OutputStack, SearchStack, SettingsStack } from './Stacks';
 import { BottomTabs, Sidebar } from './Tabs';
@@ -17,10 +17,14 @@ const dockedTabs = (props: BottomTabBarProps) => (
   </Dock>
 );
 
-/** The navigator keeps its place in the tree in every layout, so that rotating remounts no list. */
+/**
+ * The tabs come before the screens in every layout, and on a phone are pinned to the bottom from
+ * there. If the two changed places on rotating, every list would lose its scroll position.
+ */
 export function Home() {
   const layout = useLayout();
   const phone = layout === 'phone';
+  const underDock = useDockHeight((height) => (phone ? height : 0));
   return (
     <FocusScope style={styles.columns}>
       <View style={styles.lists}>
@@ -28,7 +32,11 @@ export function Home() {
           initialRouteName="CatalogTab"
           backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
           tabBar={phone ? dockedTabs : sidebar}
-          screenOptions={{ headerShown: false, tabBarPosition: phone ? 'bottom' : 'left' }}
+          screenOptions={{
+            headerShown: false,
+            tabBarPosition: phone ? 'top' : 'left',
+            sceneStyle: { marginBottom: underDock },
+          }}
         >
           <Tab.Screen name="LibraryTab" component={LibraryStack} />
           <Tab.Screen name="CatalogTab" component={CatalogStack} />

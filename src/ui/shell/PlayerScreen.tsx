@@ -20,7 +20,11 @@ export function PlayerPane() {
   const safeArea = useSafeArea();
   const openOutput = useOpenSection('Output');
   return (
-    <View role="complementary" style={[styles.player, styles.beside, styles.pane, safeArea]}>
+    <View
+      role="region"
+      aria-label="Now Playing"
+      style={[styles.player, styles.beside, styles.pane, safeArea]}
+    >
       <NowPlaying onOpenOutput={openOutput} />
     </View>
   );
@@ -45,10 +49,11 @@ export function PlayerScreen() {
 
   if (paneShown) return null;
   return (
-    <FocusScope {...escape} style={styles.stage}>
+    <FocusScope role="main" {...escape} style={styles.stage}>
       {phone && <StatusBar style="light" />}
       <Overlay
-        role="main"
+        role="region"
+        aria-label="Now Playing"
         from={phone ? 'below' : 'right'}
         onDismiss={close}
         onAccessibilityEscape={close}

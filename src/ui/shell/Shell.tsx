@@ -10,7 +10,6 @@ import { usePlaybackKeys } from '../player/use-playback-keys';
 import type { RootRoutes } from '../routes';
 import { palettes, TRANSITION_MS, usePalette } from '../theme';
 import { documentTitle, linking } from './addresses';
-import { DockHeightListener } from './Dock';
 import { Home } from './Home';
 import { PlayerScreen } from './PlayerScreen';
 import { Toasts } from './Toasts';
@@ -23,7 +22,6 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 export function Shell() {
   const colors = usePalette();
   const [playerOpen, setPlayerOpen] = useState(false);
-  const [dockHeight, setDockHeight] = useState(0);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -35,7 +33,7 @@ export function Shell() {
   usePlaybackKeys();
 
   return (
-    <DockHeightListener value={setDockHeight}>
+    <>
       <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
         <Stack.Navigator
           screenOptions={{ headerShown: false }}
@@ -59,8 +57,8 @@ export function Shell() {
           />
         </Stack.Navigator>
       </NavigationContainer>
-      <Toasts playerOpen={playerOpen} dockHeight={dockHeight} />
-    </DockHeightListener>
+      <Toasts playerOpen={playerOpen} />
+    </>
   );
 }
 

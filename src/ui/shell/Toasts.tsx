@@ -13,6 +13,7 @@ import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { useLayout } from '../layout';
 import { DarkPalette, palettes, radius, size, space, TRANSITION_MS } from '../theme';
+import { useDockHeight } from './Dock';
 
 const SHOWN_MS = 6000;
 /** Reaching a button takes longer than reading. */
@@ -20,14 +21,10 @@ const SHOWN_WITH_ACTION_MS = 10_000;
 const FADE = { enter: FadeIn.duration(TRANSITION_MS), exit: FadeOut.duration(TRANSITION_MS) };
 const BELOW_STATUS_LINE = 72;
 
-interface Props {
-  playerOpen: boolean;
-  dockHeight: number;
-}
-
 /** Shows notices clear of the controls: above the dock, or over the roll while the player is open. */
-export function Toasts({ playerOpen, dockHeight }: Props) {
+export function Toasts({ playerOpen }: { playerOpen: boolean }) {
   const { notices } = useApp();
+  const dockHeight = useDockHeight();
   const layout = useLayout();
   const insets = useSafeAreaInsets();
 
