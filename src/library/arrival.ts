@@ -4,7 +4,7 @@ import { IMPORTS_FOLDER } from '../storage/file-store';
 import type { Song } from '../storage/records';
 import { examineFile } from './examine-file';
 import type { IncomingFile } from './importer';
-import type { Pace } from './pacer';
+import type { Pace } from '../runtime/pacer';
 import { importedSongId } from './song-id';
 
 /** A file that is fit to import, with the record that it would get. */

@@ -6,7 +6,7 @@ import type { Favorite, OutputDevice, Playlist, SavedAdjustments, Song } from '.
 import { importedSong } from './arrival';
 import type { IncomingFile } from './importer';
 import { playlistName } from './names';
-import type { Pace } from './pacer';
+import type { Pace } from '../runtime/pacer';
 import { catalogSongId } from './song-id';
 
 /** The first file of a backup. One JSON record a line, so it is written and read in small steps. */

@@ -4,7 +4,7 @@ import { MANIFEST_NAME } from './backup-manifest';
 import { claimedType } from './file-types';
 import { groupBy } from './grouping';
 import type { IncomingFile } from './importer';
-import type { Pace } from './pacer';
+import type { Pace } from '../runtime/pacer';
 import { ZipReader, type ZipEntry } from './zip-reader';
 
 // The wording of `zip-too-large` and `zip-too-many` states these.

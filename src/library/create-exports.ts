@@ -7,7 +7,7 @@ import type { Song } from '../storage/records';
 import { manifestOf, type BackedUp } from './backup';
 import { MANIFEST_NAME, manifestLines } from './backup-manifest';
 import type { Exports } from './exports';
-import { pacer } from './pacer';
+import { pacer } from '../runtime/pacer';
 
 /** At four bytes each, this leaves room for " (2).mid" in the 255 bytes that a name may take. */
 const NAME_CHARACTERS = 60;

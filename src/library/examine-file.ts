@@ -5,7 +5,7 @@ import { asFailure, Failure } from '../runtime/failure';
 import { claimedType } from './file-types';
 import type { IncomingFile } from './importer';
 import { LONGEST_TITLE } from './names';
-import type { Pace } from './pacer';
+import type { Pace } from '../runtime/pacer';
 
 export interface ExaminedFile {
   readonly bytes: Uint8Array;

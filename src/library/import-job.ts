@@ -7,7 +7,7 @@ import { restore, type BackedUp, type Restored } from './backup';
 import { MANIFEST_NAME, readManifest, type Manifest } from './backup-manifest';
 import { collectionsOf, pathOf, type Collection } from './collections';
 import type { ImportSummary, IncomingFile } from './importer';
-import type { Pace } from './pacer';
+import type { Pace } from '../runtime/pacer';
 import { timestamp } from './timestamp';
 
 /** Files are stored in batches, as each commit waits for the disk. Two fill a page of songs. */

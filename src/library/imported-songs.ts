@@ -6,7 +6,7 @@ import { writeFailure } from '../storage/write-failure';
 import { arrivalOf, type Arrival } from './arrival';
 import type { ListContext, SongList } from './list-context';
 import { checkedName, songTitle } from './names';
-import type { Pace } from './pacer';
+import type { Pace } from '../runtime/pacer';
 import { unpaired, verifiedBytes, type SongFiles } from './song-files';
 import { timestamp } from './timestamp';
 

@@ -17,7 +17,7 @@ import { ImportedSongs } from './imported-songs';
 import type { Importer } from './importer';
 import type { Library } from './library';
 import { MyMidi } from './my-midi';
-import { pacer } from './pacer';
+import { pacer } from '../runtime/pacer';
 import { openPlaylists } from './playlists';
 import { SavedSongs } from './saved-songs';
 import { Search } from './search';

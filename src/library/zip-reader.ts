@@ -2,7 +2,7 @@ import { buf as crc32 } from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 import { asFailure, Failure } from '../runtime/failure';
 import type { IncomingFile } from './importer';
-import type { Pace } from './pacer';
+import type { Pace } from '../runtime/pacer';
 
 // fflate reads a zip's directory only with the whole zip in memory, so this reads it by ranges.
 // The layouts are those of PKWARE's APPNOTE.TXT, section 4.3.

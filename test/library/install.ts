@@ -1,33 +1,20 @@
 import { zipSync } from 'fflate';
 import { expect } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
-import { openCatalog } from '../../src/catalog/open-catalog';
-import { openLibrary } from '../../src/library/open-library';
 import { DEFAULT_PROFILE } from '../../src/music/profile';
-import { openDatabase } from '../../src/storage/open-database';
 import { FakeCatalogClient } from '../support/fake-catalog-client';
+import { bytesOf, incoming, launchLibrary } from '../support/launch-library';
 import { memoryDatabase } from '../support/memory-database';
 import { MemoryFileStore, sha256 } from '../support/memory-file-store';
 import { midiFile, note, trackName } from '../support/midi-file';
+
+export { bytesOf, incoming };
 
 /** Each number gives a different file. */
 export const tune = (number, title) =>
   midiFile(title ? trackName(title) : [], note('C4', { forMs: 500 + number }));
 
-export const incoming = (name, bytes, fields = {}) => ({
-  name,
-  sizeBytes: bytes.length,
-  read: async (start, end) => bytes.slice(start, end),
-  ...fields,
-});
-
 export const zipOf = (contents, options) => incoming('music.zip', zipSync(contents, options));
-
-export async function bytesOf(outgoing) {
-  const pieces = [];
-  await outgoing.writeTo((bytes) => pieces.push(bytes));
-  return new Uint8Array(Buffer.concat(pieces));
-}
 
 export const failure = (reason) => expect.objectContaining({ reason });
 
@@ -63,22 +50,10 @@ export class Install {
           () => params.collectionName,
         ),
     };
-    const database = await openDatabase({ storage, sha256 });
-    const catalog = await openCatalog({ catalogClient: backend, files: this.files, sha256, clock });
-    await catalog.refresh();
-    let devices = await database.devices.all();
-    const instruments = {
-      all: () => devices,
-      async merge(others) {
-        const added = others.filter(({ id }) => !devices.some((device) => device.id === id));
-        await database.devices.put(added);
-        devices = devices.concat(added);
-        return added.length;
-      },
-    };
-    const opened = await openLibrary({ database, files, sha256, catalog, clock, instruments });
-    while (!opened.library.changes.getState().loaded) await new Promise(setImmediate);
-    return Object.assign(this, opened, { database, catalog, instruments });
+    const ports = { storage, sha256, files, clock, catalogClient: backend };
+    Object.assign(this, await launchLibrary(ports));
+    await this.settled;
+    return this;
   }
 
   #watched(target, methods, describe) {

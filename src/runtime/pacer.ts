@@ -1,4 +1,4 @@
-import { sleep, type Clock } from '../runtime/clock';
+import { sleep, type Clock } from './clock';
 
 const SLICE_MS = 8;
 
