@@ -1,0 +1,45 @@
+import type { Ports } from '../../application/ports';
+import type { CatalogClient } from '../../catalog/catalog-client';
+import { httpCatalogClient } from '../../catalog/http-catalog-client';
+import { Failure } from '../../runtime/failure';
+import { phoneClock } from './clock';
+import { phoneDocuments } from './documents';
+import { phoneFiles } from './files';
+import { phoneMediaControls } from './media-controls';
+import { phoneMidi } from './midi';
+import { phoneMixer } from './mixer';
+import { phoneEngine } from './mixer-engine';
+import { phonePacks } from './mixer-packs';
+import { clearScratch } from './scratch';
+import { phoneStorage } from './storage';
+import { phoneSystem } from './system';
+
+const offline = (): Promise<never> => Promise.reject(new Failure('offline'));
+
+/** A build with no backend is a player of imported files. */
+const NO_BACKEND: CatalogClient = {
+  getIndex: offline,
+  getPiece: offline,
+  getSoundPackListing: offline,
+  getSoundPack: offline,
+};
+
+export function phonePorts(): Ports {
+  clearScratch();
+  const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL;
+  const clock = phoneClock();
+  const engine = phoneEngine(clock);
+  const files = phoneFiles();
+  return {
+    ...phoneStorage(),
+    clock,
+    files,
+    catalogClient: backendUrl ? httpCatalogClient(backendUrl, clock) : NO_BACKEND,
+    analyticsUrl: process.env.EXPO_PUBLIC_ANALYTICS_URL,
+    midi: phoneMidi(clock),
+    mixer: phoneMixer(engine, files, phonePacks()),
+    mediaControls: phoneMediaControls(engine),
+    documents: phoneDocuments(),
+    system: phoneSystem(),
+  };
+}
