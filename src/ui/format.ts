@@ -64,5 +64,5 @@ export function formatSize(sizeBytes: number): string {
 
 /** Keeps "Op. 27" and "BWV 772" from breaking across lines. */
 export function formatTitle(title: string): string {
-  return title.replace(/\b(Op\.|No\.|Hob\.|Anh\.|[KDS]\.|BWV|HWV|KV|WoO) (?=\d)/gi, '$1\u00A0');
+  return title.replace(/\b(Op\.|No\.|Hob\.|Anh\.|[A-Z]\.|BWV|HWV|KV|WoO) (?=\d)/g, '$1\u00A0');
 }

@@ -144,7 +144,6 @@ function LiftedRow({ entries }: Pick<Props, 'entries'>) {
       style={[styles.lifted, { transform: [{ translateY: drag.liftedTop }] }]}
     >
       <View style={styles.fullWidth}>
-        {' '}
         <SongRow
           songId={entry.songId}
           index={from}
@@ -152,7 +151,7 @@ function LiftedRow({ entries }: Pick<Props, 'entries'>) {
           onPlay={onPlay}
           style={styles.besideHandle}
         />
-      </View>{' '}
+      </View>
       <View style={styles.handle}>
         <Icon icon={GripVertical} color="accent" />
       </View>
