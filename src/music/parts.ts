@@ -1,7 +1,7 @@
 import type { Part } from './arrangement';
 import { DRUM_CHANNEL } from './message';
 import { PROGRAM_NAMES } from './program-names';
-import { isCleanText, namesDrums } from './track-names';
+import { isCleanText, isPlaceholder, namesDrums } from './track-names';
 
 /** What the reader learns of a part. */
 export interface PartTally {
@@ -30,7 +30,7 @@ export function describeParts(tallies: PartTally[], trackNames: readonly string[
     const label = sharesTrack ? '' : labelOf(trackName);
     return {
       id,
-      name: isCleanText(label) ? label : isDrums ? 'Drums' : PROGRAM_NAMES[program]!,
+      name: label || (isDrums ? 'Drums' : PROGRAM_NAMES[program]!),
       kind: isDrums ? 'drums' : program < PIANO_PROGRAMS ? 'piano' : 'other',
       noteCount,
     };
@@ -38,9 +38,10 @@ export function describeParts(tallies: PartTally[], trackNames: readonly string[
   return numberNamesakes(parts);
 }
 
-/** Spells out what LilyPond's typesetters call their staves. */
+/** Empty if the name tells a listener nothing. LilyPond's names for staves are spelled out. */
 function labelOf(trackName: string): string {
-  const label = trackName.replace(/^(\\new)?:|:(\\new)?$|^\\new$/g, '');
+  if (!isCleanText(trackName) || isPlaceholder(trackName)) return '';
+  const label = trackName.replace(/^(\\new)?:|:(\\new)?$/g, '');
   if (/^(rh|right|upper|up)$/i.test(label)) return 'Right hand';
   return /^(lh|left|lower|down)$/i.test(label) ? 'Left hand' : label;
 }

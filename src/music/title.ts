@@ -5,8 +5,7 @@ import { isCleanText, onlyNamesTrack } from './track-names';
 export function titleOf(score: Pick<Score, 'trackNames'>, fileName: string): string {
   const [first = '', ...rest] = score.trackNames;
   const others = rest.filter((name) => name !== '');
-  const firstIsNameless = first === '' || (isCleanText(first) && onlyNamesTrack(first));
-  const name = firstIsNameless && others.length === 1 ? others[0]! : first;
+  const name = first === '' && others.length === 1 ? others[0]! : first;
   const title = isCleanText(name) && !onlyNamesTrack(name) ? name : stemOf(fileName);
   // macOS hands over names with their accents as separate characters.
   return title.normalize('NFC') || 'Untitled';

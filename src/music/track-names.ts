@@ -35,10 +35,13 @@ const KIT_WORDS = wordSet(`
 const DRUM_QUALIFIERS = wordSet(`
   set hi high low open closed standard room power rock jazz latin brush electronic`);
 
-const TRACK_WORDS = wordSet(`
-  track trk spur piste pista traccia channel chan ch staff stave staves system part instrument inst
-  instr midi gm gs xg smf out export 音轨 トラック
-  sequence seq untitled unnamed unbenannt noname unknown default new
+/** What sequencers call a track that nobody has named. */
+const PLACEHOLDER_WORDS = wordSet(`
+  track trk spur piste pista traccia 音轨 トラック channel chan ch staff stave staves system part
+  instrument inst instr midi gm gs xg smf out export sequence seq untitled unnamed unbenannt noname
+  unknown default new`);
+
+const ROLE_WORDS = wordSet(`
   control conductor tempo master meta setup marker markers words lyrics chords dynamics
   right left hand hands rh lh r l h upper lower up down treble main droite gauche rechts links rechte
   linke mano destra sinistra derecha izquierda primo secondo solo melody accompaniment accomp lead
@@ -59,6 +62,11 @@ function wordsOf(name: string): string[] {
   return name.toLowerCase().match(/[a-z\u00c0-\uffff]+/g) ?? [];
 }
 
+/** True of "Track 1" and "MIDI 04", which say less of a part than its instrument does. */
+export function isPlaceholder(name: string): boolean {
+  return wordsOf(name).every((word) => PLACEHOLDER_WORDS.has(word));
+}
+
 /** True of "Piano", "Track 1" and "control track", and not of "Piano Sonata No. 8". */
 export function onlyNamesTrack(name: string): boolean {
   const words = wordsOf(name);
@@ -68,7 +76,7 @@ export function onlyNamesTrack(name: string): boolean {
     isStaffName(name) ||
     namesDrums(name, true) ||
     TRACK_PHRASES.has(words.join(' ').replace(/ (i+|iv)$/, '')) ||
-    words.every((word) => TRACK_WORDS.has(word))
+    words.every((word) => PLACEHOLDER_WORDS.has(word) || ROLE_WORDS.has(word))
   );
 }
 
@@ -84,6 +92,6 @@ export function namesDrums(name: string, mayBeTitle: boolean): boolean {
   if (!hasDrumWord && (mayBeTitle || !words.some((word) => KIT_WORDS.has(word)))) return false;
   if (/steel|chromatic|\b(tuned|pitched)|organ|piano/i.test(name)) return false;
   if (hasDrumWord && !mayBeTitle) return true;
-  const known = [DRUM_WORDS, KIT_WORDS, DRUM_QUALIFIERS, TRACK_WORDS];
+  const known = [DRUM_WORDS, KIT_WORDS, DRUM_QUALIFIERS, PLACEHOLDER_WORDS, ROLE_WORDS];
   return words.every((word) => known.some((set) => set.has(word)));
 }

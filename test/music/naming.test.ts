@@ -28,7 +28,7 @@ describe('a title', () => {
 
   test('is a later track’s name only if that is the only one', () => {
     expect(titleOf(withTracks('', 'Arabesque'), 'file.mid')).toBe('Arabesque');
-    expect(titleOf(withTracks('control track', 'Arabesque'), 'file.mid')).toBe('Arabesque');
+    expect(titleOf(withTracks('control track', 'one'), 'file.mid')).toBe('file');
     expect(titleOf(withTracks('', 'Ostinato', 'Bass'), 'file.mid')).toBe('file');
   });
 
@@ -83,9 +83,9 @@ describe('parts', () => {
     ]);
   });
 
-  test('spell out LilyPond’s staves', () => {
-    const names = withTracks('upper:', 'lh', '\\new:').parts.map(({ name }) => name);
-    expect(names).toEqual(['Right hand', 'Left hand', 'Piano']);
+  test('spell out LilyPond’s staves, and pass over names that say nothing', () => {
+    const names = withTracks('upper:', 'lh', '\\new:', 'MIDI 04').parts.map(({ name }) => name);
+    expect(names).toEqual(['Right hand', 'Left hand', 'Piano (1)', 'Piano (2)']);
   });
 
   test.each([

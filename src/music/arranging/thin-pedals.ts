@@ -72,12 +72,16 @@ export function thinPedals(moves: Events, keyTimesMs: Float64Array, pace: number
     const depth = message & 0x7f;
     const pedal = pedals[(message >> 8) & 3]!;
     const isEdge = depth === 0 || depth >= PEDAL_DOWN_FROM !== pedal.sentDepth >= PEDAL_DOWN_FROM;
+    const goesNow = isEdge
+      ? timeMs - pedal.edgeBeforeMs >= FASTEST_CHANGE_MS * pace
+      : nextPositionMs <= timeMs && cableFreeMs <= timeMs && timeMs + messageMs <= keyMs;
+    if (goesNow && depth !== pedal.sentDepth) {
+      thinned.add(timeMs, message);
+      pedal.sentDepth = depth;
+      cableFreeMs = (cableFreeMs > timeMs ? cableFreeMs : timeMs) + messageMs;
+      if (!isEdge) nextPositionMs = timeMs + spacingMs;
+    }
     if (isEdge) {
-      if (depth !== pedal.sentDepth && timeMs - pedal.edgeBeforeMs >= FASTEST_CHANGE_MS * pace) {
-        thinned.add(timeMs, message);
-        pedal.sentDepth = depth;
-        cableFreeMs = Math.max(cableFreeMs, timeMs) + messageMs;
-      }
       pedal.edgeBeforeMs = pedal.lastEdgeMs;
       pedal.lastEdgeMs = timeMs;
     }
