@@ -34,7 +34,7 @@ describe.each(SANITIZERS)('under the %s sanitizer', (sanitizer) => {
   });
 
   test('the mixer plays on at its limits', () => {
-    expect(run('limits', sanitizer)).toEqual({ passed: 4 });
+    expect(run('limits', sanitizer)).toEqual({ passed: 5 });
   });
 });
 

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { PianoSampler } from '../../../modules/sampler';
 import type { Cancel, Clock } from '../../runtime/clock';
 
@@ -30,17 +31,11 @@ export interface PhoneEngine {
 type Stage = 'held' | 'running' | 'lingering' | 'ended';
 
 export function phoneEngine(clock: Clock): PhoneEngine {
+  const inTurn = pLimit(1);
   let stage: Stage = 'ended';
   let lingerMs = 0;
   let started: Promise<void> | undefined;
-  let lastCall: Promise<unknown> = Promise.resolve();
   let cancelStep: Cancel | undefined;
-
-  async function inTurn(call: () => Promise<void>): Promise<void> {
-    const done = lastCall.then(call);
-    lastCall = done.catch(() => undefined);
-    await done;
-  }
 
   function stepAfter(delayMs: number, step: () => void): void {
     cancelStep?.();

@@ -1,4 +1,4 @@
-// limits FOLDER: what the mixer does when it runs out of voices or of queue, or its clock is old.
+// limits FOLDER: what the mixer does when it runs out of voices or of queue, and how it keeps time.
 #include <unistd.h>
 
 #include "fixture.h"
@@ -49,6 +49,20 @@ static void frames_count_on_past_32_bits(SamplerMixer *mixer) {
   CHECK(level_after(mixer, 1) == 1);
 }
 
+static void the_clock_runs_between_blocks_behind_a_slow_output(SamplerMixer *mixer) {
+  enum { BLOCKS = 200, DELAY_FRAMES = 2 * SAMPLER_RATE };
+  level_after(mixer, BLOCKS);
+  float sound[BLOCK_FRAMES * 2];
+  int64_t before = sampler_system_frame();
+  sampler_render(mixer, sound, sound + 1, 2, BLOCK_FRAMES, DELAY_FRAMES);
+  usleep(10000);
+  double lead_frames = sampler_lead_frames(mixer);
+  double now_frame = sampler_now_frame(mixer);
+  double advanced = now_frame - (BLOCKS * BLOCK_FRAMES - DELAY_FRAMES - LIMITER_DELAY_FRAMES);
+  CHECK(advanced >= SAMPLER_RATE / 100 - 1 && advanced <= sampler_system_frame() - before);
+  CHECK(now_frame + lead_frames > (BLOCKS + 1) * BLOCK_FRAMES);
+}
+
 static void a_voice_plays_on_from_a_bank_that_is_closed_and_removed(SamplerMixer *mixer) {
   enqueue(mixer, &(Row){START, 0, 0, {0, 1, 1}}, 1);
   sampler_close_sound(mixer);
@@ -63,6 +77,7 @@ int main(int count, char **arguments) {
       one_voice_too_many_replaces_the_one_nearest_its_end,
       a_full_queue_still_falls_silent_and_plays_again,
       frames_count_on_past_32_bits,
+      the_clock_runs_between_blocks_behind_a_slow_output,
       a_voice_plays_on_from_a_bank_that_is_closed_and_removed,
   };
   size_t passed = 0;
