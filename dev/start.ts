@@ -2,10 +2,12 @@ import { spawn, type ChildProcess } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
+import { writeCatalog } from '../publish/catalog/write-catalog';
 import { runCommand } from '../publish/command';
 import { spawnExpo } from '../publish/expo';
 import { ensureBuiltinPack } from '../publish/sounds/packs';
 import { startBackend } from './backend';
+import { starterPieces } from './starter/starter-pieces';
 
 const APP_PORT = 8081;
 const BACKEND_PORT = 8090;
@@ -15,6 +17,7 @@ const STARTER_DIR = path.join(__dirname, '../build/starter');
 runCommand(async () => {
   const { values } = parseArgs({ options: { 'backend-only': { type: 'boolean' } } });
   const hasCatalog = existsSync(path.join(BACKEND_DIR, 'catalog/index.json'));
+  if (!hasCatalog) await writeCatalog(STARTER_DIR, starterPieces());
   await ensureBuiltinPack();
   const { url } = await startBackend({ dirs: [BACKEND_DIR, STARTER_DIR], port: BACKEND_PORT });
   console.error(
