@@ -1,7 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { Library } from '../library/library';
 import { AS_WRITTEN, type SongAdjustments } from '../music/arrangement';
-import { readScore } from '../music/read-score';
+import { readScoreInSteps } from '../music/read-score';
 import { Player } from '../playback/player';
 import { Queue } from '../playback/queue';
 import { sleep, type Clock } from '../runtime/clock';
@@ -163,8 +163,8 @@ export class Conductor {
       library.fetch(songId, { signal, onProgress }),
       adjustments.get(songId),
     ]);
+    const score = await readScoreInSteps(bytes, () => sleep(clock, 0));
     if (signal.aborted) return;
-    const score = readScore(bytes);
     if (clock.nowMs() < startAtMs) {
       this.enter({ status: 'between-pieces' });
       await sleep(clock, startAtMs - clock.nowMs());
