@@ -72,6 +72,7 @@ export const size = {
   artwork: 56,
   miniPlayer: 72,
   sidebar: 240,
+  widestScreen: 880,
   paneMin: 360,
   paneMax: 420,
   /** Left free at the end of whatever scrolls, so that its last row can rise above a toast. */

@@ -5,17 +5,18 @@ import { Slots } from '../components/Artwork';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { formatCount, formatNumber } from '../format';
-import { useLargeText } from '../layout';
+import { useLargeText, useLayout } from '../layout';
 import { materials, paperOf, radius, space } from '../theme';
 
 const HEIGHT = 104;
+const MOST_OPENINGS = 4;
 
-/** A length of the genre's own paper, punched with the opening of its first piece. */
+/** A length of the genre's own paper, punched with the openings of as many pieces as fit. */
 export function GenreCard({ genre, onPress }: { genre: Genre; onPress(): void }) {
   const { name, songIds } = genre;
   const largeText = useLargeText();
   const offline = useOffline();
-  const first = useSong(songIds[0]);
+  const openings = songIds.slice(0, useLayout() === 'phone' ? 1 : MOST_OPENINGS);
   const downloaded = useLibrary((library) =>
     offline
       ? songIds.filter((songId) => library.song(songId)?.downloadState === 'downloaded').length
@@ -31,7 +32,7 @@ export function GenreCard({ genre, onPress }: { genre: Genre; onPress(): void })
       onPress={onPress}
       style={[styles.card, { backgroundColor: paperOf({ genre: name }) }]}
     >
-      <View style={styles.words}>
+      <View style={[styles.words, largeText && styles.alone]}>
         <Text variant="heading" style={styles.ink}>
           {name}
         </Text>
@@ -39,9 +40,19 @@ export function GenreCard({ genre, onPress }: { genre: Genre; onPress(): void })
           {facts.join(' · ')}
         </Text>
       </View>
-      {!largeText && <Slots artwork={first?.artwork} size={HEIGHT} />}
+      {!largeText && (
+        <View style={styles.openings}>
+          {openings.map((songId) => (
+            <Opening key={songId} songId={songId} />
+          ))}
+        </View>
+      )}
     </Tappable>
   );
+}
+
+function Opening({ songId }: { songId: string }) {
+  return <Slots artwork={useSong(songId)?.artwork} size={HEIGHT} />;
 }
 
 const styles = StyleSheet.create({
@@ -53,6 +64,16 @@ const styles = StyleSheet.create({
     paddingRight: space.s,
     borderRadius: radius.artwork,
   },
-  words: { flex: 1, paddingVertical: space.m },
+  words: { flexBasis: 188, flexShrink: 1, paddingVertical: space.m },
+  alone: { flexGrow: 1 },
+  // An opening that does not fit whole wraps out of sight.
+  openings: {
+    flex: 1,
+    minWidth: HEIGHT,
+    height: HEIGHT,
+    flexDirection: 'row-reverse',
+    flexWrap: 'wrap',
+    overflow: 'hidden',
+  },
   ink: { color: materials.ivory },
 });

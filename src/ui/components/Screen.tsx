@@ -70,7 +70,12 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
 }
 
 const useStyles = themedStyles((colors) => ({
-  screen: { backgroundColor: colors.page },
+  screen: {
+    width: '100%',
+    maxWidth: size.widestScreen,
+    alignSelf: 'center',
+    backgroundColor: colors.page,
+  },
   bar: {
     minHeight: size.row,
     flexDirection: 'row',
