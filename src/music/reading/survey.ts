@@ -1,5 +1,6 @@
 import {
   CHANNEL_COUNT,
+  channelOf,
   endsAllNotes,
   KEY_COUNT,
   PEDALS,
@@ -31,9 +32,6 @@ export class Survey {
    * below it once a note-off has followed the last of them.
    */
   private readonly awaited = new Int32Array(CHANNEL_COUNT * SLOTS_PER_CHANNEL);
-  /** Keys that no note-off has lifted, and how many of those an All Notes Off has. */
-  private keysDown = 0;
-  private keysSwept = 0;
   /** By the id of the part. */
   private readonly noteCounts: Uint32Array;
   private readonly entrances: { id: number; atMs: number; program: number }[] = [];
@@ -51,36 +49,24 @@ export class Survey {
   advanceTo(count: number): void {
     const { messages, tracks } = this.events;
     const { awaited, noteCounts } = this;
-    let { lastStrike, lastKeyRelease, keysDown } = this;
 
-    for (let index = this.count; index < count; index++) {
+    for (let index = this.count; index < count; index += 1) {
       const message = messages[index]!;
-      if (message >= 0xa00000) {
-        this.followControl(message, index, lastStrike);
-        continue;
-      }
       const slot = (message >> 8) & 0xfff;
       const strikes = awaited[slot]!;
-      if (message >= 0x900000 && message & 0x7f) {
-        const id = tracks[index]! * 16 + (slot >> 8);
-        if (noteCounts[id]!++ < 1) this.enter(id, index);
-        if (strikes > 0) {
-          awaited[slot] = strikes + 1;
-        } else {
-          awaited[slot] = 1 - strikes;
-          keysDown++;
-        }
-        lastStrike = index;
-      } else if (strikes > 0) {
-        awaited[slot] = 1 - strikes;
-        keysDown--;
-        lastKeyRelease = index;
-      } else if (strikes < 0) {
-        awaited[slot] = strikes + 1;
-        lastKeyRelease = index;
+      if (message >= 0xa00000) {
+        // Of all the rest, only programs and the controllers from 64 up matter here.
+        if (message < 0xc00000 ? slot & 64 : message < 0xd00000) this.followControl(message, index);
+      } else if (message >= 0x900000 && message & 0x7f) {
+        if ((noteCounts[tracks[index]! * 16 + (slot >> 8)]! += 1) < 2) this.enter(index);
+        awaited[slot] = strikes > 0 ? 1 + strikes : 1 - strikes;
+        this.lastStrike = index;
+      } else if (strikes !== 0) {
+        awaited[slot] = strikes > 0 ? 1 - strikes : 1 + strikes;
+        this.lastKeyRelease = index;
       }
     }
-    Object.assign(this, { count, lastStrike, lastKeyRelease, keysDown });
+    this.count = count;
   }
 
   parts(): PartTally[] {
@@ -96,7 +82,9 @@ export class Survey {
   durationMs(): number {
     const timeOf = (index: number): number => this.events.timesMs[index] ?? 0;
     const lastNoteEventMs = timeOf(Math.max(this.lastStrike, this.lastKeyRelease));
-    const leftDown = this.keysDown > this.keysSwept || this.pedalBits.some((bits) => bits > 0);
+    const leftDown =
+      [...this.latestEntrances.keys()].some((channel) => this.holdsKey(channel)) ||
+      this.pedalBits.some((bits) => bits > 0);
     // Sequencers write their resets at the end of the track, however far off that is.
     const sweptMs = leftDown ? Infinity : timeOf(this.lastSweep);
     return Math.max(
@@ -106,20 +94,21 @@ export class Survey {
     );
   }
 
-  private enter(id: number, index: number): void {
-    const channel = id % CHANNEL_COUNT;
+  private enter(index: number): void {
+    const channel = channelOf(this.events.messages[index]!);
+    const id = this.events.tracks[index]! * CHANNEL_COUNT + channel;
     const entrance = { id, atMs: this.events.timesMs[index]!, program: this.programs[channel]! };
     this.entrances.push(entrance);
     this.latestEntrances.set(channel, entrance);
     if (this.firstStrike < 0) this.firstStrike = index;
   }
 
-  private followControl(message: number, index: number, lastStrike: number): void {
+  private followControl(message: number, index: number): void {
     const kind = message >> 20;
     const channel = (message >> 16) & 0x0f;
     const number = (message >> 8) & 0x7f;
     if (kind === 0xc) this.changeProgram(channel, number, index);
-    if (kind !== 0xb || number < SUSTAIN_PEDAL) return;
+    if (kind !== 0xb) return;
 
     const down = this.pedalBits[channel]!;
     if (number === SUSTAIN_PEDAL || PEDALS.includes(number)) {
@@ -135,22 +124,23 @@ export class Survey {
     } else if (number === RESET_CONTROLLERS && down > 0) {
       this.pedalBits[channel] = 0;
       this.lastSweep = index;
-    } else if (endsAllNotes(number) && lastStrike >= this.sweptAt[channel]!) {
+    } else if (endsAllNotes(number) && this.lastStrike >= this.sweptAt[channel]!) {
       this.sweepKeys(channel, index);
     }
   }
 
   private sweepKeys(channel: number, index: number): void {
-    const { awaited } = this;
+    if (this.holdsKey(channel)) this.lastSweep = index;
+    this.awaited.fill(0, channel * SLOTS_PER_CHANNEL, channel * SLOTS_PER_CHANNEL + KEY_COUNT);
     this.sweptAt[channel] = index;
+  }
+
+  private holdsKey(channel: number): boolean {
+    const { awaited } = this;
     for (let slot = channel * SLOTS_PER_CHANNEL, end = slot + KEY_COUNT; slot < end; slot++) {
-      const strikes = awaited[slot]!;
-      if (strikes === 0) continue;
-      awaited[slot] = 0;
-      if (strikes < 0) continue;
-      this.keysSwept++;
-      this.lastSweep = index;
+      if (awaited[slot]! > 0) return true;
     }
+    return false;
   }
 
   private changeProgram(channel: number, program: number, index: number): void {

@@ -34,18 +34,20 @@ export function readQuantity(bytes: Uint8Array, cursor: TrackCursor): number {
   return Infinity;
 }
 
-/** Takes the earliest out of a binary heap, and puts `cursor` in. */
-export function replaceEarliest(heap: TrackCursor[], cursor: TrackCursor): TrackCursor {
-  const earliest = heap[0]!;
-  const size = heap.length;
+/** Puts `turn` in place of the earliest in a binary heap, and returns the new earliest. */
+export function replaceEarliest(heap: Float64Array, size: number, turn: number): number {
   let hole = 0;
-  for (let place = 1; place < size; place = 2 * hole + 1) {
+  for (let place = 1; place < size; place += place + 1) {
     let child = heap[place]!;
-    if (place + 1 < size && heap[place + 1]!.turn < child.turn) child = heap[++place]!;
-    if (cursor.turn <= child.turn) break;
+    const sibling = heap[place + 1]!;
+    if (sibling < child) {
+      child = sibling;
+      place += 1;
+    }
+    if (turn <= child) break;
     heap[hole] = child;
     hole = place;
   }
-  heap[hole] = cursor;
-  return earliest;
+  heap[hole] = turn;
+  return heap[0]!;
 }

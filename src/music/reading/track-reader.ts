@@ -2,6 +2,7 @@ import { PITCH_BEND, PROGRAM_CHANGE } from '../message';
 import type { TrackEvents } from '../score';
 import { decodeName } from '../track-names';
 import type { Layout } from './chunks';
+import { isSmpte, openingTempo, type Tempo } from './tempo';
 import {
   cursorAt,
   LATEST_TICK,
@@ -21,9 +22,6 @@ const TRACK_NAME = 0x03;
 const END_OF_TRACK = 0x2f;
 const SET_TEMPO = 0x51;
 
-/** A status, two data bytes and the next event's delta time. */
-const LONGEST_PLAIN_BYTES = 5;
-const DEFAULT_QUARTER_MS = 500;
 /** Over three weeks. Only damage puts an event later, where milliseconds would lose precision. */
 const LATEST_MS = 2 ** 31 - 1;
 
@@ -39,19 +37,20 @@ export class TrackReader {
 
   private readonly bytes: Uint8Array;
   private readonly division: number;
+  private readonly cursors: TrackCursor[];
   private current: TrackCursor;
   /** The track whose turn comes after the current one's. */
   private rival: TrackCursor;
-  /** A heap of the rest, which is never empty. */
-  private readonly others: TrackCursor[];
-  private tempoTick = 0;
-  private tempoMs = 0;
-  private msPerTick: number;
+  private rivalTurn: number;
+  /** A heap of the other tracks' turns, and then a spare, so that each child has a sibling. */
+  private readonly others: Float64Array;
+  private othersTurn: number;
+  private tempo: Tempo;
 
   constructor(bytes: Uint8Array, { division, spans }: Layout) {
     this.bytes = bytes;
     this.division = division;
-    this.msPerTick = isSmpte(division) ? smpteTickMs(division) : DEFAULT_QUARTER_MS / division;
+    this.tempo = openingTempo(division);
     this.trackNames = spans.map(() => '');
 
     // No event is shorter than two bytes. Pages that stay unwritten cost no memory.
@@ -63,10 +62,13 @@ export class TrackReader {
     };
 
     const empty = { start: 0, end: 0 };
-    this.others = [...spans, empty, empty].map((span, track) => cursorAt(bytes, span, track));
-    this.others.sort((a, b) => (a.turn === b.turn ? 0 : a.turn - b.turn));
-    this.current = this.others.shift()!;
-    this.rival = this.others.shift()!;
+    this.cursors = [...spans, empty].map((span, track) => cursorAt(bytes, span, track));
+    const inTurn = [...this.cursors].sort((a, b) => (a.turn === b.turn ? 0 : a.turn - b.turn));
+    this.current = inTurn[0]!;
+    this.rival = inTurn[1]!;
+    this.rivalTurn = this.rival.turn;
+    this.others = new Float64Array([...inTurn.slice(2).map(({ turn }) => turn), Infinity]);
+    this.othersTurn = this.others[0]!;
   }
 
   /** Reads on by roughly `eventCount` events, and says whether that was all. */
@@ -74,7 +76,7 @@ export class TrackReader {
     for (let stop = this.count + eventCount; this.count < stop; stop--) {
       const cursor = this.readPlainEvents(stop);
       const tick = Math.floor(cursor.turn);
-      const timeMs = this.tempoMs + (tick - this.tempoTick) * this.msPerTick;
+      const timeMs = this.tempo.fromMs + (tick - this.tempo.fromTick) * this.tempo.msPerTick;
       if (tick > LATEST_TICK || timeMs > LATEST_MS) return true;
 
       const status = this.bytes[cursor.position] ?? META;
@@ -86,80 +88,80 @@ export class TrackReader {
   }
 
   /**
-   * The fast path, for what nearly all of a file is: messages with two data bytes, whose delta
-   * times take one byte or two. Returns the track whose turn it is when it meets anything else.
-   * Hermes copies a loop's variables at every branch, so the inner loop has as few as it can.
+   * The fast path, for what nearly all of a file is: messages with two data bytes. Returns the
+   * track whose turn it is when it meets anything else. Hermes copies a loop's changed variables
+   * wherever its paths join, so this one has few, and changes none between its ways out.
    */
   private readPlainEvents(stop: number): TrackCursor {
-    const { bytes, others, tempoTick, tempoMs, msPerTick } = this;
+    const { bytes, cursors, others } = this;
+    const { fromTick, fromMs, msPerTick } = this.tempo;
     const { timesMs, messages, tracks } = this.events;
-    const latestTurn = Math.min(tempoTick + (LATEST_MS - tempoMs) / msPerTick, LATEST_TICK);
-    let { count, current: cursor, rival } = this;
-    let { turn } = cursor;
-    let rivalTurn = rival.turn;
-    let othersTurn = others[0]!.turn;
+    const otherCount = others.length - 1;
+    const trackTurn = 1 / TURNS_PER_TICK;
+    const latestTurn = Math.min(fromTick + (LATEST_MS - fromMs) / msPerTick, LATEST_TICK);
+    let { count, current: cursor, rivalTurn } = this;
+    let { turn, position } = cursor;
 
-    do {
+    for (;;) {
       if (turn > rivalTurn) {
-        const overtaken = cursor;
-        const overtakenTurn = turn;
-        cursor = rival;
+        cursor.position = position;
+        cursor.turn = turn;
         turn = rivalTurn;
+        this.current = this.rival;
         // Two hands take turns without troubling the heap.
-        rival = overtaken;
-        rivalTurn = overtakenTurn;
-        if (rivalTurn > othersTurn) {
-          rival = replaceEarliest(others, overtaken);
-          rivalTurn = othersTurn;
-          othersTurn = others[0]!.turn;
+        rivalTurn = this.othersTurn;
+        if (cursor.turn <= rivalTurn) {
+          this.rival = cursor;
+          rivalTurn = cursor.turn;
+        } else {
+          this.rival = cursors[(rivalTurn / trackTurn) & 0xffff]!;
+          this.othersTurn = replaceEarliest(others, otherCount, cursor.turn);
         }
+        cursor = this.current;
+        position = cursor.position;
       }
+
+      const lead = bytes[position]!;
+      let status = lead;
+      let first = lead;
+      let next = position + 1;
+      if (lead < 0x80) {
+        status = cursor.runningStatus;
+      } else {
+        first = bytes[next]!;
+        next += 1;
+      }
+      if (count >= stop || turn >= latestTurn || next + 2 >= cursor.end || first >= 0x80) break;
+      // Notes and controllers are 0x80 to 0xBF, and pitch bend is 0xE0 to 0xEF.
+      if (status < 0xc0 ? status < 0x80 : status < 0xe0 || status >= 0xf0) break;
 
       const { track } = cursor;
-      let { position, runningStatus } = cursor;
-      const lastPosition = cursor.end - LONGEST_PLAIN_BYTES;
-      const lastTurn = rivalTurn < latestTurn ? rivalTurn : latestTurn;
-      const tempoTurn = tempoTick + track / TURNS_PER_TICK;
+      const second = bytes[next]!;
+      cursor.runningStatus = status;
+      timesMs[count] = fromMs + (turn - track * trackTurn - fromTick) * msPerTick;
+      messages[count] = status * 0x10000 + first * 0x100 + (second > 127 ? 127 : second);
+      if (track > 0) tracks[count] = track;
+      count += 1;
 
-      while (turn < lastTurn && position <= lastPosition && count < stop) {
-        let first = bytes[position]!;
-        if (first >= 0x80) {
-          if (first >= 0xc0 && (first < 0xe0 || first >= 0xf0)) break;
-          runningStatus = first;
-          position += 1;
-          first = bytes[position]! & 0x7f;
-        } else if (runningStatus < 0x80 || (runningStatus >= 0xc0 && runningStatus < 0xe0)) {
-          break;
-        }
-
-        const second = bytes[position + 1]!;
-        timesMs[count] = tempoMs + (turn - tempoTurn) * msPerTick;
-        messages[count] = runningStatus * 0x10000 + first * 0x100 + (second > 127 ? 127 : second);
-        if (track > 0) tracks[count] = track;
-        count += 1;
-
-        let delta = bytes[position + 2]!;
-        position += 3;
-        if (delta >= 0x80) {
-          if (bytes[position]! < 0x80) {
-            delta = (delta - 0x80) * 0x80 + bytes[position]!;
-            position += 1;
-          } else {
-            cursor.position = position - 1;
-            delta = readQuantity(bytes, cursor);
-            position = cursor.position;
-          }
-        }
+      const delta = bytes[next + 1]!;
+      if (delta < 0x80) {
         turn += delta;
+        position = next + 2;
+      } else if (bytes[next + 2]! < 0x80) {
+        turn += (delta - 0x80) * 0x80 + bytes[next + 2]!;
+        position = next + 3;
+      } else {
+        cursor.position = next + 1;
+        turn += readQuantity(bytes, cursor);
+        position = cursor.position;
       }
-      cursor.position = position;
-      cursor.turn = turn;
-      cursor.runningStatus = runningStatus;
-    } while (turn > rivalTurn);
+    }
 
+    cursor.position = position;
+    cursor.turn = turn;
     this.count = count;
-    this.rival = rival;
-    return (this.current = cursor);
+    this.rivalTurn = rivalTurn;
+    return cursor;
   }
 
   private readChannelEvent(cursor: TrackCursor, timeMs: number): void {
@@ -204,21 +206,10 @@ export class TrackReader {
     if (type === SET_TEMPO && length >= 3 && !isSmpte(this.division)) {
       const quarterMicros = (bytes[start]! << 16) | (bytes[start + 1]! << 8) | bytes[start + 2]!;
       if (quarterMicros === 0) return;
-      this.tempoTick = tick;
-      this.tempoMs = timeMs;
-      this.msPerTick = quarterMicros / 1000 / this.division;
+      const msPerTick = quarterMicros / 1000 / this.division;
+      this.tempo = { fromTick: tick, fromMs: timeMs, msPerTick };
     } else if (type === TRACK_NAME && this.trackNames[cursor.track] === '') {
       this.trackNames[cursor.track] = decodeName(bytes.subarray(start, start + length));
     }
   }
-}
-
-function isSmpte(division: number): boolean {
-  return division >= 0x8000;
-}
-
-function smpteTickMs(division: number): number {
-  const frames = 0x100 - (division >> 8);
-  const framesPerSecond = frames === 29 ? 30_000 / 1001 : frames;
-  return 1000 / (framesPerSecond * (division & 0xff));
 }
