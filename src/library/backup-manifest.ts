@@ -1,6 +1,15 @@
 import { strFromU8 } from 'fflate';
 import * as z from 'zod/mini';
 import { entrySchema } from '../catalog/schemas';
+import { ADJUSTMENT_LIMITS } from '../music/arrangement';
+import { CHANNEL_COUNT } from '../music/message';
+import {
+  PIANO_VOLUME_LIMITS,
+  PROFILE_LIMITS,
+  type InstrumentKind,
+  type Limits,
+} from '../music/profile';
+import { STARTING_POINTS } from '../music/starting-points';
 import { Failure } from '../runtime/failure';
 import type { Favorite, OutputDevice, Playlist, SavedAdjustments, Song } from '../storage/records';
 import { importedSong } from './arrival';
@@ -30,7 +39,7 @@ const text = z.string().check(z.minLength(1));
 const id = text.check(z.maxLength(256));
 const date = z.iso.datetime();
 const amount = z.number().check(z.nonnegative());
-const between = (least: number, most: number) => z.int().check(z.gte(least), z.lte(most));
+const within = ({ min, max }: Omit<Limits, 'step'>) => z.int().check(z.gte(min), z.lte(max));
 const entry = entrySchema.shape;
 
 const songFields = {
@@ -44,26 +53,19 @@ const songFields = {
 
 const profile = z
   .object({
-    kind: z.enum([
-      'player-piano',
-      'disklavier',
-      'pianodisc',
-      'qrs',
-      'digital-piano',
-      'general-midi',
-    ]),
-    channel: between(1, 16),
-    softest: between(1, 127),
-    loudest: between(1, 127),
+    kind: z.enum(Object.keys(STARTING_POINTS) as InstrumentKind[]),
+    channel: within(PROFILE_LIMITS.channel),
+    softest: within(PROFILE_LIMITS.softest),
+    loudest: within(PROFILE_LIMITS.loudest),
     pedal: z.enum(['half', 'on-off']),
-    delayMs: amount,
-    lowestKey: between(0, 127),
-    highestKey: between(0, 127),
-    repeatGapMs: amount,
-    keysAtOnce: between(1, 128),
-    longestHoldMs: amount,
+    delayMs: within(PROFILE_LIMITS.delayMs),
+    lowestKey: within(PROFILE_LIMITS.lowestKey),
+    highestKey: within(PROFILE_LIMITS.highestKey),
+    repeatGapMs: within(PROFILE_LIMITS.repeatGapMs),
+    keysAtOnce: within(PROFILE_LIMITS.keysAtOnce),
+    longestHoldMs: within(PROFILE_LIMITS.longestHoldMs),
   })
-  .check(z.refine((it) => it.softest <= it.loudest && it.lowestKey <= it.highestKey));
+  .check(z.refine((it) => it.softest <= it.loudest));
 
 // Ids and paths are worked out again, never taken from the backup.
 const RECORDS: { [Kind in keyof Manifest]: z.ZodMiniType<Manifest[Kind][number]> } = {
@@ -107,8 +109,8 @@ const RECORDS: { [Kind in keyof Manifest]: z.ZodMiniType<Manifest[Kind][number]>
   favorites: z.object({ id, addedAt: date }),
   adjustments: z.object({
     id,
-    tempoPct: z.number().check(z.gte(50), z.lte(200)),
-    transpose: between(-12, 12),
+    tempoPct: within(ADJUSTMENT_LIMITS.tempoPct),
+    transpose: within(ADJUSTMENT_LIMITS.transpose),
     mutedParts: z.array(z.int()),
   }),
   instruments: z.object({
@@ -116,9 +118,9 @@ const RECORDS: { [Kind in keyof Manifest]: z.ZodMiniType<Manifest[Kind][number]>
     name: z.string(),
     transport: z.enum(['bluetooth', 'usb', 'network', 'midi']),
     lastConnectedAt: date,
-    pianoVolumePct: z.number().check(z.gte(10), z.lte(150)),
+    pianoVolumePct: within(PIANO_VOLUME_LIMITS),
     profile,
-    channelsUsed: z.array(between(0, 15)),
+    channelsUsed: z.array(within({ min: 0, max: CHANNEL_COUNT - 1 })),
   }),
 };
 

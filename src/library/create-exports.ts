@@ -11,7 +11,10 @@ import { pacer } from '../runtime/pacer';
 
 /** At four bytes each, this leaves room for " (2).mid" in the 255 bytes that a name may take. */
 const NAME_CHARACTERS = 60;
-const STEP_BYTES = 64 * 1024;
+/** Keeps paths short enough to unpack. The manifest has the whole of each name and folder. */
+const DEEPEST_FOLDER = 6;
+const STEP_BYTES = 32 * 1024;
+const READS_AT_ONCE = 16;
 
 function safeName(text: string): string {
   // A leading dot would hide the file, and "._" or "__MACOSX" would pass for macOS litter.
@@ -25,7 +28,7 @@ function safeName(text: string): string {
 function pathChooser(): (song: Song) => string {
   const timesWanted = new Map<string, number>();
   return ({ folder, title }) => {
-    const stem = [...(folder?.split('/') ?? []), title].map(safeName).join('/');
+    const stem = [...(folder?.split('/', DEEPEST_FOLDER) ?? []), title].map(safeName).join('/');
     for (let path = stem; ;) {
       const times = (timesWanted.get(path.toLowerCase()) ?? 0) + 1;
       timesWanted.set(path.toLowerCase(), times);
@@ -52,7 +55,8 @@ export function createExports(library: BackedUp, files: FileStore, clock: Clock)
     }
 
     async function add(path: string, content: Iterable<Uint8Array>): Promise<void> {
-      const entry = new ZipDeflate(path, { level: 1 });
+      // By default each entry would set up a table of 2 MB, which takes longer than packing it.
+      const entry = new ZipDeflate(path, { level: 1, mem: 1 });
       zip.add(entry);
       for (const bytes of content) {
         for (let at = 0; at < bytes.length; at += STEP_BYTES) {
@@ -69,9 +73,12 @@ export function createExports(library: BackedUp, files: FileStore, clock: Clock)
 
     await add(MANIFEST_NAME, manifestBytes());
     const pathFor = pathChooser();
-    for (const song of manifest.imports) {
-      const bytes = await files.read(song.fileUri!);
-      if (bytes) await add(pathFor(song), [bytes]);
+    for (let start = 0; start < manifest.imports.length; start += READS_AT_ONCE) {
+      const songs = manifest.imports.slice(start, start + READS_AT_ONCE);
+      const contents = await Promise.all(songs.map((song) => files.read(song.fileUri!)));
+      for (const [at, bytes] of contents.entries()) {
+        if (bytes) await add(pathFor(songs[at]!), [bytes]);
+      }
     }
     zip.end();
     await handOver();

@@ -9,6 +9,8 @@ import { unpaired, verifiedBytes, type SongFiles } from './song-files';
 import { catalogSongId } from './song-id';
 import type { Status } from './songs';
 
+const REMOVALS_AT_ONCE = 32;
+
 interface Caller extends Transfer {
   resolve(bytes: Uint8Array): void;
   reject(error: unknown): void;
@@ -42,6 +44,9 @@ export function createDownloads(context: SongFiles, catalog: Catalog): Downloads
 
   const unmark = (ids: readonly string[]): Promise<void> =>
     saved.update(ids, (song) => (song?.fileUri ? withoutDownload(song) : song));
+
+  const removeAll = (paths: Iterable<string>) =>
+    pLimit(REMOVALS_AT_ONCE).map(paths, (path) => files.remove(path));
 
   async function keptBytes(id: string): Promise<Uint8Array | undefined> {
     const song = saved.get(id);
@@ -115,7 +120,7 @@ export function createDownloads(context: SongFiles, catalog: Catalog): Downloads
       saved.all('catalog'),
     );
     await unmark(filelessIds);
-    await pLimit(32).map(strayPaths, (path) => files.remove(path));
+    await removeAll(strayPaths);
   }
 
   return {
@@ -136,7 +141,8 @@ export function createDownloads(context: SongFiles, catalog: Catalog): Downloads
     },
     clear: () =>
       inTurn(async () => {
-        await unmark(saved.all('catalog').map(({ id }) => id));
+        // Files first: on a full disk there is no room to change a record until they are gone.
+        await removeAll(await files.list(DOWNLOADS_FOLDER));
         await sweep();
       }).catch((error: unknown) => {
         throw writeFailure(error);

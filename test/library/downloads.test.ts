@@ -124,9 +124,13 @@ test('a download stays playable, and a favorite named, when the index changes or
   expect(install.library.song(WALTZ).title).toBe('Waltz');
 });
 
-test('Clear Downloads spares imports, playlists and favorites', async () => {
+test('Clear Downloads works on a full disk, and spares imports, playlists and favorites', async () => {
   const install = await livedIn();
   const before = await install.contents();
+  install.beforeWrite = async (target) => {
+    const isFull = (await install.files.list('downloads')).length > 0;
+    if (isFull && target === 'songs') throw new Error('database or disk is full');
+  };
   await install.library.clearDownloads();
   expect(install.library.downloaded()).toEqual({ songIds: [], sizeBytes: 0 });
   expect(await install.files.list('downloads')).toEqual([]);

@@ -1,0 +1,10 @@
+import { browserClock } from '../../src/platform/browser/clock';
+import { browserFiles } from '../../src/platform/browser/files';
+import { browserStorage } from '../../src/platform/browser/storage';
+
+export { browserDocuments } from '../../src/platform/browser/documents';
+export { fileStoreContract } from '../contracts/file-store';
+export { describeLibrary, fillLibrary } from '../storage/stored-library';
+export { launchLibrary } from '../support/launch-library';
+
+export const ports = { ...browserStorage(), files: browserFiles(), clock: browserClock() };
