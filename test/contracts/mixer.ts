@@ -88,8 +88,9 @@ export const mixerContract = [
       await mixer.removeGrand();
       expect(await rejects(mixer.open('grand'))).to.equal(true);
       await mixer.installGrand(grandPack, new AbortController().signal);
-      expect((await mixer.open('grand')).sizeBytes).to.equal(grandPack.length);
-      await mixer.load([0]);
+      const { samples, sizeBytes } = await mixer.open('grand');
+      expect(sizeBytes).to.equal(grandPack.length);
+      await mixer.load([0, samples.length - 1]);
       await mixer.removeGrand();
       expect(await rejects(mixer.open('grand'))).to.equal(true);
       expect((await mixer.open('builtin')).samples.length).to.be.above(0);

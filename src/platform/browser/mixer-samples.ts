@@ -4,12 +4,12 @@ import { readPack, SAMPLE_RATE, type Pack, type Sample } from '../../sampler/pac
 import { trim } from '../../sampler/trim';
 import type { FileStore } from '../../storage/file-store';
 
-// The file store reads whole files, so the Grand is kept as its table and a file for each sample.
+// The file store reads whole files, so the Grand is kept as its table and many small parts.
 const GRAND_FOLDER = 'grand';
 const GRAND_TABLE = `${GRAND_FOLDER}/table`;
-const grandSamplePath = (number: number): string => `${GRAND_FOLDER}/${number}.mp3`;
-/** About a megabyte: few waits for the disk, and no long hold on the main thread. */
-const SAMPLES_PER_WRITE = 8;
+/** About half a megabyte: quick to read for one sample, and few enough parts to write quickly. */
+const SAMPLES_PER_PART = 4;
+const partPath = (firstSample: number): string => `${GRAND_FOLDER}/from-${firstSample}`;
 
 interface OpenSound {
   readonly pack: Pack;
@@ -20,8 +20,9 @@ export interface SampleStore extends GrandStorage, Pick<Mixer, 'open' | 'load' |
   readonly loaded: ReadonlyMap<number, AudioBuffer>;
 }
 
-const mp3In = (pack: Uint8Array, { offset, sizeBytes }: Sample): Uint8Array =>
-  pack.subarray(offset, offset + sizeBytes);
+/** `bytes` are those of a pack from `fromOffset` on. */
+const mp3In = (bytes: Uint8Array, { offset, sizeBytes }: Sample, fromOffset = 0): Uint8Array =>
+  bytes.subarray(offset - fromOffset, offset - fromOffset + sizeBytes);
 
 export function sampleStore(builtinUrl: string, files: FileStore): SampleStore {
   // Unlike a live context, this one needs no gesture.
@@ -44,10 +45,15 @@ export function sampleStore(builtinUrl: string, files: FileStore): SampleStore {
     return bytes;
   }
 
-  const openGrand = async (): Promise<OpenSound> => ({
-    pack: readPack(await readStored(GRAND_TABLE)),
-    mp3: (number) => readStored(grandSamplePath(number)),
-  });
+  async function openGrand(): Promise<OpenSound> {
+    const pack = readPack(await readStored(GRAND_TABLE));
+    async function mp3(number: number): Promise<Uint8Array> {
+      const first = number - (number % SAMPLES_PER_PART);
+      const part = await readStored(partPath(first));
+      return mp3In(part, pack.samples[number]!, pack.samples[first]!.offset);
+    }
+    return { pack, mp3 };
+  }
 
   async function loadOne(number: number): Promise<void> {
     const sample = current?.pack.samples[number];
@@ -75,14 +81,10 @@ export function sampleStore(builtinUrl: string, files: FileStore): SampleStore {
     keepsDecodedCopy: false,
     async installGrand(bytes, signal) {
       const { samples, tableBytes } = readPack(bytes);
-      for (let first = 0; first < samples.length; first += SAMPLES_PER_WRITE) {
+      for (let first = 0; first < samples.length; first += SAMPLES_PER_PART) {
         if (signal.aborted) return;
-        const group = samples.slice(first, first + SAMPLES_PER_WRITE);
-        await Promise.all(
-          group.map((sample, index) =>
-            files.write(grandSamplePath(first + index), mp3In(bytes, sample)),
-          ),
-        );
+        const next = samples[first + SAMPLES_PER_PART];
+        await files.write(partPath(first), bytes.subarray(samples[first]!.offset, next?.offset));
       }
       await files.write(GRAND_TABLE, bytes.subarray(0, tableBytes));
     },
