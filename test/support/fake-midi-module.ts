@@ -53,7 +53,7 @@ export class FakeMidiModule {
     instrument.isOn = isOn;
     this.setListed(instrument, isOn && instrument.transport === 'usb');
     this.reportSearch(instrument.transport);
-    // Neither system says that a network instrument has lost its power.
+    // A network instrument only withdraws its name, and after a real power cut not even that.
     if (this.link?.instrument === instrument && !isOn) {
       this.link.isDead = true;
       if (instrument.transport !== 'network') this.emit('midiLinkDown', { link: this.link.number });

@@ -7,14 +7,42 @@ const C_FLAGS = ['-std=gnu11', '-g', '-pthread', '-Wall', '-Wextra', '-Wshadow',
 
 export const SANITIZERS = ['address', 'undefined', 'thread'];
 
-function buildFolder(name) {
+interface RunOptions {
+  input?: string | Uint8Array;
+  timeoutMs?: number;
+}
+
+interface Build {
+  /** Of its folder under build/native. */
+  name: string;
+  includes?: readonly string[];
+  flags?: readonly string[];
+}
+
+interface CBuild extends Build {
+  sources: readonly string[];
+  sanitizer?: string;
+}
+
+interface KotlinBuild extends Build {
+  library: string;
+  cSources: readonly string[];
+  kotlinSources: readonly string[];
+  mainClass: string;
+}
+
+function buildFolder(name: string) {
   const folder = path.resolve('build/native', name);
   mkdirSync(folder, { recursive: true });
   return folder;
 }
 
 /** Returns the program's standard output as a Buffer. A sanitizer's finding makes it throw. */
-export function runProgram(program, args = [], { input = undefined, timeoutMs = 600_000 } = {}) {
+export function runProgram(
+  program: string,
+  args: readonly string[] = [],
+  { input, timeoutMs = 600_000 }: RunOptions = {},
+) {
   const result = spawnSync(program, args, { input, timeout: timeoutMs, maxBuffer: 2 ** 30 });
   if (result.status === 0) return result.stdout;
   const cause = result.signal ?? result.status ?? result.error;
@@ -22,7 +50,7 @@ export function runProgram(program, args = [], { input = undefined, timeoutMs = 
 }
 
 /** Builds a program, plain or under one of `SANITIZERS`, and returns its path. */
-export function compileC({ name, sources, includes = [], sanitizer = undefined, flags = [] }) {
+export function compileC({ name, sources, includes = [], sanitizer, flags = [] }: CBuild) {
   const program = path.join(buildFolder(name), sanitizer ?? 'plain');
   runProgram(systemTool('cc', 'gcc', 'clang'), [
     ...C_FLAGS,
@@ -47,7 +75,7 @@ export function compileKotlin({
   flags = [],
   kotlinSources,
   mainClass,
-}) {
+}: KotlinBuild) {
   const folder = buildFolder(name);
   const jdk = path.resolve(realpathSync(systemTool('javac')), '../..');
   const jniIncludes = [path.join(jdk, 'include'), path.join(jdk, 'include', process.platform)];
@@ -63,6 +91,7 @@ export function compileKotlin({
   runProgram(systemTool('kotlinc'), [...kotlinSources, '-Werror', '-include-runtime', '-d', jar]);
   const program = path.join(jdk, 'bin/java');
   const javaArgs = ['-Xcheck:jni', `-Djava.library.path=${folder}`, '-cp', jar, mainClass];
-  const run = (args = [], options = {}) => runProgram(program, [...javaArgs, ...args], options);
+  const run = (args: readonly string[] = [], options: RunOptions = {}) =>
+    runProgram(program, [...javaArgs, ...args], options);
   return Object.assign(run, { command: [program, ...javaArgs] });
 }

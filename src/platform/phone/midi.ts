@@ -1,8 +1,9 @@
-import { AppState, PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { PermissionsAndroid, Platform, type Permission } from 'react-native';
 import { PianoMidi } from '../../../modules/midi';
 import type { MidiPort, WirelessTransport } from '../../instruments/midi-port';
 import type { Clock } from '../../runtime/clock';
 import { createMidiPort } from './midi-port';
+import { onForeground } from './system';
 
 const ANDROID_12 = 31;
 
@@ -37,10 +38,6 @@ export function phoneMidi(clock: Clock): MidiPort {
     native: PianoMidi,
     clock,
     isAllowed,
-    onForeground(listener) {
-      AppState.addEventListener('change', (state) => {
-        if (state === 'active') listener();
-      });
-    },
+    onForeground,
   });
 }
