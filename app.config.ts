@@ -117,6 +117,7 @@ const config: ExpoConfig = {
         },
       },
     ],
+    './publish/phone/with-backup-rules',
     './publish/phone/with-opened-files',
     './publish/phone/with-share-name',
   ],
