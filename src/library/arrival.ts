@@ -28,8 +28,14 @@ export async function arrivalOf(
 ): Promise<Arrival> {
   const { bytes, score, title } = await examineFile(file, pace);
   await pace();
+  const fileName = file.name
+    .replace(/\.\w+$/, '')
+    .trim()
+    .normalize('NFC');
   const song = importedSong({
     title,
+    // A track's name can say far less: "SOLOM02" for "Bach-Prelude-bwv_866.mid".
+    ...(fileName && fileName !== title && { fileName }),
     ...(file.folder && { folder: file.folder.normalize('NFC') }),
     durationMs: Math.round(score.durationMs),
     fileSizeBytes: bytes.length,

@@ -73,6 +73,7 @@ const RECORDS: { [Kind in keyof Manifest]: z.ZodMiniType<Manifest[Kind][number]>
     z.object({
       ...songFields,
       sha256: z.nonoptional(entry.sha256),
+      fileName: z.optional(text),
       folder: z.optional(text.check(z.regex(/^[^/]+(\/[^/]+)*$/))),
       importedAt: date,
     }),

@@ -11,12 +11,20 @@ export interface ListedImport {
   readonly key: string;
   readonly title: string;
   readonly composer?: string;
+  readonly fileName?: string;
   readonly folder: string;
   readonly importedAt: string;
 }
 
-function listed({ id, title, composer, folder = '', importedAt = '' }: Song): ListedImport {
-  return { id, key: sortKey(title), title, composer, folder, importedAt };
+function listed({
+  id,
+  title,
+  composer,
+  fileName,
+  folder = '',
+  importedAt = '',
+}: Song): ListedImport {
+  return { id, key: sortKey(title), title, composer, fileName, folder, importedAt };
 }
 
 const byTitle = (a: ListedImport, b: ListedImport): number =>

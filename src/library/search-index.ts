@@ -30,9 +30,9 @@ export class SearchIndex {
   private vocabulary?: string;
   private vocabularyLength = 0;
 
-  add(id: string, text: string): void {
+  add(id: string, ...texts: (string | undefined)[]): void {
     const song = this.ids.push(id) - 1;
-    for (const written of wordsOf(text)) {
+    for (const written of texts.flatMap((text) => (text ? wordsOf(text) : []))) {
       // Both "op" and "opus" find this.
       const word = written === 'op' ? 'opus' : written;
       const songs = this.songsByWord.get(word);

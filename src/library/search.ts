@@ -6,6 +6,7 @@ interface Searchable {
   readonly id: string;
   readonly title: string;
   readonly composer?: string;
+  readonly fileName?: string;
   readonly folder?: string;
 }
 
@@ -38,8 +39,8 @@ export class Search {
   private build(songs: readonly Searchable[]): void {
     const index = new SearchIndex();
     let left = songs.length;
-    const built = inSlices(this.clock, songs, ({ id, title, composer = '', folder = '' }) => {
-      index.add(id, `${title} ${composer} ${folder}`);
+    const built = inSlices(this.clock, songs, ({ id, title, composer, fileName, folder }) => {
+      index.add(id, title, composer, fileName, folder);
       left--;
     });
     const finish = (): void => {

@@ -33,6 +33,8 @@ export interface Song {
   readonly artwork?: string;
   /** The folders that held it in an imported zip, joined by `/`. Only ever shown, never a path. */
   readonly folder?: string;
+  /** What an import was called, without its extension, if its title came from a track instead. */
+  readonly fileName?: string;
   /** Shared by the movements of one work, which `movement` numbers from 1. */
   readonly workId?: string;
   readonly movement?: number;

@@ -22,6 +22,22 @@ describe('My MIDI', () => {
     expect(orders()).toEqual(expected);
   });
 
+  test('a library of several pages of songs keeps every change, in whichever page', async () => {
+    const install = await launched();
+    const numbers = Array.from({ length: 400 }, (_, at) => String(at));
+    const ids = await install.importTitles(...numbers.slice(0, 300));
+    await install.library.deleteSong(ids[0]);
+    await install.library.renameSong(ids[200], '200 b');
+    await install.launch();
+    await install.import(
+      ...numbers.slice(300).map((at) => incoming(`${at}.mid`, tune(Number(at)))),
+    );
+    await install.launch();
+    expect(install.titles()).toEqual(numbers.with(200, '200 b').slice(1));
+    const sizes = (await install.database.songs.all()).map(({ songs }) => songs.length);
+    expect(sizes).toEqual([127, 128, 108, 36]);
+  });
+
   test('deleting a song takes it out of everything', async () => {
     const install = await livedIn();
     const { library, air, etude, twoStep } = install;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SearchIndex } from '../../src/library/search-index';
 import { seeded } from '../support/seeded';
-import { launched, livedIn } from './install';
+import { incoming, launched, livedIn, tune } from './install';
 
 function indexOf(texts) {
   const index = new SearchIndex();
@@ -85,6 +85,15 @@ test('results are grouped, cover composers and folders, and follow changes', asy
   await library.renameSong(air, 'Glad Rags');
   await library.deleteSong(etude);
   expect(library.search('rags').myMidi).toEqual([air, twoStep]);
+});
+
+test('a song titled by its track is still found by the name of its file', async () => {
+  const install = await launched();
+  await install.import(incoming('Sonata_op2_no1-Take 3.mid', tune(1, 'Take 3, Op. 2')));
+  const titlesFor = (query) => install.titles(install.library.search(query).myMidi);
+  expect(titlesFor('sonata op 2 no 1')).toEqual(['Take 3, Op. 2']);
+  expect(titlesFor('sonata op 2 no 2')).toEqual([]);
+  expect(titlesFor('mid')).toEqual([]);
 });
 
 test('slow indexing is done in slices, says when it is done, and shows no deleted song', async () => {

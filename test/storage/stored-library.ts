@@ -39,7 +39,7 @@ export async function fillLibrary(ports) {
   await launched.settled;
   const { imported } = await importer.importFiles([
     incoming('Rags.zip', zipSync({ 'Rags/Lent/Étude 🎹 月.mid': midiFile(melody('D4 F4 A4')) })),
-    incoming('x.mid', midiFile(trackName('Air'), melody('G4 A4 B4'))),
+    incoming('air-take-2.mid', midiFile(trackName('Air'), melody('G4 A4 B4'))),
   ]);
   const [etude, air] = imported.map(({ id }) => id);
   await library.renameSong(air, 'Air "on G" <1/2>');
