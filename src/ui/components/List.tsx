@@ -31,6 +31,7 @@ export function List<T>({ header, empty, ...props }: Props<T>) {
   return (
     <LegendList
       recycleItems
+      drawDistance={2 * size.row}
       estimatedItemSize={size.row}
       {...ON_SCREEN_KEYBOARD}
       style={FILL}

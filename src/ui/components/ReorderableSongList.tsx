@@ -29,7 +29,7 @@ interface Props extends ListFrame {
   onRemove(index: number): void;
 }
 
-type Shared = Pick<Props, 'currentIndex' | 'onPlay' | 'onMove'> &
+type Shared = Pick<Props, 'entries' | 'currentIndex' | 'onPlay' | 'onMove'> &
   Pick<SongRowProps, 'extraItems'> & { drag: RowDrag };
 
 const SharedContext = createContext<Shared | undefined>(undefined);
@@ -59,10 +59,11 @@ export function ReorderableSongList(props: Props) {
     ],
     [last, onMove, onRemove, removeLabel],
   );
-  const shared = useMemo(
-    () => ({ drag, currentIndex, onPlay, onMove, extraItems }),
-    [drag, currentIndex, onPlay, onMove, extraItems],
+  const latest = useMemo(
+    () => ({ entries, drag, currentIndex, onPlay, onMove, extraItems }),
+    [entries, drag, currentIndex, onPlay, onMove, extraItems],
   );
+  const shared = useNextTask(latest);
 
   return (
     <SharedContext value={shared}>
@@ -71,12 +72,12 @@ export function ReorderableSongList(props: Props) {
           {...frame}
           ref={attach}
           onMetricsChange={measure}
-          data={entries}
+          data={shared.entries}
           keyExtractor={keyOf}
           renderItem={renderEntry}
           alwaysRender={useLiftedIndices(drag)}
         />
-        <LiftedRow entries={entries} />
+        <LiftedRow />
       </View>
     </SharedContext>
   );
@@ -132,9 +133,9 @@ const MovableRow = memo(function MovableRow({ songId, index }: { songId: string;
   );
 });
 
-function LiftedRow({ entries }: Pick<Props, 'entries'>) {
+function LiftedRow() {
   const styles = useStyles();
-  const { drag, onPlay } = use(SharedContext)!;
+  const { entries, drag, onPlay } = use(SharedContext)!;
   const from = useStore(drag.state, ({ move }) => move?.from ?? -1);
   const entry = entries[from];
   if (!entry) return null;

@@ -8,6 +8,7 @@ import { size, space, themedStyles } from '../theme';
 import { FocusScope } from './FocusScope';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { useNextTask } from './use-next-task';
 
 interface Props {
   title: string;
@@ -29,6 +30,7 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
   const largeText = useLargeText();
   const insets = useSafeAreaInsets();
   const [scrolled, setScrolled] = useState(false);
+  const content = useNextTask(true, false) && children;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: layout === 'phone' ? insets.left : 0,
@@ -60,10 +62,10 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
         >
-          {children}
+          {content}
         </ScrollView>
       ) : (
-        <View style={styles.fill}>{children}</View>
+        <View style={styles.fill}>{content}</View>
       )}
     </FocusScope>
   );

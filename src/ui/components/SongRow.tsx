@@ -41,10 +41,39 @@ function troubleOf(song: Song): string | undefined {
   return song.downloadState === 'failed' ? 'Download failed. Tap to try again' : undefined;
 }
 
-export const SongRow = memo(function SongRow(props: SongRowProps) {
-  const { songId, index, onPlay, extraItems, style } = props;
-  const styles = useStyles();
+/** Its place and its list's callbacks change often, and are kept from what is drawn. */
+export function SongRow({ index, onPlay, extraItems, ...drawn }: SongRowProps) {
   const dialogs = useDialogs();
+  const placeRef = useRef({ index, onPlay, extraItems });
+  useLayoutEffect(() => {
+    placeRef.current = { index, onPlay, extraItems };
+  });
+  const play = useCallback(() => placeRef.current.onPlay(placeRef.current.index), []);
+  const openMenu = useCallback(
+    (song: Song, outOfReach: boolean) => {
+      const place = placeRef.current;
+      dialogs.open(
+        <SongMenu
+          song={song}
+          outOfReach={outOfReach}
+          onPlay={() => place.onPlay(place.index)}
+          extraItems={place.extraItems?.(song, place.index)}
+        />,
+      );
+    },
+    [dialogs],
+  );
+  return <DrawnSong {...drawn} onPress={play} onOpenMenu={openMenu} />;
+}
+
+interface DrawnProps extends Pick<SongRowProps, 'songId' | 'current' | 'note' | 'style'> {
+  onPress(): void;
+  onOpenMenu(song: Song, outOfReach: boolean): void;
+}
+
+const DrawnSong = memo(function DrawnSong(props: DrawnProps) {
+  const { songId, style, onPress, onOpenMenu } = props;
+  const styles = useStyles();
   const largeText = useLargeText();
   const offline = useOffline();
   const song = useSong(songId);
@@ -69,16 +98,6 @@ export const SongRow = memo(function SongRow(props: SongRowProps) {
   ];
 
   const markSize = largeText ? size.icon : MARK_SIZE;
-  const play = () => onPlay(index);
-  const openMenu = () =>
-    dialogs.open(
-      <SongMenu
-        song={song}
-        outOfReach={outOfReach}
-        onPlay={play}
-        extraItems={extraItems?.(song, index)}
-      />,
-    );
 
   return (
     <Row
@@ -87,7 +106,7 @@ export const SongRow = memo(function SongRow(props: SongRowProps) {
       aria-label={spoken.filter(Boolean).join(', ')}
       current={current}
       disabled={outOfReach}
-      onPress={play}
+      onPress={onPress}
       style={style}
       leading={!largeText && (current ? <CurrentMark /> : <Artwork song={song} />)}
       detail={
@@ -112,7 +131,7 @@ export const SongRow = memo(function SongRow(props: SongRowProps) {
           icon={EllipsisVertical}
           label={`Actions for ${song.title}`}
           color="textSoft"
-          onPress={openMenu}
+          onPress={() => onOpenMenu(song, outOfReach)}
         />
       }
     />
