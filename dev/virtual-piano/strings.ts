@@ -19,7 +19,8 @@ export function createStrings(mixer: Mixer, clock: Clock) {
         .catch((error: unknown) => console.warn('The virtual piano cannot sound.', error));
     },
     play({ message, atMs }: TimedMessage): void {
-      const measuredMs = output.nowMs() - clock.nowMs();
+      // The sound follows the keys by the speakers' delay, which may be more than the look-ahead.
+      const measuredMs = output.nowMs() + output.leadMs - clock.nowMs();
       if (Math.abs(measuredMs - offsetMs) > ALLOWED_DRIFT_MS) offsetMs = measuredMs;
       const events = [{ message, atMs: atMs + offsetMs }];
       output.enqueue({ events, fedUntilMs: Infinity, failsafe: [] });

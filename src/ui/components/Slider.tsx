@@ -42,6 +42,8 @@ export function Slider(props: SliderProps) {
   const { label, value, min, max, nudge = props.step ?? 1, valueText, onChange, onPreview } = props;
   const styles = useStyles();
   const [width, setWidth] = useState(0);
+  const [focused, setFocused] = useState(false);
+  const [held, setHeld] = useState(false);
   const pct = max > min ? clamp((value - min) / (max - min), 0, 1) * 100 : 0;
 
   const valueAt = (x: number) =>
@@ -56,6 +58,8 @@ export function Slider(props: SliderProps) {
     .runOnJS(true)
     .activeOffsetX([-space.xs, space.xs])
     .failOffsetY([-space.s, space.s])
+    .onBegin(() => setHeld(true))
+    .onFinalize(() => setHeld(false))
     .onUpdate(({ x }) => (onPreview ?? change)(valueAt(x)))
     .onEnd(({ x }, released) => {
       // After a preview `value` is the new one already, but nothing has been changed.
@@ -85,19 +89,22 @@ export function Slider(props: SliderProps) {
       <View
         accessible
         tabIndex={0}
-        role="slider"
+        // `role="slider"` does not make it adjustable to VoiceOver. A browser gets that role from this.
+        accessibilityRole="adjustable"
         aria-label={label}
         aria-valuemin={min}
         aria-valuemax={max}
         aria-valuenow={Math.floor(value)}
         aria-valuetext={valueText(value)}
         {...nudging}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
         style={styles.slider}
       >
         <View style={styles.track}>
           <View style={[styles.done, { flexGrow: pct }]} />
-          <View style={styles.thumb} />
+          <View style={[styles.thumb, (focused || held) && styles.ringed]} />
           <View style={{ flexGrow: 100 - pct }} />
         </View>
       </View>
@@ -109,8 +116,8 @@ const useStyles = themedStyles((colors) => ({
   slider: {
     height: size.target,
     justifyContent: 'center',
-    borderRadius: radius.round,
-    outlineColor: colors.accent,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     cursor: 'pointer',
   },
   track: {
@@ -134,4 +141,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.round,
     backgroundColor: colors.accent,
   },
+  ringed: { outlineStyle: 'solid', outlineWidth: 2, outlineOffset: 3, outlineColor: colors.accent },
 }));

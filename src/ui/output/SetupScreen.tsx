@@ -14,6 +14,9 @@ import type { StepProps } from './setup-step';
 import { SoftestStep } from './SoftestStep';
 import { useInstrument } from './use-instrument';
 
+/** The button that had the keyboard's focus goes with its step. */
+const takeFocus = (view: View | null) => view?.focus();
+
 /** Offered at an instrument's first connection. It plays only at a press of a button that says so. */
 export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>) {
   const deviceId = route.params?.deviceId;
@@ -39,9 +42,11 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>) {
     <Screen key={step} back scroll title="Set-up" actions={skip}>
       <NotConnectedBanner deviceId={deviceId} />
       <View style={styles.step}>
-        <Text variant="detail" color="textSoft" style={styles.count}>
-          {`Step ${step === 'softest' ? 2 : 1} of 2 · ${device.name}`}
-        </Text>
+        <View ref={takeFocus} tabIndex={-1} style={styles.count}>
+          <Text variant="detail" color="textSoft">
+            {`Step ${step === 'softest' ? 2 : 1} of 2 · ${device.name}`}
+          </Text>
+        </View>
         {step === 'keys' && (
           <KeysStep {...shared} onAnswer={(moved) => setStep(moved ? 'softest' : 'help')} />
         )}
@@ -62,5 +67,5 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>) {
 
 const styles = StyleSheet.create({
   step: { maxWidth: 600, gap: space.l, paddingHorizontal: space.margin },
-  count: { marginTop: space.s, marginBottom: -space.l },
+  count: { marginTop: space.s, marginBottom: -space.l, outlineStyle: 'solid', outlineWidth: 0 },
 });

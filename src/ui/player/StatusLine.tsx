@@ -51,6 +51,7 @@ export function StatusLine({ onClose, onOpenOutput }: StatusLineProps) {
   const largeText = useLargeText();
   const onPhone = useLayout() === 'phone';
   const where = words.includes(outputName) ? undefined : outputName;
+  const centred = onClose && styles.centred;
 
   return (
     <View style={[styles.line, brass && styles.band]}>
@@ -71,11 +72,11 @@ export function StatusLine({ onClose, onOpenOutput }: StatusLineProps) {
       >
         {!largeText && !onClose && <Icon icon={icon} color={color} size={size.smallIcon} />}
         <View style={styles.words}>
-          <Text variant={largeText ? 'tab' : 'label'} color={color}>
+          <Text variant={largeText ? 'tab' : 'label'} color={color} style={centred}>
             {words}
           </Text>
           {!!where && (
-            <Text variant="tab" color={brass ? color : 'textSoft'}>
+            <Text variant="tab" color={brass ? color : 'textSoft'} style={centred}>
               {where}
             </Text>
           )}
@@ -105,6 +106,7 @@ const useStyles = themedStyles((colors) => ({
     paddingHorizontal: space.m,
     borderRadius: radius.sheet,
   },
-  besideClose: { gap: 0, paddingLeft: space.xs, paddingRight: space.xs },
+  besideClose: { gap: 0, paddingLeft: 0 },
+  centred: { textAlign: 'center' },
   words: { flex: 1 },
 }));

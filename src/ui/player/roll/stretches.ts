@@ -9,12 +9,14 @@ export const STRETCHES_IN_VIEW = 3;
 export const MOST_SLOTS_A_STRETCH = 600;
 /** A shorter note would come and go between two frames, and its key never be seen to move. */
 const SHORTEST_SLOT_MS = 70;
+/** No slot is shorter than it is wide, so on a small roll one reaches this far into the next stretch. */
+const REACH_MS = 500;
 
 export const stretchAt = (positionMs: number): number => Math.floor(positionMs / STRETCH_MS);
 
 /** The notes to draw in one stretch. The work is bounded however dense the music is. */
 export function slotsIn(arrangement: Arrangement, stretch: number): Note[] {
-  const fromMs = stretch * STRETCH_MS - SHORTEST_SLOT_MS;
+  const fromMs = stretch * STRETCH_MS - REACH_MS;
   const toMs = (stretch + 1) * STRETCH_MS;
   const notes =
     sampleIfCrowded(arrangement, fromMs, toMs) ?? arrangement.notesBetween(fromMs, toMs);
