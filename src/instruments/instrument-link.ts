@@ -40,6 +40,8 @@ interface Target {
   output?: Output;
 }
 
+const isAway = ({ dialling, output }: Target): boolean => !dialling && !output;
+
 /** Connecting to the listener's instrument, and every rule about getting it back. */
 export class InstrumentLink {
   private readonly store = createStore<Link>(() => ({ status: 'none' }));
@@ -70,7 +72,7 @@ export class InstrumentLink {
     this.enter({ status: 'connecting', instrument });
     this.timers.push(this.ports.clock.after(LAUNCH_WAIT_MS, carryOn));
     await this.ports.midi.open();
-    if (this.target === target && !target.dialling) await this.dial(target).catch(carryOn);
+    if (this.target === target && isAway(target)) await this.dial(target).catch(carryOn);
   }
 
   /** The listener's choice. False if another choice overtook it; rejects with a `Failure`. */
@@ -165,7 +167,7 @@ export class InstrumentLink {
 
   private retry(): void {
     const { target } = this;
-    if (!target || target.dialling || target.output) return;
+    if (!target || !isAway(target)) return;
     if (this.ports.autoReconnect()) {
       // A failed try is nothing to report: the status says that the instrument is away.
       this.dial(target).catch(() => undefined);

@@ -1,7 +1,8 @@
 import { shallow } from 'zustand/vanilla/shallow';
 import { DEVICE_SOUND_PROFILE } from '../music/profile';
 import type { Output } from '../playback/output';
-import type { Player, Route } from '../playback/player';
+import type { Player } from '../playback/player';
+import type { Route } from '../playback/rendition';
 import type { InstrumentLink } from './instrument-link';
 import type { Remembered } from './remembered';
 

@@ -3,19 +3,13 @@ import { isNoteOff, isStrike, valueOf, withValue, type Message } from '../music/
 import { clamp } from '../runtime/clamp';
 import { NoteLedger } from './note-ledger';
 import { LOOK_AHEAD_MS, type Output, type TimedMessage } from './output';
-import { splice, type Music } from './splice';
+import type { Rendition } from './rendition';
+import { splice } from './splice';
 
 /** The JavaScript thread can be held for nearly this long before a note suffers. */
 export const FEED_AHEAD_MS = 4000;
 /** Moves a position just past the events at that time. */
 const HAIR_MS = 1e-6;
-
-export interface Rendition {
-  readonly music: Music;
-  /** 1 is the written tempo. */
-  readonly rate: number;
-  velocityOf(written: number): number;
-}
 
 interface FedEvent extends TimedMessage {
   /** Its place in the music. A message that restores or splices has none. */
@@ -101,8 +95,9 @@ export class Feed {
 
   /** Ends the run. The caller sends `release`; playing from `resumeMs` loses and repeats no note. */
   end(): { release: Message[]; resumeMs: number; sentAnything: boolean } {
-    const heardMs = this.positionMs(0);
-    this.passOver(heardMs, this.takeBack());
+    // First, as a queue that is asked the time commits whatever has fallen due.
+    const takenBack = this.takeBack();
+    this.passOver(this.positionMs(0), takenBack);
     return {
       release: this.committed.release(),
       resumeMs: this.unplayedFromMs,

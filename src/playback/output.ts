@@ -5,6 +5,8 @@ import type { Message } from '../music/message';
 export const LOOK_AHEAD_MS = 100;
 /** Rather than send an event later than this, a queue shifts its timeline. */
 export const LATE_LIMIT_MS = 30;
+/** After a longer freeze, such as a sleeping computer's, nobody expects the piano to start again. */
+export const LONGEST_STALL_MS = 30_000;
 
 export interface TimedMessage {
   /** On the queue's own clock. */
@@ -49,6 +51,8 @@ export interface TimedQueue {
 export interface Output extends TimedQueue {
   /** An event enqueued now is on time if it is due at least this long after `nowMs()`. */
   readonly leadMs: number;
+  /** How long a piece's last notes need to die away, where the release would cut them short. */
+  readonly ringOutMs?: number;
   /**
    * Resolves when the clock runs and the music from event `fromIndex` on can be fed. Called before
    * every start, seek and change of arrangement, so it is quick when there is nothing to do.

@@ -1,42 +1,26 @@
 import { createStore } from 'zustand/vanilla';
 import { arrange } from '../music/arrange';
-import { indexAt, type Arrangement, type SongAdjustments } from '../music/arrangement';
+import { indexAt, type SongAdjustments } from '../music/arrangement';
 import { CABLE_MS_PER_MESSAGE, type Message } from '../music/message';
-import { DEVICE_SOUND_PROFILE, type InstrumentProfile } from '../music/profile';
+import { DEVICE_SOUND_PROFILE } from '../music/profile';
 import type { Score } from '../music/score';
-import { evenLoudnessPct, strikeVelocity } from '../music/touch';
 import { clamp } from '../runtime/clamp';
 import type { Cancel, Clock } from '../runtime/clock';
 import type { State } from '../runtime/state';
-import { Feed, type Rendition } from './feed';
+import { Feed } from './feed';
 import { releaseOf } from './note-ledger';
-import type { Output } from './output';
+import { LONGEST_STALL_MS, type Output } from './output';
+import {
+  openingMs,
+  renditionOf,
+  type Loudness,
+  type Piece,
+  type Rendition,
+  type Route,
+} from './rendition';
 import type { Music } from './splice';
 
 const WAKE_EVERY_MS = 250;
-/** After a longer freeze, such as a suspended app's, nobody expects the piano to start again. */
-const LONGEST_STALL_MS = 60_000;
-const LONG_OPENING_SILENCE_MS = 2000;
-const KEPT_OPENING_SILENCE_MS = 500;
-
-/** Where the music goes, and how that instrument wants it. */
-export interface Route {
-  readonly output: Output;
-  readonly profile: InstrumentProfile;
-  readonly volumePct: number;
-}
-
-export interface Piece {
-  readonly score: Score;
-  readonly adjustments: SongAdjustments;
-  readonly arrangement: Arrangement;
-}
-
-export interface Loudness {
-  readonly evenedOut: boolean;
-  /** From 1 down to 0 as the sleep timer fades the music. */
-  readonly fade: number;
-}
 
 export interface Playback {
   /** The listener wants music. It sounds whenever there are also a piece and a route. */
@@ -73,6 +57,8 @@ export class Player {
   private loudness: Loudness = { evenedOut: false, fade: 1 };
   /** Carries the piece while `sounding`, and otherwise an audition. */
   private feed?: Feed;
+  /** The run that Pause ended. It may turn out to have been playing into a dead link. */
+  private pausedFeed?: Feed;
   private cancelWake?: Cancel;
   /** Raised to void a preparation that is still under way. */
   private turn = 0;
@@ -84,8 +70,15 @@ export class Player {
 
   /** What is heard now. */
   positionMs(): number {
-    const { sounding, positionMs } = this.store.getState();
-    return sounding && this.feed ? this.feed.positionMs(this.profile.delayMs) : positionMs;
+    return (
+      this.soundingFeed()?.positionMs(this.profile.delayMs) ?? this.store.getState().positionMs
+    );
+  }
+
+  /** How far into the music that is, not counting an opening silence that is skipped. */
+  playedMs(): number {
+    const { piece } = this.store.getState();
+    return this.positionMs() - (piece ? openingMs(piece.arrangement) : 0);
   }
 
   /** Falls silent and waits, at `positionMs`, for `load`. */
@@ -104,7 +97,9 @@ export class Player {
   }
 
   pause(): void {
+    const feed = this.soundingFeed() ?? this.pausedFeed;
     this.restart({ wanted: false });
+    this.pausedFeed = feed;
   }
 
   /** Sends the release even when nothing is playing, so that Stop is also a panic button. */
@@ -144,17 +139,20 @@ export class Player {
 
   /** The route's link died this long ago, so what was sent since then is still to be played. */
   loseRoute(silentForMs: number): void {
-    const { sounding, positionMs } = this.store.getState();
+    const placeMs = this.soundingFeed() ? Infinity : this.positionMs();
+    const arrivedMs = (this.soundingFeed() ?? this.pausedFeed)?.positionMs(silentForMs);
     this.route = undefined;
-    this.restart({
-      positionMs: sounding && this.feed ? this.feed.positionMs(silentForMs) : positionMs,
-    });
+    this.restart({ positionMs: Math.min(placeMs, arrivedMs ?? placeMs) });
   }
 
   /** Pauses the piece and plays `music` exactly as it is given. */
   audition(music: Music): void {
     this.pause();
     if (this.route) this.run(this.route.output, { music, rate: 1, velocityOf: (v) => v }, 0);
+  }
+
+  private soundingFeed(): Feed | undefined {
+    return this.store.getState().sounding ? this.feed : undefined;
   }
 
   private restart(change: Partial<Playback>): void {
@@ -166,7 +164,7 @@ export class Player {
   private silence(): Partial<Playback> {
     const { feed } = this;
     this.turn++;
-    this.feed = undefined;
+    this.feed = this.pausedFeed = undefined;
     this.cancelWake?.();
     if (!feed) return {};
     const { release, resumeMs, sentAnything } = feed.end();
@@ -218,7 +216,8 @@ export class Player {
 
   private sleep(feed: Feed): void {
     const sleptAtMs = this.clock.nowMs();
-    const untilEndIsHeardMs = (): number => feed.untilEndMs() + this.profile.delayMs;
+    const tailMs = this.profile.delayMs + (feed.output.ringOutMs ?? 0);
+    const untilEndIsHeardMs = (): number => feed.untilEndMs() + tailMs;
     this.cancelWake = this.clock.after(clamp(untilEndIsHeardMs(), 1, WAKE_EVERY_MS), () => {
       if (this.clock.nowMs() - sleptAtMs > LONGEST_STALL_MS) return this.pause();
       if (feed.hasRunDry()) return this.restart({});
@@ -233,18 +232,4 @@ export class Player {
     this.store.setState({ ...this.silence(), underway: false, positionMs: 0 });
     this.events.onEnd();
   }
-}
-
-function openingMs({ firstStrikeMs }: Arrangement): number {
-  return firstStrikeMs > LONG_OPENING_SILENCE_MS ? firstStrikeMs - KEPT_OPENING_SILENCE_MS : 0;
-}
-
-function renditionOf(piece: Piece, route: Route, { evenedOut, fade }: Loudness): Rendition {
-  const evenPct = evenedOut ? evenLoudnessPct(piece.arrangement.meanVelocity) : 100;
-  const touch = { ...route.profile, volumePct: route.volumePct * (evenPct / 100) * fade };
-  return {
-    music: piece.arrangement,
-    rate: piece.adjustments.tempoPct / 100,
-    velocityOf: (written) => strikeVelocity(written, touch),
-  };
 }

@@ -77,8 +77,8 @@ export class Queue {
     // Unshuffled, it stays last if it was put last, and otherwise follows the same neighbour.
     const home =
       index >= entries.length ? unshuffled.length : unshuffled.indexOf(entries[index - 1]!) + 1;
-    this.put(inserted(entries, index, entry), this.current(), {
-      unshuffled: shuffle ? inserted(unshuffled, home, entry) : unshuffled,
+    this.put(inserted(entries, index, [entry]), this.current(), {
+      unshuffled: shuffle ? inserted(unshuffled, home, [entry]) : unshuffled,
     });
   }
 
@@ -87,7 +87,7 @@ export class Queue {
     const moved = entries[from];
     if (!moved || !entries[to]) return;
     const others = entries.filter((entry) => entry !== moved);
-    this.put(inserted(others, to, moved), this.current());
+    this.put(inserted(others, to, [moved]), this.current());
   }
 
   /** The cursor moves on from a removed entry. Returns whether that took it past the end. */
@@ -98,6 +98,20 @@ export class Queue {
     const current = entries.slice(currentIndex).find(stays);
     this.put(entries.filter(stays), current, { unshuffled: unshuffled.filter(stays) });
     return current === undefined;
+  }
+
+  /** Returns removed entries to the places that they had in `before`. The cursor stays where it is. */
+  putBack(before: QueueState, returns: (entry: QueueEntry) => boolean): void {
+    const { entries, unshuffled, shuffle } = this.store.getState();
+    const present = new Set(entries);
+    const isMissing = (entry: QueueEntry): boolean => returns(entry) && !present.has(entry);
+    const mended = (now: readonly QueueEntry[], then: readonly QueueEntry[]): QueueEntry[] =>
+      inserted(now, then.findIndex(isMissing), then.filter(isMissing));
+    this.put(mended(entries, before.entries), this.current(), {
+      unshuffled: shuffle
+        ? mended(unshuffled, before.shuffle ? before.unshuffled : before.entries)
+        : [],
+    });
   }
 
   private entryOf(songId: string): QueueEntry {
@@ -134,6 +148,6 @@ export class Queue {
   }
 }
 
-function inserted<T>(items: readonly T[], index: number, item: T): T[] {
-  return [...items.slice(0, index), item, ...items.slice(index)];
+function inserted<T>(items: readonly T[], index: number, added: readonly T[]): T[] {
+  return [...items.slice(0, index), ...added, ...items.slice(index)];
 }

@@ -2,6 +2,7 @@ import { isStrike, type Message } from '../music/message';
 import type { Cancel, Clock } from '../runtime/clock';
 import {
   LATE_LIMIT_MS,
+  LONGEST_STALL_MS,
   LOOK_AHEAD_MS,
   type Batch,
   type TimedMessage,
@@ -10,6 +11,8 @@ import {
 
 /** Dense music is committed a few events at a time. */
 const SHORTEST_SLEEP_MS = 4;
+/** Time for the player to notice a freeze and pause, before another key is struck. */
+const THAW_MS = 500;
 
 /**
  * A timed queue on the JavaScript thread, for a system that takes timestamps but cannot take a
@@ -50,8 +53,10 @@ export function createTimedQueue(
     let nowMs = clock.nowMs() - shiftMs;
     const late = pending.slice(0, countDueBy(nowMs - LATE_LIMIT_MS));
     if (late.some((event) => isStrike(event.message))) {
-      shiftMs += nowMs - late[0]!.atMs;
-      nowMs = late[0]!.atMs;
+      const { atMs } = late[0]!;
+      const resumeAtMs = nowMs - atMs > LONGEST_STALL_MS ? atMs - THAW_MS : atMs;
+      shiftMs += nowMs - resumeAtMs;
+      nowMs = resumeAtMs;
     }
     const due = pending.splice(0, countDueBy(nowMs + LOOK_AHEAD_MS));
     committedCount += due.length;

@@ -26,6 +26,8 @@ let lastVoice = 0;
  * pitch, and is cast again when its own has loaded: as a rule seconds before it is due.
  */
 export class VoiceQueue implements TimedQueue {
+  /** About as long as the dampers take to still a bass string. */
+  readonly ringOutMs = 800;
   /** Set while this queue's sound is the open one. */
   bank: SampleBank | undefined;
   private readonly mixer: Mixer;

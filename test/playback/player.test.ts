@@ -19,7 +19,7 @@ describe('releasing', () => {
   ])('%s in a pedalled chord leaves nothing held', async (_, act) => {
     const rig = await playing(pedalledChord());
     await rig.clock.advance(500);
-    expect(rig.piano.held()).toEqual(['C4', 'E4', 'G4', 'sustain', 'sostenuto', 'soft']);
+    expect(rig.piano.held()).toEqual(['C4', 'E4', 'G4', 'sustain', 'soft', 'sostenuto']);
     act(rig);
     await rig.clock.advance(LOOK_AHEAD_MS);
     expect(rig.piano.held()).toEqual([]);
@@ -54,7 +54,7 @@ describe('releasing', () => {
     await clock.advance(10);
     player.play();
     await clock.advance(500);
-    expect(piano.held()).toEqual(['sustain', 'sostenuto', 'soft']);
+    expect(piano.held()).toEqual(['sustain', 'soft', 'sostenuto']);
   });
 
   test('ends a piece, whatever the file leaves down', async () => {
