@@ -3,7 +3,7 @@ import type { Library } from '../library/library';
 import { AS_WRITTEN, type SongAdjustments } from '../music/arrangement';
 import { readScoreInSteps } from '../music/read-score';
 import { Player } from '../playback/player';
-import { Queue } from '../playback/queue';
+import { Queue, type QueueEntry } from '../playback/queue';
 import { sleep, type Clock } from '../runtime/clock';
 import { asFailure, Failure, type FailureReason } from '../runtime/failure';
 import type { State } from '../runtime/state';
@@ -29,6 +29,8 @@ export interface ConductorPorts {
   onStart(songId: string): void;
 }
 
+const noFailures = () => ({ entries: new Set<QueueEntry>(), reasons: new Set<FailureReason>() });
+
 /** Keeps the player on the queue's current song: fetches it, and moves on when it ends or fails. */
 export class Conductor {
   private readonly store = createStore<Cue>(() => ({ status: 'ready' }));
@@ -37,7 +39,7 @@ export class Conductor {
   readonly queue: Queue;
   private loading?: AbortController;
   /** Since music last sounded or the listener last chose. */
-  private failures: FailureReason[] = [];
+  private failed = noFailures();
 
   constructor(private readonly ports: ConductorPorts) {
     this.queue = new Queue((songId) => ports.library.song(songId)?.workId);
@@ -52,18 +54,20 @@ export class Conductor {
     this.player.state.subscribe((now, before) => {
       const entry = this.queue.current();
       if (!entry || !now.underway || before.underway) return;
-      this.failures = [];
+      this.failed = noFailures();
       ports.onStart(entry.songId);
     });
   }
 
   play(): void {
     if (!this.queue.current()) return;
-    this.failures = [];
+    this.failed = noFailures();
+    const { status } = this.store.getState();
+    // Whoever presses Play does not want to sit out the rest of the pause.
+    if (status === 'between-pieces') this.abandonLoad();
+    if (status !== 'downloading') this.enter({ status: 'ready' });
     this.player.play();
-    if (this.loading) return;
-    this.enter({ status: 'ready' });
-    if (!this.player.state.getState().piece) this.load(0);
+    if (!this.loading && !this.player.state.getState().piece) this.load(0);
   }
 
   stop(): void {
@@ -86,18 +90,27 @@ export class Conductor {
 
   /** Past the end of a queue that does not repeat, it stops at the top. */
   next(pauseMs = 0): void {
-    const nextIndex = this.playableIndex(1);
-    const move = (): void => {
-      if (nextIndex === undefined) this.stop();
-      this.queue.goTo(nextIndex ?? 0);
-    };
-    this.change(move, { pauseMs });
+    const index = this.playableIndex(1);
+    if (index !== undefined) return this.change(() => this.queue.goTo(index), { pauseMs });
+    this.change(() => {
+      this.stop();
+      this.queue.goTo(0);
+    });
   }
 
   previous(): void {
     const index = this.playableIndex(-1);
     if (index === undefined) this.player.seek(0);
     else this.change(() => this.queue.goTo(index));
+  }
+
+  /** A move for `change`: offline, goes on from a song that is not downloaded to one that is. */
+  passOverMissing(): void {
+    const { entries, currentIndex } = this.queue.state.getState();
+    const canPlay = (entry?: QueueEntry): boolean => !!entry && this.isOnDevice(entry.songId);
+    if (!this.ports.isOffline() || canPlay(entries[currentIndex])) return;
+    const index = this.playableIndex(1) ?? currentIndex;
+    if (canPlay(entries[index])) this.queue.goTo(index);
   }
 
   adjust(change: Partial<SongAdjustments>): void {
@@ -142,13 +155,13 @@ export class Conductor {
   }
 
   private load(pauseMs: number): void {
-    const songId = this.queue.current()!.songId;
+    const entry = this.queue.current()!;
     this.loading = new AbortController();
     const { signal } = this.loading;
-    this.fetchAndLoad(songId, pauseMs, signal).catch((error: unknown) => {
+    this.fetchAndLoad(entry.songId, pauseMs, signal).catch((error: unknown) => {
       if (signal.aborted) return;
       this.loading = undefined;
-      this.skipFailed(songId, asFailure(error, 'file-unreadable'));
+      this.skipFailed(entry, asFailure(error, 'file-unreadable'));
     });
   }
 
@@ -180,18 +193,19 @@ export class Conductor {
     }
   }
 
-  private skipFailed(songId: string, failure: Failure): void {
+  private skipFailed(entry: QueueEntry, failure: Failure): void {
     // A long run of failures with one cause is one piece of news.
-    if (!this.failures.includes(failure.reason)) {
-      const title = this.ports.library.song(songId)?.title;
+    if (!this.failed.reasons.has(failure.reason)) {
+      const title = this.ports.library.song(entry.songId)?.title;
       const text = title ? `${title}: ${failure.message}` : failure.message;
       this.ports.notices.post({ tone: 'error', text });
     }
-    this.failures.push(failure.reason);
+    this.failed.reasons.add(failure.reason);
+    this.failed.entries.add(entry);
     const { entries } = this.queue.state.getState();
     const next = entries[this.playableIndex(1) ?? -1];
     const wouldFailToo = stopsTheRest(failure) && next && !this.isOnDevice(next.songId);
-    const goOn = next && !wouldFailToo && this.failures.length < entries.length;
+    const goOn = next && !wouldFailToo && !this.failed.entries.has(next);
     if (goOn && this.player.state.getState().wanted) this.next();
     else this.halt(failure);
   }

@@ -23,7 +23,8 @@ export function createApp(ports: Ports): State<Launch> {
   function retry(): void {
     if (store.getState().status !== 'failed') return;
     enter({ status: 'opening' });
-    void open();
+    if (ports.system.restart) ports.system.restart();
+    else void open();
   }
 
   void open();

@@ -5,22 +5,27 @@ import type { BulkDownload, Notice, Notices, Progress } from './app';
 
 const AT_ONCE = 3;
 
+interface Run {
+  songIds: readonly string[];
+  readonly controller: AbortController;
+}
+
 /** Asked for more while it runs, it adds those songs to the same run. */
 export function createDownloadAll(library: Library, notices: Notices): BulkDownload {
   const store = createStore<{ progress?: Progress }>(() => ({}));
-  let run: { songIds: Set<string>; controller: AbortController } | undefined;
+  let run: Run | undefined;
 
-  async function download(songIds: Set<string>, signal: AbortSignal): Promise<void> {
-    // One iterator for all the workers, so that each song goes to one of them.
-    const waiting = songIds.values();
+  async function download(asked: Run): Promise<void> {
+    const { signal } = asked.controller;
     const failures: Failure[] = [];
+    let started = 0;
     let done = 0;
     const work = async (): Promise<void> => {
-      for (let next = waiting.next(); !next.done; next = waiting.next()) {
-        if (signal.aborted || failures.some(stopsTheRest)) return;
-        store.setState({ progress: { done, total: songIds.size } });
+      while (!signal.aborted && !failures.some(stopsTheRest)) {
+        store.setState({ progress: { done, total: asked.songIds.length } });
+        if (started === asked.songIds.length) return;
         await library
-          .fetch(next.value, { signal })
+          .fetch(asked.songIds[started++]!, { signal })
           .catch((error: unknown) => failures.push(asFailure(error, 'save-failed')));
         done++;
       }
@@ -28,7 +33,7 @@ export function createDownloadAll(library: Library, notices: Notices): BulkDownl
     await Promise.all(Array.from({ length: AT_ONCE }, work));
     if (signal.aborted) return;
     cancel();
-    notices.post(outcomeOf(done - failures.length, songIds.size, failures.at(-1)));
+    notices.post(outcomeOf(done - failures.length, asked.songIds.length, failures.at(-1)));
   }
 
   function cancel(): void {
@@ -43,9 +48,10 @@ export function createDownloadAll(library: Library, notices: Notices): BulkDownl
     start(songIds) {
       const missing = songIds.filter((id) => library.song(id)?.downloadState !== 'downloaded');
       if (missing.length === 0) return notices.post({ tone: 'info', text: 'Already downloaded' });
-      if (run) return missing.forEach((songId) => run?.songIds.add(songId));
-      run = { songIds: new Set(missing), controller: new AbortController() };
-      void download(run.songIds, run.controller.signal);
+      const isRunning = run !== undefined;
+      run ??= { songIds: [], controller: new AbortController() };
+      run.songIds = [...new Set([...run.songIds, ...missing])];
+      if (!isRunning) void download(run);
     },
   };
 }

@@ -5,7 +5,6 @@ import type { Remembered } from '../instruments/remembered';
 import { keepRouted } from '../instruments/routing';
 import { testNotes } from '../instruments/test-notes';
 import { PIANO_VOLUME_LIMITS } from '../music/profile';
-import type { Player } from '../playback/player';
 import { clamp } from '../runtime/clamp';
 import type { Clock } from '../runtime/clock';
 import { derive } from '../runtime/state';
@@ -13,6 +12,7 @@ import type { DeviceSound } from '../sampler/device-sound';
 import type { DeviceSoundId } from '../storage/records';
 import type { Track } from './analytics';
 import type { App, Notices, OutputControls, OutputsState } from './app';
+import type { Conductor } from './conductor';
 
 const SEARCH_FOR_MS = 20_000;
 
@@ -24,7 +24,7 @@ export const DEVICE_SOUND_NAMES: Record<DeviceSoundId, string> = {
 export interface OutputParts {
   readonly midi: MidiPort;
   readonly clock: Clock;
-  readonly player: Player;
+  readonly conductor: Conductor;
   readonly link: InstrumentLink;
   readonly remembered: Remembered;
   readonly deviceSound: DeviceSound;
@@ -34,7 +34,8 @@ export interface OutputParts {
 }
 
 export function createOutputControls(parts: OutputParts): OutputControls {
-  const { midi, clock, player, link, remembered, deviceSound, settings, notices, track } = parts;
+  const { midi, clock, conductor, link, remembered, deviceSound, settings, notices, track } = parts;
+  const { player } = conductor;
   const grand = deviceSound.grand.state;
   const searches = createStore<{ searching: readonly WirelessTransport[] }>(() => ({
     searching: [],
@@ -85,7 +86,7 @@ export function createOutputControls(parts: OutputParts): OutputControls {
     },
     continueOnDevice() {
       link.stopWaiting();
-      if (player.state.getState().underway) player.play();
+      if (conductor.state.getState().status !== 'stopped') conductor.play();
     },
     forget: (deviceId) => link.forget(deviceId),
     setPianoVolume(deviceId, pct) {

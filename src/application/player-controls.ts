@@ -60,17 +60,19 @@ export function createPlayerControls(
       link.takeUp();
     },
     previous() {
-      if (player.positionMs() > RESTART_AFTER_MS) player.seek(0);
+      if (player.playedMs() > RESTART_AFTER_MS) player.seek(0);
       else conductor.previous();
       link.takeUp();
     },
     playList(songIds, how) {
       if (songIds.length === 0) return;
-      startPiece(conductor, link, () =>
-        'shuffle' in how
-          ? queue.replace(songIds, how.shuffle)
-          : queue.replace(songIds, queue.state.getState().shuffle, how.startIndex),
-      );
+      startPiece(conductor, link, () => {
+        if ('startIndex' in how) {
+          return queue.replace(songIds, queue.state.getState().shuffle, how.startIndex);
+        }
+        queue.replace(songIds, how.shuffle);
+        conductor.passOverMissing();
+      });
     },
     adjust: (change) => conductor.adjust(change),
   };

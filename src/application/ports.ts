@@ -42,8 +42,8 @@ export interface Documents {
   share(file: OutgoingFile): Promise<void>;
 }
 
-/** `woke` follows the whole computer's sleep, after which the music must not go on by itself. */
-export type LifecycleEvent = 'foreground' | 'network-changed' | 'woke' | 'terminating';
+/** `terminating` is the last chance to lift the keys: the app is being closed or frozen. */
+export type LifecycleEvent = 'foreground' | 'network-changed' | 'terminating';
 
 export interface System {
   /**
@@ -52,6 +52,13 @@ export interface System {
    */
   runAlone(onWait: (takeOver: () => void) => void): Promise<void>;
   onLifecycle(listener: (event: LifecycleEvent) => void): Cancel;
+  /**
+   * Where the whole computer can fall asleep in mid-piece. `onWoke` runs before any task of the
+   * clock does. Watching costs wake-ups.
+   */
+  readonly watchForSleep?: (onWoke: () => void) => Cancel;
+  /** Starts the app afresh, where only that gives a database that would not open another try. */
+  readonly restart?: () => void;
   /** Opens the app's page in the system's settings, where there is one. */
   readonly openSettings?: () => void;
 }

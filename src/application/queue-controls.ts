@@ -13,6 +13,7 @@ export function removeFromQueue(conductor: Conductor, goes: (entry: QueueEntry) 
   conductor.change(() => {
     const passedTheEnd = queue.remove(goes);
     if (passedTheEnd && queue.state.getState().repeat === 'off') conductor.stop();
+    else conductor.passOverMissing();
   });
 }
 
@@ -27,39 +28,51 @@ export function createQueueControls(
   const tell = (text: string, undo?: () => void): void =>
     notices.post({ tone: 'info', text, action: undo && { label: 'Undo', run: undo } });
 
-  function insert(songId: string, index: number): void {
-    if (queue.current()) queue.insert(songId, index);
-    else conductor.change(() => queue.insert(songId, 0));
+  /** A queue that was empty gains a current song, for the player to take up. */
+  function grow(add: () => void): void {
+    if (queue.current()) add();
+    else conductor.change(add);
+  }
+
+  /** Returns the Undo, which keeps whatever else has changed by then. */
+  function remove(goes: (entry: QueueEntry) => boolean): () => void {
+    const before = queue.state.getState();
+    const interrupted = queue.current();
+    const positionMs = player.positionMs();
+    removeFromQueue(conductor, goes);
+    const successor = queue.current();
+    return () => {
+      const goesBack = successor !== interrupted && queue.current() === successor;
+      grow(() =>
+        queue.putBack(before, (entry) => goes(entry) && library.song(entry.songId) !== undefined),
+      );
+      const index = queue.state.getState().entries.findIndex((entry) => entry === interrupted);
+      if (goesBack && index >= 0) conductor.change(() => queue.goTo(index), { positionMs });
+    };
   }
 
   return {
     state: queue.state,
     playAt: (index) => startPiece(conductor, link, () => queue.goTo(index)),
     playNext(songId) {
-      insert(songId, queue.state.getState().currentIndex + 1);
+      grow(() => queue.insert(songId, queue.state.getState().currentIndex + 1));
       tell(`Playing next: ${titleOf(songId)}`);
     },
     add(songId) {
-      insert(songId, queue.state.getState().entries.length);
+      grow(() => queue.insert(songId, queue.state.getState().entries.length));
       tell(`Added ${titleOf(songId)} to the queue`);
     },
     move: (from, to) => queue.move(from, to),
     removeAt(index) {
       const removed = queue.state.getState().entries[index];
       if (!removed) return;
-      removeFromQueue(conductor, (entry) => entry === removed);
-      tell(`Removed ${titleOf(removed.songId)} from the queue`, () =>
-        insert(removed.songId, index),
-      );
+      const undo = remove((entry) => entry === removed);
+      tell(`Removed ${titleOf(removed.songId)} from the queue`, undo);
     },
     clear() {
-      const before = queue.state.getState();
-      const positionMs = player.positionMs();
-      if (before.entries.length === 0) return;
-      removeFromQueue(conductor, () => true);
-      tell('Cleared the queue', () =>
-        conductor.change(() => queue.restore(before), { positionMs }),
-      );
+      if (!queue.current()) return;
+      const undo = remove(() => true);
+      tell('Cleared the queue', undo);
     },
     setShuffle: (shuffle) => queue.setShuffle(shuffle),
     setRepeat: (repeat) => queue.setRepeat(repeat),

@@ -1,16 +1,17 @@
 import { Remembered } from '../instruments/remembered';
+import type { RememberedInstruments } from '../library/backup';
 import { coalesce } from '../runtime/coalesce';
 import type { State } from '../runtime/state';
 import type { Database } from '../storage/database';
 import type { Settings } from '../storage/records';
 import type { Notices } from './app';
 
-/** The remembered instruments, saved on every change. `save` resolves once they are on disk. */
+/** The remembered instruments, saved on every change, and a backup's way to them. */
 export async function openRemembered(
   database: Database,
   settings: State<Settings>,
   notices: Notices,
-): Promise<{ remembered: Remembered; save: () => Promise<void> }> {
+): Promise<{ remembered: Remembered; instruments: RememberedInstruments }> {
   const remembered = new Remembered(() => settings.getState().defaultPianoVolumePct);
   remembered.merge(await database.devices.all());
 
@@ -23,5 +24,13 @@ export async function openRemembered(
     saved = devices;
   });
   remembered.state.subscribe(() => notices.report(save()));
-  return { remembered, save };
+  const instruments: RememberedInstruments = {
+    all: () => remembered.all(),
+    async merge(devices) {
+      const addedCount = remembered.merge(devices);
+      await save();
+      return addedCount;
+    },
+  };
+  return { remembered, instruments };
 }

@@ -187,3 +187,13 @@ test('Download All fetches what is missing and says how it went', async () => {
   expect(device.toasts.at(-1).text).toBe('Downloaded 1 of 2. Piece unavailable');
   expect(device.app.library.downloaded().songIds).toHaveLength(2);
 });
+
+test('Download All takes in more songs while its last ones are still coming', async () => {
+  const device = await withThreePieces();
+  device.backend.downloadMs = 1000;
+  device.app.downloadAll.start(device.catalogIds().slice(0, 1));
+  await device.wait(500);
+  device.app.downloadAll.start(device.catalogIds());
+  await device.wait(5000);
+  expect(device.toasts.at(-1).text).toBe('Downloaded 3 pieces');
+});

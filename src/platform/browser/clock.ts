@@ -1,4 +1,4 @@
-import type { Clock } from '../../runtime/clock';
+import type { Cancel, Clock } from '../../runtime/clock';
 
 // A hidden tab's own timers fire once a second or less. A worker's are not held back.
 const WORKER_SOURCE = `
@@ -10,14 +10,21 @@ onmessage = ({ data: { id, delayMs } }) => {
   if (delayMs !== undefined) timers.set(id, setTimeout(fire, delayMs));
 };`;
 
+export interface BrowserClock extends Clock {
+  /** `check` runs ahead of every task, and may cancel it. */
+  beforeEachTask(check: () => void): Cancel;
+}
+
 /** Its time is `performance.now()`, in which Web MIDI takes its timestamps. */
-export function browserClock(): Clock {
+export function browserClock(): BrowserClock {
   const source = new Blob([WORKER_SOURCE], { type: 'text/javascript' });
   const worker = new Worker(URL.createObjectURL(source));
   const tasks = new Map<number, () => void>();
+  const checks = new Set<() => void>();
   let lastId = 0;
 
   worker.onmessage = ({ data: id }: MessageEvent<number>) => {
+    for (const check of checks) check();
     const task = tasks.get(id);
     tasks.delete(id);
     task?.();
@@ -32,6 +39,10 @@ export function browserClock(): Clock {
       return () => {
         if (tasks.delete(id)) worker.postMessage({ id });
       };
+    },
+    beforeEachTask(check) {
+      checks.add(check);
+      return () => checks.delete(check);
     },
   };
 }

@@ -1,18 +1,21 @@
 import type { System } from '../../application/ports';
-import { every, type Clock } from '../../runtime/clock';
+import { LONGEST_STALL_MS } from '../../playback/output';
+import { every } from '../../runtime/clock';
+import type { BrowserClock } from './clock';
 
 const ONE_TAB = 'midi-piano-player';
-const SLEEP_CHECK_MS = 200;
-/** A longer gap between two checks means that the computer slept, or the tab was frozen. */
-const SLEPT_AFTER_MS = 30_000;
+/** Keeps tasks coming while the music waits, so that a quiet spell is not taken for a sleep. */
+const HEARTBEAT_MS = 5000;
 
-export function browserSystem(clock: Clock): System {
+export function browserSystem(clock: BrowserClock): System {
   return {
     runAlone: (onWait) =>
       new Promise((resolve, reject) => {
         const otherTabs = new BroadcastChannel(ONE_TAB);
         // Reloading releases the keys and the lock, and puts this tab behind the one that asked.
         otherTabs.onmessage = () => location.reload();
+        // A page back from the back-forward cache cannot be sure that it has been alone meanwhile.
+        addEventListener('pageshow', ({ persisted }) => persisted && location.reload());
         const holdUntilClosed = (): Promise<never> => {
           resolve();
           return new Promise(() => undefined);
@@ -28,24 +31,32 @@ export function browserSystem(clock: Clock): System {
 
     onLifecycle(listener) {
       const subscription = new AbortController();
+      // Capturing, since `freeze` is sent to the document and does not bubble.
       const on = (name: string, handler: () => void): void =>
-        addEventListener(name, handler, { signal: subscription.signal });
+        addEventListener(name, handler, { capture: true, signal: subscription.signal });
       on('pagehide', () => listener('terminating'));
+      on('freeze', () => listener('terminating'));
       on('online', () => listener('network-changed'));
       on('offline', () => listener('network-changed'));
       on('visibilitychange', () => document.hidden || listener('foreground'));
+      return () => subscription.abort();
+    },
 
+    watchForSleep(onWoke) {
       // Only the date shows a sleep: on most systems `performance.now()` stands still through it.
-      let checkedAt = Date.now();
-      const stopChecking = every(clock, SLEEP_CHECK_MS, () => {
-        if (Date.now() - checkedAt > SLEPT_AFTER_MS) listener('woke');
-        checkedAt = Date.now();
+      let awakeAt = Date.now();
+      const stopBeating = every(clock, HEARTBEAT_MS, () => undefined);
+      const stopChecking = clock.beforeEachTask(() => {
+        if (Date.now() - awakeAt > LONGEST_STALL_MS) onWoke();
+        awakeAt = Date.now();
       });
-
       return () => {
-        subscription.abort();
+        stopBeating();
         stopChecking();
       };
     },
+
+    // RxDB's Dexie storage remembers a failed open for the life of the page.
+    restart: () => location.reload(),
   };
 }
