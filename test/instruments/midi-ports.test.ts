@@ -33,6 +33,25 @@ describe('Web MIDI', () => {
     return run(subjectOf(webMidi(clock, host), host.setPlugged, host.sent));
   });
 
+  test('an instrument that is unplugged as it opens is not connected', async () => {
+    const host = fakeWebMidi('Disklavier');
+    const midi = webMidi(clock, host);
+    await midi.open();
+    const connecting = midi.connect(midi.discovery.getState().destinations[0], {});
+    host.setPlugged(false);
+    await expect(connecting).rejects.toMatchObject({ reason: 'instrument-unreachable' });
+  });
+
+  test('an instrument does not take the place of its unplugged twin', async () => {
+    const twins = [1, 2].map(() => ({ name: 'USB MIDI', state: 'connected' }));
+    const access = { outputs: new Map(twins.entries()) };
+    const midi = webMidi(clock, { requestMIDIAccess: async () => access });
+    await midi.open();
+    twins[0].state = 'disconnected';
+    access.onstatechange();
+    expect(midi.discovery.getState().destinations).toMatchObject([{ id: 'USB MIDI (2)' }]);
+  });
+
   const refusing = (name) => ({
     requestMIDIAccess: () => Promise.reject(new DOMException('', name)),
   });

@@ -8,8 +8,15 @@ const COMMANDS = {
   previoustrack: 'previous',
 } as const satisfies Partial<Record<MediaSessionAction, RemoteCommand['kind']>>;
 
-/** The header of a WAV file that holds 80,000 bytes of 8-bit mono at 8 kHz: ten seconds. */
-const WAV_HEADER = 'UklGRqQ4AQBXQVZFZm10IBAAAAABAAEAQB8AAEAfAAABAAgAZGF0YYA4AQA=';
+/** The header of a WAV file that holds 80,000 samples of 16-bit mono at 8 kHz: ten seconds. */
+const WAV_HEADER = 'UklGRiRxAgBXQVZFZm10IBAAAAABAAEAQB8AAIA+AAACABAAZGF0YQBxAgA=';
+/**
+ * A level that never changes makes no sound. Yet at -66 dB it is above the -72 dB under which
+ * Chromium calls a tab silent, and may then freeze it when hidden, in mid-piece.
+ */
+const STEADY_LEVEL = 16;
+/** The position stands still while the music waits, but a rate of 0 is refused. */
+const STANDSTILL_RATE = 1e-6;
 
 /**
  * Browsers give the media keys only to a page whose media element is playing something over five
@@ -17,8 +24,8 @@ const WAV_HEADER = 'UklGRqQ4AQBXQVZFZm10IBAAAAABAAEAQB8AAEAfAAABAAgAZGF0YYA4AQA=
  */
 function silentLoop(): HTMLAudioElement {
   const header = Uint8Array.from(atob(WAV_HEADER), (character) => character.charCodeAt(0));
-  const silence = new Blob([header, new Uint8Array(80_000).fill(128)], { type: 'audio/wav' });
-  return Object.assign(new Audio(URL.createObjectURL(silence)), { loop: true });
+  const wav = new Blob([header, new Int16Array(80_000).fill(STEADY_LEVEL)], { type: 'audio/wav' });
+  return Object.assign(new Audio(URL.createObjectURL(wav)), { loop: true });
 }
 
 export function mediaSessionControls(session: MediaSession): MediaControls {
@@ -37,7 +44,7 @@ export function mediaSessionControls(session: MediaSession): MediaControls {
         info && {
           duration: info.durationMs / 1000,
           position: Math.min(info.positionMs, info.durationMs) / 1000,
-          playbackRate: info.rate,
+          playbackRate: info.activity === 'waiting' ? STANDSTILL_RATE : info.rate,
         },
       );
     },

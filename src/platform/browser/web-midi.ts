@@ -27,7 +27,7 @@ export function webMidi(
   }
 
   function list(access: MIDIAccess): void {
-    outputs = byStableId(access);
+    outputs = byStableId(access, outputs);
     if (link?.output.state === 'disconnected') drop();
     discovery.setState({
       destinations: [...outputs.keys()].map((name) => ({ id: name, name, transport: 'midi' })),
@@ -60,6 +60,8 @@ export function webMidi(
       await output.open().catch((cause: unknown) => {
         throw new Failure('instrument-unreachable', { cause });
       });
+      // Opening a port that has gone succeeds, and Chromium then drops its messages without a word.
+      if (output.state !== 'connected') throw new Failure('instrument-unreachable');
       const mine = { output, onDrop };
       link = mine;
       const send = (message: Message, atMs: number): void => {
@@ -82,11 +84,15 @@ export function webMidi(
   };
 }
 
-/** By name, as a browser's own ids change with the socket. Twins are numbered. */
-function byStableId(access: MIDIAccess): Map<string, MIDIOutput> {
-  const outputs = new Map<string, MIDIOutput>();
+/**
+ * By name, as a browser's own ids change with the socket. Twins are numbered, and each keeps its
+ * number while it is plugged in: the music must not move to one when the other drops.
+ */
+function byStableId(access: MIDIAccess, known: Map<string, MIDIOutput>): Map<string, MIDIOutput> {
+  const outputs = new Map([...known].filter(([, { state }]) => state === 'connected'));
+  const named = new Set(outputs.values());
   access.outputs.forEach((output) => {
-    if (output.state !== 'connected') return;
+    if (output.state !== 'connected' || named.has(output)) return;
     const name = output.name || 'MIDI instrument';
     let id = name;
     for (let twin = 2; outputs.has(id); twin++) id = `${name} (${twin})`;
