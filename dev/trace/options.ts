@@ -35,8 +35,16 @@ export function parseOptions(args: string[]): TraceOptions & { file: string } {
     args: withNegativesJoined(args),
     allowPositionals: true,
     options: {
-      ...{ volume: text, instrument: text, channel: text, softest: text, loudest: text },
-      ...{ 'repeat-gap': text, 'keys-at-once': text, range: text, tempo: text, transpose: text },
+      volume: text,
+      instrument: text,
+      channel: text,
+      softest: text,
+      loudest: text,
+      'repeat-gap': text,
+      'keys-at-once': text,
+      range: text,
+      tempo: text,
+      transpose: text,
       at: { ...text, multiple: true },
     },
   });
@@ -77,23 +85,25 @@ export function parseOptions(args: string[]): TraceOptions & { file: string } {
 
 /** `parseArgs` takes a negative number only in the form `--transpose=-2`. */
 function withNegativesJoined(args: string[]): string[] {
-  const isNegative = (arg = ''): boolean => /^-\d/.test(arg);
+  const takesNegative = (index: number): boolean =>
+    /^--[^=]+$/.test(args[index] ?? '') && /^-\d/.test(args[index + 1] ?? '');
   return args.flatMap((arg, index) => {
-    if (isNegative(arg)) return [];
-    return isNegative(args[index + 1]) ? `${arg}=${args[index + 1]}` : arg;
+    if (takesNegative(index - 1)) return [];
+    return takesNegative(index) ? `${arg}=${args[index + 1]}` : arg;
   });
 }
 
 type Bounds = Pick<Limits, 'min' | 'max'>;
 
 function wholeNumber(name: string, text: string | undefined, { min, max }: Bounds): number {
-  const value = text ? Number(text) : NaN;
+  const value = text?.trim() ? Number(text) : NaN;
   if (Number.isInteger(value) && value >= min && value <= max) return value;
   throw new Error(`${name} must be a whole number from ${min} to ${max}`);
 }
 
 function keyRange(range: string): Pick<InstrumentProfile, 'lowestKey' | 'highestKey'> {
-  const [low, high] = range.split('-');
+  const [, low, high] = /^(\d+)-(\d+)$/.exec(range) ?? [];
+  if (!low) throw new Error('--range must be two key numbers, such as 21-108');
   const lowestKey = wholeNumber("--range's lowest key", low, { min: 0, max: 116 });
   // Folding by octaves needs a key for each of the twelve notes.
   const highestKey = wholeNumber("--range's highest key", high, { min: lowestKey + 11, max: 127 });
@@ -101,10 +111,11 @@ function keyRange(range: string): Pick<InstrumentProfile, 'lowestKey' | 'highest
 }
 
 function timedAction(text: string): Action & { atMs: number } {
-  const [time, kind, amount] = text.split(/[:=]/);
+  const [, time, kind, amount] = /^([^:]*):([^=]*)(?:=(.*))?$/.exec(text) ?? [];
+  if (!kind) throw new Error('--at must be a time and an action, such as 1500:pause');
   const atMs = wholeNumber("--at's time", time, A_DAY_MS);
   const plain = PLAIN_ACTIONS.find((action) => action === kind);
-  if (plain) return { atMs, kind: plain };
+  if (plain && amount === undefined) return { atMs, kind: plain };
   if (kind === 'seek' || kind === 'stall' || kind === 'volume') {
     const limits = kind === 'volume' ? PIANO_VOLUME_LIMITS : A_DAY_MS;
     return { atMs, kind, amount: wholeNumber(kind, amount, limits) };
