@@ -11,6 +11,7 @@ import { Icon } from './Icon';
 import { List, type ListFrame } from './List';
 import { createRowDrag, type RowDrag } from './row-drag';
 import { SongRow, type SongRowProps } from './SongRow';
+import { useNextTask } from './use-next-task';
 
 export interface SongEntry {
   /** Unique in the list, which may hold a song twice. */
