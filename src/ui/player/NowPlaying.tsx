@@ -20,7 +20,7 @@ export function NowPlaying(props: StatusLineProps) {
         >
           {height > 0 && (
             <ScrollContext value={scroll}>
-              <Queue>
+              <Queue viewHeight={height}>
                 <Deck level={props.onClose ? 1 : 2} viewHeight={height} />
               </Queue>
             </ScrollContext>

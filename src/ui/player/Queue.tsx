@@ -5,6 +5,7 @@ import { useApp } from '../app-context';
 import { Button } from '../components/Button';
 import { ReorderableSongList } from '../components/ReorderableSongList';
 import { Text } from '../components/Text';
+import { useNextTask } from '../components/use-next-task';
 import { formatNumber } from '../format';
 import { useLargeText } from '../layout';
 import { size, space, themedStyles } from '../theme';
@@ -20,13 +21,12 @@ function useFold(currentIndex: number, currentKey: number | undefined) {
 }
 
 /** The queue, which scrolls as one with the player above it. */
-export function Queue({ children }: { children: ReactNode }) {
+export function Queue({ viewHeight, children }: { viewHeight: number; children: ReactNode }) {
   const { queue } = useApp();
   const styles = useStyles();
   const largeText = useLargeText();
   const scroll = use(ScrollContext);
-  const entries = useStore(queue.state, (now) => now.entries);
-  const currentIndex = useStore(queue.state, (now) => now.currentIndex);
+  const { entries, currentIndex } = useNextTask(useStore(queue.state));
   const { folded, unfold } = useFold(currentIndex, entries[currentIndex]?.key);
   const empty = entries.length === 0;
 
@@ -58,10 +58,12 @@ export function Queue({ children }: { children: ReactNode }) {
       </View>
     </View>
   );
+  // Without the estimate, opening the player would draw a screenful of rows that are out of sight.
+  const top = { header, estimatedHeaderSize: viewHeight - size.row };
 
   return (
     <ReorderableSongList
-      header={header}
+      {...top}
       empty={
         <Text variant="detail" color="textSoft" style={styles.hint}>
           What you play or add lines up here.
