@@ -31,6 +31,7 @@ export const compileDriver = () =>
     kotlinSources: [
       `${KOTLIN}/Mixer.kt`,
       `${KOTLIN}/Banks.kt`,
+      `${KOTLIN}/Resampler.kt`,
       'test/phone-audio/native/Driver.kt',
     ],
     mainClass: DRIVER,
@@ -87,6 +88,10 @@ export function startJvmModule(folder) {
       const both = new Float32Array(new Uint8Array(Buffer.concat(rendered)).buffer);
       const channel = (side) => both.filter((_, at) => at % 2 === side);
       return { left: channel(0), right: channel(1) };
+    },
+    resample(sound) {
+      const answer = call('resample', Buffer.from(sound.buffer).toString('base64'));
+      return new Float32Array(new Uint8Array(Buffer.from(answer, 'base64')).buffer);
     },
     close: () => [calls.writing, answers.reading].forEach((end) => closeSync(end)),
   };

@@ -67,6 +67,7 @@ function phone() {
   const packs = { builtinVersion: '1', builtinUri: async () => uriOf('builtin.pack'), uriOf };
   let waitedMs = 0;
   return {
+    native,
     banks: inFolder('banks'),
     mixer: phoneMixer(phoneEngine(new ManualClock()), files, packs),
     grandPack: pack,
@@ -160,4 +161,19 @@ describe("beside Chromium's rendering of the same commands", () => {
     const [ours, theirs] = [await sound(3500), await inChromium(enqueue.mock.calls[0][0], 3500)];
     expect(levelOf(differenceOf(ours, theirs)) - levelOf(theirs)).toBeLessThan(-45);
   });
+});
+
+test("Android's step up to 48 kHz keeps a tone within 60 dB of pure, on its own side", () => {
+  const { native } = phone();
+  /** A tenth of a second, with the right side an octave below the left. */
+  const tone = (hz, rate, lateS = 0) =>
+    Float32Array.from({ length: rate / 5 }, (_, at) =>
+      Math.sin((2 - (at % 2)) * Math.PI * hz * ((at >> 1) / rate - lateS)),
+    );
+  for (const hz of [55, 443, 4186, 12_345]) {
+    const pure = tone(hz, 48_000, 8 / 44_100);
+    const errors = native.resample(tone(hz, 44_100)).map((value, at) => Math.abs(value - pure[at]));
+    expect(errors).toHaveLength(pure.length);
+    expect(Math.max(...errors.subarray(40))).toBeLessThan(0.001);
+  }
 });

@@ -3,6 +3,7 @@ package app.midipianoplayer.sampler
 import java.io.File
 import java.net.URI
 import java.nio.ByteBuffer
+import java.nio.ByteOrder
 import java.util.Base64
 
 /**
@@ -35,7 +36,17 @@ private fun answer(words: List<String>, banks: Banks): Any = when (words[0]) {
   "silence" -> Mixer.silence()
   "stopEngine" -> Mixer.reset()
   "render" -> render(words[1].toInt(), words[2].toInt())
+  "resample" -> resample(Base64.getDecoder().decode(words[1]))
   else -> error("Unknown call ${words[0]}")
+}
+
+private fun resample(bytes: ByteArray): ByteArray {
+  val sound = ByteBuffer.wrap(bytes).order(ByteOrder.nativeOrder()).asFloatBuffer()
+  val resampled = ByteArray(bytes.size / MIXER_STEP_FRAMES * OUTPUT_STEP_FRAMES)
+  val output = ByteBuffer.wrap(resampled).order(ByteOrder.nativeOrder()).asFloatBuffer()
+  val resampler = Resampler()
+  while (sound.hasRemaining()) output.put(resampler.step(sound))
+  return resampled
 }
 
 private fun render(blocks: Int, blockFrames: Int): ByteArray {
