@@ -1,7 +1,8 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import type { ReactElement, Ref } from 'react';
+import { useMemo, type ReactElement, type Ref } from 'react';
 import { Platform } from 'react-native';
 import { size } from '../theme';
+import { useNextTask } from './use-next-task';
 
 /** What a screen puts around the rows of a list. */
 export interface ListFrame {
@@ -12,7 +13,8 @@ export interface ListFrame {
   onScroll?: LegendListProps<unknown>['onScroll'];
 }
 
-type Props<T> = LegendListProps<T> & ListFrame & { ref?: Ref<LegendListRef> };
+type Props<T> = Extract<LegendListProps<T>, { data: unknown }> &
+  ListFrame & { ref?: Ref<LegendListRef> };
 
 // In a browser the list hands its styles, and props that it does not know, straight to the DOM.
 const FILL = {
@@ -26,11 +28,22 @@ const ON_SCREEN_KEYBOARD = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
 
+const MANY_NEW_ROWS = 1000;
+const SCREENFUL = 40;
+
+/** Drawing a screenful of rows and placing thousands more are each about a task's worth of work. */
+function useFirstRowsFirst<T>(data: readonly T[]): readonly T[] {
+  const placed = useNextTask(data.length, 0);
+  const limit = data.length - placed > MANY_NEW_ROWS ? placed + SCREENFUL : undefined;
+  return useMemo(() => (limit ? data.slice(0, limit) : data), [data, limit]);
+}
+
 /** A list of any length. Its rows are recycled, so they must keep no state of their own. */
-export function List<T>({ header, empty, ...props }: Props<T>) {
+export function List<T>({ data, header, empty, ...props }: Props<T>) {
   return (
     <LegendList
       recycleItems
+      data={useFirstRowsFirst(data)}
       drawDistance={2 * size.row}
       estimatedItemSize={size.row}
       {...ON_SCREEN_KEYBOARD}

@@ -1,8 +1,6 @@
-import { useIsFocused } from '@react-navigation/native';
 import { memo, useDeferredValue, useState } from 'react';
-import { useStore } from 'zustand';
 import type { SearchResults } from '../../library/library';
-import { useApp, useLibraryLoaded } from '../app-context';
+import { useLibraryLoaded } from '../app-context';
 import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { OfflineBanner } from '../components/OfflineBanner';
@@ -13,6 +11,7 @@ import { SongList, type Insert } from '../components/SongList';
 import { Text } from '../components/Text';
 import { formatCount, formatNumber, formatTitle } from '../format';
 import { useImportedSongItems } from '../library/use-imported-song-items';
+import { useSearch } from './use-search';
 
 /** While both groups have results, the first shows only so many, lest it bury the second. */
 const CATALOG_PREVIEW = 3;
@@ -28,13 +27,8 @@ export function SearchScreen() {
 }
 
 const Outcome = memo(function Outcome({ query }: { query: string }) {
-  const { library } = useApp();
   const loaded = useLibraryLoaded();
-  const focused = useIsFocused();
-  // Searches again when the library changes, but not while another tab is open.
-  useStore(library.changes, ({ revision }) => focused && revision);
-
-  const results = library.search(query);
+  const results = useSearch(query);
   if (!results) {
     return (
       <EmptyState

@@ -10,6 +10,7 @@ import { SearchField } from '../components/SearchField';
 import { SectionHeading } from '../components/SectionHeading';
 import { Text } from '../components/Text';
 import { formatCount, formatTitle } from '../format';
+import { useSearch } from '../search/use-search';
 import { size } from '../theme';
 
 interface Credit {
@@ -52,10 +53,9 @@ const keyOf = (songId: string) => songId;
 const renderPiece = ({ item }: { item: string }) => <PieceCredit songId={item} />;
 
 export function LicensesScreen() {
-  const { library } = useApp();
   const [query, setQuery] = useState('');
-  const genres = useLibrary(() => library.genres());
-  const found = useMemo(() => library.search(query)?.catalog, [library, query]);
+  const genres = useLibrary((library) => library.genres());
+  const found = useSearch(query)?.catalog;
   const songIds = useMemo(() => found ?? genres.flatMap((genre) => genre.songIds), [found, genres]);
   const header = (
     <>
