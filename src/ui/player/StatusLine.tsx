@@ -20,6 +20,9 @@ export interface StatusLineProps {
   onOpenOutput(): void;
 }
 
+/** Beside the close button. A longer status breaks before the output's name, and not inside it. */
+const LETTERS_A_LINE = 28;
+
 const LINK_ICONS = {
   none: Volume2,
   connecting: Piano,
@@ -73,7 +76,7 @@ export function StatusLine({ onClose, onOpenOutput }: StatusLineProps) {
         {!largeText && !onClose && <Icon icon={icon} color={color} size={size.smallIcon} />}
         <View style={styles.words}>
           <Text variant={largeText ? 'tab' : 'label'} color={color} style={centred}>
-            {words}
+            {centred && words.length > LETTERS_A_LINE ? words.replace(' on ', ' on\n') : words}
           </Text>
           {!!where && (
             <Text variant="tab" color={brass ? color : 'textSoft'} style={centred}>
