@@ -1,6 +1,7 @@
 import { openCatalog } from '../catalog/open-catalog';
 import { InstrumentLink } from '../instruments/instrument-link';
 import { openLibrary } from '../library/open-library';
+import { catalogIdOf } from '../library/song-id';
 import { follow } from '../runtime/state';
 import { openDeviceSound } from '../sampler/open-device-sound';
 import { openDatabase } from '../storage/open-database';
@@ -99,11 +100,17 @@ async function openPlayback(ports: Ports, areas: Areas, closers: Closer[]) {
     areas.track('play_started');
   }
 
+  /** With no cached catalog, a piece that is not known may yet turn up. */
+  function isGone(songId: string): boolean {
+    const canTell = !catalogIdOf(songId) || catalog.state.getState().entries.length > 0;
+    return canTell && !library.song(songId);
+  }
+
   await keepQueueSaved(conductor, database, clock, notices);
   follow(settings.state, 'evenOutLoudness', (evenedOut) => player.setLoudness({ evenedOut }));
   // A delete that was cut off may have left its song in the saved queue.
   follow(library.changes, 'loaded', (loaded) => {
-    if (loaded) removeFromQueue(conductor, ({ songId }) => !library.song(songId));
+    if (loaded) removeFromQueue(conductor, ({ songId }) => isGone(songId));
   });
   closers.push(
     connectRemoteControl(ports.mediaControls, playerControls, library),

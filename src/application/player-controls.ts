@@ -54,7 +54,9 @@ export function createPlayerControls(
     pause: () => player.pause(),
     toggle: () => (player.state.getState().wanted ? player.pause() : play(conductor, link)),
     stop: () => conductor.stop(),
-    seek: (positionMs) => player.seek(positionMs),
+    seek(positionMs) {
+      if (queue.current()) player.seek(positionMs);
+    },
     next() {
       conductor.next();
       link.takeUp();

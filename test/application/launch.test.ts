@@ -59,3 +59,13 @@ test('with no address for analytics, nothing is sent', async () => {
   await playingThreePieces();
   expect(fetch).not.toHaveBeenCalled();
 });
+
+test('the queue outlasts a launch with no cached catalog', async () => {
+  const device = await playingThreePieces();
+  await device.files.remove('catalog/index.jsonl');
+  device.backend.offline = true;
+  const app = await device.launch();
+  device.backend.offline = false;
+  await device.finish(app.catalog.refresh());
+  expect(device.queued()).toEqual(['C', 'D', 'E']);
+});
