@@ -13,6 +13,7 @@ import { Failure } from '../runtime/failure';
 import type { Connection, Destination, MidiPort } from './midi-port';
 
 const ATTEMPT_LIMIT_MS = 15_000;
+const PROMPT_LIMIT_MS = 60_000;
 /** A radio may still hold a release after a cable would have carried it. */
 const LINGER_MS = 1000;
 /** Time to hand the first notes to the system. */
@@ -81,15 +82,20 @@ export class Line {
   }
 
   private async dial(call: Call, destination: Destination): Promise<Connection> {
-    const cancelLimit = this.clock.after(ATTEMPT_LIMIT_MS, () => call.attempt.abort());
+    const giveUp = (): void => call.attempt.abort();
+    let cancelLimit = this.clock.after(ATTEMPT_LIMIT_MS, giveUp);
+    const onPrompt = (): void => {
+      cancelLimit();
+      cancelLimit = this.clock.after(PROMPT_LIMIT_MS, giveUp);
+    };
     const onDrop = (silentForMs: number): void => {
       call.dropped = true;
       // A port may notice the drop while the player is sending, which must finish first.
       queueMicrotask(() => call.onDrop?.(silentForMs));
     };
     call.connection = await this.midi
-      .connect(destination, { signal: call.attempt.signal, onDrop })
-      .finally(cancelLimit);
+      .connect(destination, { signal: call.attempt.signal, onDrop, onPrompt })
+      .finally(() => cancelLimit());
     return call.connection;
   }
 }
@@ -110,7 +116,7 @@ function openingRelease(channels: readonly number[]): Message[][] {
   ];
 }
 
-function outputOf(queue: TimedQueue): Output {
+export function outputOf(queue: TimedQueue): Output {
   return {
     leadMs: LEAD_MS,
     prepare: () => Promise.resolve(),

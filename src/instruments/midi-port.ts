@@ -32,6 +32,8 @@ export interface ConnectOptions {
   readonly signal: AbortSignal;
   /** Called at most once, and never after `close`, with how long ago the link was last alive. */
   onDrop(silentForMs: number): void;
+  /** The system has asked the listener to pick or pair, so the attempt needs more time. */
+  onPrompt?(): void;
 }
 
 /** The system's MIDI. It has at most one connection, or attempt at one, at a time. */

@@ -122,3 +122,16 @@ test('a piano that connects while MIDI is still opening at launch is not dialled
   await clock.advance(6000);
   expect(connect).toHaveBeenCalledTimes(1);
 });
+
+test('an attempt waits longer while the listener is asked to pair', async () => {
+  const rig = await dropped();
+  vi.spyOn(rig.instrument, 'connect').mockImplementationOnce((_, { signal, onPrompt }) => {
+    onPrompt();
+    return new Promise((_, reject) => (signal.onabort = reject));
+  });
+  rig.link.connect(PIANO).catch(() => undefined);
+  await rig.clock.advance(59_000);
+  expect(statusOf(rig)).toBe('connecting');
+  await rig.clock.advance(2000);
+  expect(statusOf(rig)).toBe('none');
+});
