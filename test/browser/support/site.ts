@@ -1,19 +1,23 @@
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
-import { createServer } from 'node:http';
+import { createServer, type IncomingMessage, type ServerResponse } from 'node:http';
+import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import sirv from 'sirv';
 import { backendHandler } from '../../../dev/backend';
-import { writeCatalog } from '../../../publish/catalog/write-catalog';
+import { writeCatalog, type CatalogPiece } from '../../../publish/catalog/write-catalog';
 import { buildWebApp } from '../../../publish/web-app';
+
+type Entry = 'web' | 'dev';
+type Intercept = (request: IncomingMessage, response: ServerResponse, pass: () => void) => void;
 
 const ROOT = path.join(__dirname, '../../..');
 /** Expo exports only into a folder inside the entry's own. */
-const appDir = (entry) => path.join(ROOT, entry, '.expo/test-build');
+const appDir = (entry: Entry) => path.join(ROOT, entry, '.expo/test-build');
 
-export const buildApp = (entry) =>
-  buildWebApp(entry, appDir(entry), {
+export const buildApp = (entry: Entry, dir = appDir(entry)) =>
+  buildWebApp(entry, dir, {
     EXPO_PUBLIC_BACKEND_URL: '',
     EXPO_PUBLIC_ANALYTICS_URL: '/analytics',
   });
@@ -22,15 +26,16 @@ export const buildApp = (entry) =>
  * A built entry ('web' or 'dev') and a backend that has `pieces`, on one loopback address.
  * `site.intercept`, if set, sees each request first, and calls its third argument to let it pass.
  */
-export async function startSite(entry, pieces) {
+export async function startSite(entry: Entry, pieces: CatalogPiece[], dir = appDir(entry)) {
   const catalogDir = await mkdtemp(path.join(tmpdir(), 'catalog-'));
   await writeCatalog(catalogDir, pieces);
-  const analytics = [];
+  const analytics: unknown[] = [];
   const backend = backendHandler({
     dirs: [catalogDir, path.join(ROOT, 'build/backend')],
     onAnalytics: (event) => analytics.push(event),
   });
-  const app = sirv(appDir(entry), { single: true });
+  // Nothing stays fresh in the HTTP cache, where it would hide a gap in the service worker's.
+  const app = sirv(dir, { single: true, etag: true, maxAge: 0 });
   const server = createServer((request, response) => {
     const pass = () => backend(request, response, () => app(request, response));
     if (site.intercept) site.intercept(request, response, pass);
@@ -38,9 +43,20 @@ export async function startSite(entry, pieces) {
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const site = {
-    url: `http://127.0.0.1:${server.address().port}`,
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}`,
     analytics,
-    intercept: undefined,
+    intercept: undefined as Intercept | undefined,
+    /** The next download of `piece` stops after `fraction` of it, until the result is called. */
+    holdDownload({ catalogId, midi }: CatalogPiece, fraction: number) {
+      const cut = Math.ceil(midi.length * fraction);
+      let held: ServerResponse;
+      site.intercept = (request, response, pass) => {
+        if (held || !request.url!.endsWith(`/${catalogId}.mid`)) return pass();
+        held = response.writeHead(200, { 'Content-Type': 'audio/midi' });
+        held.write(midi.subarray(0, cut));
+      };
+      return () => held.end(midi.subarray(cut));
+    },
     async close() {
       server.close().closeAllConnections();
       await rm(catalogDir, { recursive: true, force: true });

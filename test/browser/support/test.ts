@@ -1,37 +1,40 @@
 import { test as base, expect } from '@playwright/test';
-import { melody, midiFile } from '../../support/midi-file';
+import { AppPage } from './app-page';
+import { PIECES } from './music';
 import { startSite } from './site';
+import { VirtualPianoPanel } from './virtual-piano-panel';
 
-/** A minute of one bar, over and over, so that a test can tell from any key which piece plays. */
-const piece = (catalogId, title, composer, genre, bar) => ({
-  ...{ catalogId, title, composer, genre, license: 'Public Domain' },
-  midi: midiFile(melody(Array(30).fill(bar).join(' '))),
-});
-
-export const PIECES = [
-  piece('prelude', 'Prelude in C', 'J. S. Bach', 'Baroque', 'C3 E3 G3 E3'),
-  piece('sarabande', 'Sarabande in D minor', 'G. F. Handel', 'Baroque', 'D4 F4 A4 F4'),
-  piece('nocturne', 'Nocturne in E minor', 'F. Chopin', 'Romantic', 'E5 G5 B5 G5'),
-];
+export const PHONE = { width: 412, height: 915 };
+export const TABLET_PORTRAIT = { width: 820, height: 1180 };
+export const TABLET_LANDSCAPE = { width: 1366, height: 1024 };
 
 /**
- * Each test gets a site of its own, and fails if the page throws. `test.use({ entry: 'dev' })`
- * swaps the production app for the one with the virtual piano.
+ * Each test gets a site of its own, and fails if a page throws. `test.use({ entry: 'dev' })` swaps
+ * the production app for the one with the virtual piano.
  */
 export const test = base.extend({
   entry: ['web', { option: true }],
-  site: async ({ entry }, provide) => {
-    const site = await startSite(entry, PIECES);
+  catalog: [{ pieces: PIECES }, { option: true }],
+  site: async ({ entry, catalog }, provide) => {
+    const site = await startSite(entry, catalog.pieces);
     await provide(site);
     await site.close();
   },
   baseURL: ({ site }, provide) => provide(site.url),
-  page: async ({ page }, provide) => {
+  context: async ({ context }, provide) => {
     const errors = [];
-    page.on('pageerror', (error) => errors.push(error));
-    await provide(page);
+    context.on('weberror', (thrown) => errors.push(thrown.error()));
+    await provide(context);
     expect(errors).toEqual([]);
   },
+  app: ({ page }, provide) => provide(new AppPage(page)),
+  piano: ({ page }, provide) => provide(new VirtualPianoPanel(page)),
+  /** The server hangs up as well, as `setOffline` need not reach a service worker. */
+  setAirplaneMode: ({ context, site }, provide) =>
+    provide((on) => {
+      site.intercept = on ? (request) => request.socket.destroy() : undefined;
+      return context.setOffline(on);
+    }),
 });
 
-export { expect };
+export { expect, PIECES };
