@@ -1,7 +1,7 @@
 import which from 'which';
 
 /** The path of the first of these programs that is on PATH. Tests install nothing. */
-export function systemTool(...names) {
+export function systemTool(...names: string[]) {
   for (const name of names) {
     const found = which.sync(name, { nothrow: true });
     if (found) return found;

@@ -1,4 +1,5 @@
-import { build } from 'esbuild';
+import type { Page } from '@playwright/test';
+import { build, type BuildOptions } from 'esbuild';
 
 /** No server listens here: Playwright answers. Browsers count localhost as a secure origin. */
 export const BLANK_ORIGIN = 'http://localhost:4599';
@@ -7,7 +8,7 @@ export const BLANK_ORIGIN = 'http://localhost:4599';
  * Opens a blank page and loads the TypeScript module at `entry` in it. Its exports are then
  * `globalThis.subject` in `page.evaluate`. `options` go to esbuild.
  */
-export async function loadInPage(page, entry, options = {}) {
+export async function loadInPage(page: Page, entry: string, options: BuildOptions = {}) {
   const { outputFiles } = await build({
     entryPoints: [entry],
     bundle: true,
@@ -21,5 +22,5 @@ export async function loadInPage(page, entry, options = {}) {
     route.fulfill({ contentType: 'text/html', body: '<!doctype html><title>Blank</title><body>' }),
   );
   await page.goto(BLANK_ORIGIN);
-  await page.addScriptTag({ content: outputFiles[0].text });
+  await page.addScriptTag({ content: outputFiles![0]!.text });
 }
