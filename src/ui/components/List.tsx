@@ -13,8 +13,7 @@ export interface ListFrame {
   onScroll?: LegendListProps<unknown>['onScroll'];
 }
 
-type Props<T> = Extract<LegendListProps<T>, { data: unknown }> &
-  ListFrame & { ref?: Ref<LegendListRef> };
+type Props<T> = LegendListProps<T> & ListFrame & { data: readonly T[]; ref?: Ref<LegendListRef> };
 
 // In a browser the list hands its styles, and props that it does not know, straight to the DOM.
 const FILL = {

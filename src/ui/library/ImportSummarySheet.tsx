@@ -15,6 +15,11 @@ import { Text } from '../components/Text';
 import { formatCount, formatNumber } from '../format';
 import { size, space, type ColorName } from '../theme';
 
+const RESTORED = [
+  { key: 'playlists', noun: 'playlist' },
+  { key: 'favorites', noun: 'favorite' },
+  { key: 'instruments', noun: 'instrument' },
+] as const;
 const NAMES_AT_FIRST = 3;
 const NAMES_PER_STEP = 100;
 
@@ -23,18 +28,23 @@ export function ImportSummarySheet({ summary }: { summary: ImportSummary }) {
   const { dismissSummary } = useApp().files;
   const reasons = [...new Set(refused.map(({ reason }) => reason))];
   return (
-    <Sheet title={cancelled ? 'Import cancelled' : 'Import finished'} onDismiss={dismissSummary}>
+    <Sheet
+      title={`${restored ? 'Restore' : 'Import'} ${cancelled ? 'cancelled' : 'finished'}`}
+      onDismiss={dismissSummary}
+    >
       <SheetBody>
         <Outcome icon={CircleCheck} color={imported.length > 0 ? 'connected' : 'textSoft'}>
           {formatCount(imported.length, 'song')} imported
         </Outcome>
-        {restored && (
-          <Outcome icon={ArchiveRestore} color="connected">
-            {formatCount(restored.playlists, 'playlist')},{' '}
-            {formatCount(restored.favorites, 'favorite')} and{' '}
-            {formatCount(restored.instruments, 'instrument')} restored
-          </Outcome>
-        )}
+        {restored &&
+          RESTORED.map(
+            ({ key, noun }) =>
+              restored[key] > 0 && (
+                <Outcome key={key} icon={ArchiveRestore} color="connected">
+                  {formatCount(restored[key], noun)} restored
+                </Outcome>
+              ),
+          )}
         {alreadyThere > 0 && (
           <Outcome icon={Copy} color="textSoft">
             {formatNumber(alreadyThere)} already in My MIDI
