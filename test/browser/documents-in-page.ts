@@ -1,0 +1,2 @@
+export { browserDocuments } from '../../src/platform/browser/documents';
+export { documentsContract } from '../contracts/documents';
