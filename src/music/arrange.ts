@@ -26,10 +26,24 @@ export function arrange(
   profile: InstrumentProfile,
   adjustments: SongAdjustments,
 ): Arrangement {
+  const steps = arrangeInSteps(score, profile, adjustments);
+  for (;;) {
+    const step = steps.next();
+    if (step.done) return step.value;
+  }
+}
+
+/** Yields after each pass over the piece, so that the caller can let music play on between them. */
+export function* arrangeInSteps(
+  score: Score,
+  profile: InstrumentProfile,
+  adjustments: SongAdjustments,
+): Generator<void, Arrangement> {
   const { events, notes, channels, controlsAt } =
     profile.kind === 'general-midi'
       ? asWritten(score, castParts(score, adjustments.mutedParts), adjustments.transpose)
-      : forPiano(score, profile, adjustments);
+      : yield* forPiano(score, profile, adjustments);
+  yield;
   const durationMs = Math.max(score.durationMs, events.timesMs[events.timesMs.length - 1] ?? 0);
   return {
     ...events,
@@ -42,28 +56,36 @@ export function arrange(
   };
 }
 
-function forPiano(
+function* forPiano(
   score: Score,
   profile: InstrumentProfile,
   { tempoPct, transpose, mutedParts }: SongAdjustments,
-): Rendition {
+): Generator<void, Rendition> {
   // An instrument's limits are in real time, and an arrangement is in the file's.
   const pace = tempoPct / 100;
   const channel = profile.channel - 1;
   const cast = castParts(score, mutedParts);
 
   const { notes, pedalMoves } = pairNotes(score, cast);
+  yield;
   fitToRange(notes, transpose, profile);
   shareKeys(notes, SHORTEST_NOTE_MS * pace);
+  yield;
   if (hasMechanism(profile.kind)) {
     limitHolds(notes, profile.longestHoldMs * pace);
     leaveRepeatGaps(notes, profile.repeatGapMs * pace);
     limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * pace);
   }
+  yield;
   const keys = keyEvents(notes, channel);
+  yield;
 
   const lanes = dropPedalTwins(pedalMoves, cast, score.durationMs);
   const pedals = mergePedals(lanes, { channel, kind: profile.pedal, endMs: score.durationMs });
-  const events = interleave(keys, thinPedals(pedals, keys.timesMs, pace));
+  yield;
+  const thinned = thinPedals(pedals, keys.timesMs, pace);
+  yield;
+  const events = interleave(keys, thinned);
+  yield;
   return { events, notes, channels: [channel], controlsAt: indexControls(events.messages) };
 }

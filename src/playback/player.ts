@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import { arrange } from '../music/arrange';
-import { indexAt, type SongAdjustments } from '../music/arrangement';
+import { indexAt, type Arrangement, type SongAdjustments } from '../music/arrangement';
 import { CABLE_MS_PER_MESSAGE, type Message } from '../music/message';
 import { DEVICE_SOUND_PROFILE } from '../music/profile';
 import type { Score } from '../music/score';
@@ -10,6 +10,7 @@ import type { State } from '../runtime/state';
 import { Feed } from './feed';
 import { releaseOf } from './note-ledger';
 import { LONGEST_STALL_MS, type Output } from './output';
+import { arrangeBetweenNotes, isLong } from './rearrange';
 import {
   openingMs,
   renditionOf,
@@ -60,6 +61,7 @@ export class Player {
   /** The run that Pause ended. It may turn out to have been playing into a dead link. */
   private pausedFeed?: Feed;
   private cancelWake?: Cancel;
+  private cancelArranging?: Cancel;
   /** Raised to void a preparation that is still under way. */
   private turn = 0;
 
@@ -83,13 +85,21 @@ export class Player {
 
   /** Falls silent and waits, at `positionMs`, for `load`. */
   unload(positionMs = 0): void {
+    this.cancelArranging?.();
     this.restart({ piece: undefined, underway: false, positionMs });
   }
 
   load(score: Score, adjustments: SongAdjustments): void {
-    const arrangement = arrange(score, this.profile, adjustments);
-    this.store.setState({ piece: { score, adjustments, arrangement } });
-    this.refresh();
+    this.cancelArranging?.();
+    const { piece, sounding } = this.store.getState();
+    const take = (arrangement: Arrangement): void => {
+      this.store.setState({ piece: { score, adjustments, arrangement } });
+      this.refresh();
+    };
+    const playsOnMeanwhile = sounding && piece?.score === score && isLong(score);
+    if (!playsOnMeanwhile) return take(arrange(score, this.profile, adjustments));
+    this.cancelArranging = arrangeBetweenNotes(this.clock, take, score, this.profile, adjustments);
+    take(piece.arrangement);
   }
 
   play(): void {
