@@ -1,8 +1,9 @@
 import pLimit from 'p-limit';
+import { groupBy } from '../../src/runtime/grouping';
 import { openArchive, type ArchiveOptions } from './archive';
 import { isSameMusic } from './likeness';
 import { listComposers, listPieces } from './mutopia';
-import { groupsOf, programmeOf } from './programme';
+import { programmeOf } from './programme';
 import { readPiece, type ArchivePiece, type LeftOut } from './read-piece';
 import { writeCatalog, type CatalogPiece, type Published } from './write-catalog';
 
@@ -47,15 +48,16 @@ export async function buildCatalog(options: BuildOptions): Promise<Build> {
 
   const leftOut = readings.flatMap((reading) => reading.leftOut);
   const faults = leftOut.filter(({ reason }) => FAULTS.includes(reason));
-  if (faults.length > Math.max(MOST_FAULTS, MOST_FAULTY_FRACTION * listed.length)) {
+  const wanted = listed.length - leftOut.filter(({ reason }) => reason === 'not-for-piano').length;
+  if (faults.length > Math.max(MOST_FAULTS, MOST_FAULTY_FRACTION * wanted)) {
     throw new Error(
-      `${faults.length} of ${listed.length} pieces have missing or damaged files, such as ${faults[0]!.leftOut}.`,
+      `${faults.length} of ${wanted} pieces have missing or damaged files, such as ${faults[0]!.leftOut}.`,
     );
   }
 
   const catalog: CatalogPiece[] = [];
   const pieces = readings.flatMap((reading) => reading.piece ?? []);
-  for (const [code, byComposer] of groupsOf(pieces, (piece) => piece.composer)) {
+  for (const [code, byComposer] of groupBy(pieces, (piece) => piece.composer)) {
     const distinct: ArchivePiece[] = [];
     for (const piece of byComposer) {
       // The older piece stays, so that a new edition never takes a published id away.

@@ -1,10 +1,10 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { SingleBar } from 'cli-progress';
+import { groupBy } from '../../src/runtime/grouping';
 import { runCommand } from '../command';
 import { buildCatalog, type Build } from './build-catalog';
 import { MUTOPIA_SITE } from './mutopia';
-import { groupsOf } from './programme';
 import { REASONS } from './read-piece';
 
 const BUILD_DIR = path.resolve(__dirname, '../../build');
@@ -16,7 +16,7 @@ const USAGE = `Usage: npm run catalog -- [--from DIR_OR_URL] [--out DIR]
 const asTyped = (folder: string): string => path.resolve(process.env.INIT_CWD ?? '.', folder);
 
 function report({ entries, leftOut, added, changed, removed }: Build, out: string): void {
-  const byGenre = [...groupsOf(entries, (entry) => entry.genre)];
+  const byGenre = [...groupBy(entries, (entry) => entry.genre)];
   const genres = Object.fromEntries(byGenre.map(([genre, { length }]) => [genre, length]));
   for (const line of leftOut) console.log(JSON.stringify(line));
   console.log(JSON.stringify({ entries: entries.length, added, changed, removed, genres }));
@@ -24,7 +24,7 @@ function report({ entries, leftOut, added, changed, removed }: Build, out: strin
   console.error(
     `${added} added, ${changed} changed, ${removed} removed, ${leftOut.length} left out`,
   );
-  for (const [reason, { length }] of groupsOf(leftOut, (line) => REASONS[line.reason])) {
+  for (const [reason, { length }] of groupBy(leftOut, (line) => REASONS[line.reason])) {
     console.error(`${String(length).padStart(6)}  ${reason}`);
   }
 }

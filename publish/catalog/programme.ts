@@ -1,8 +1,10 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { sortKey } from '../../src/catalog/order';
+import { groupBy } from '../../src/runtime/grouping';
 import { COMPOSER_NAMES, CORRECTIONS, SETS } from './corrections';
 import { attributionOf } from './credit';
+import { hymnTitle } from './hymns';
 import { labelsOf } from './movements';
 import { MUTOPIA_SITE, type Composer } from './mutopia';
 import type { ArchivePiece, Movement } from './read-piece';
@@ -14,16 +16,6 @@ interface Item {
   readonly piece: ArchivePiece;
   readonly movement: Movement;
   readonly title: Title;
-}
-
-export function groupsOf<Value>(values: readonly Value[], keyOf: (value: Value) => string) {
-  const groups = new Map<string, Value[]>();
-  for (const value of values) {
-    const key = keyOf(value);
-    if (!groups.has(key)) groups.set(key, []);
-    groups.get(key)!.push(value);
-  }
-  return groups;
 }
 
 /** One for each of the piece's movements. */
@@ -39,7 +31,8 @@ function titlesOf(piece: ArchivePiece): Title[] {
       number: Number(base.match(/\d+/g)?.at(-1)),
       name: title.work,
     };
-    return [set ? { work: set, opus: title.opus, part } : title];
+    if (set) return [{ work: set, opus: title.opus, part }];
+    return [{ ...title, work: hymnTitle(piece.composer, title.work) }];
   }
   const given = correction?.movements?.split('; ');
   return labelsOf(piece.movements).map((label, index) => {
@@ -58,8 +51,8 @@ function distinctTitles(items: readonly Item[]): Map<Item, string> {
   const titles = new Map<Item, string>();
   const scoringOf = ({ piece }: Item): string =>
     piece.for.toLowerCase().replace(/voice \([satb]+\)/, 'voices');
-  for (const namesakes of groupsOf(items, (item) => sortKey(printTitle(item.title))).values()) {
-    const scorings = groupsOf(namesakes, scoringOf);
+  for (const namesakes of groupBy(items, (item) => sortKey(printTitle(item.title))).values()) {
+    const scorings = groupBy(namesakes, scoringOf);
     for (const [scoring, versions] of scorings) {
       versions.forEach((item, index) => {
         const notes = [scorings.size > 1 && `for ${scoring}`, index > 0 && `version ${index + 1}`];
@@ -75,7 +68,7 @@ function distinctTitles(items: readonly Item[]): Map<Item, string> {
 function placesInWorks(items: readonly Item[]): Map<Item, { workId: string; movement: number }> {
   const places = new Map<Item, { workId: string; movement: number }>();
   const movements = items.filter((item) => item.title.part?.isMovement);
-  for (const work of groupsOf(movements, ({ title }) => `${title.work} ${title.opus}`).values()) {
+  for (const work of groupBy(movements, ({ title }) => `${title.work} ${title.opus}`).values()) {
     if (work.length < 2) continue;
     const workId = `mutopia-${work[0]!.piece.number}`;
     const keyOf = ({ title }: Item): string => sortKey(printTitle(title));
@@ -87,7 +80,9 @@ function placesInWorks(items: readonly Item[]): Map<Item, { workId: string; move
 
 /** From the piece's number and the file's name, which outlast changes to its title and music. */
 function catalogIdOf({ piece, movement }: Item): string {
-  if (!piece.isZip) return `mutopia-${piece.number}`;
+  // A piece that gains a movement goes from `x.mid` to `x-mids.zip`, which holds `x` and `x-1`.
+  if (movement.name === piece.midFile.replace(/(-mids)?\.zip$|\.midi?$/i, ''))
+    return `mutopia-${piece.number}`;
   const member = /^[\w-]{1,100}$/.test(movement.name)
     ? movement.name.toLowerCase()
     : createHash('sha256').update(movement.name).digest('hex').slice(0, 10);

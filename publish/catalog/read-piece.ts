@@ -32,7 +32,6 @@ export interface Movement extends Candidate {
 
 export interface ArchivePiece extends Listed, Description {
   readonly license: License;
-  readonly isZip: boolean;
   /** In playing order. */
   readonly movements: readonly Movement[];
 }
@@ -86,7 +85,7 @@ export async function readPiece(archive: Archive, listed: Listed): Promise<Readi
   const movements = movementsAmong(playable);
   const has = (list: readonly MidiFile[], file: MidiFile): boolean =>
     list.some((other) => other.name === file.name);
-  const piece = { ...listed, ...description, license, isZip, movements };
+  const piece = { ...listed, ...description, license, movements };
   return {
     piece: movements.length > 0 ? piece : undefined,
     leftOut: files

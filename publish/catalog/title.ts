@@ -25,7 +25,7 @@ const WORK_AND_PART = /^(.+?)(?:(?:: | - )(?![^(]*\))(.*))?$/;
 const CATALOG_NUMBER =
   /(?:^|[,:]? (?:- )?)((?:Op\.|BWV(?: Anh\.)?|HWV|WoO|Anh\.|[KDS]\.) \d+[a-z]?(?:\/\d+[a-z]?| \(\d+[a-z]\))?(?: No\. \d+)?)/;
 /** "Étude, Op. 10 No. 2 in A minor" sorts by its number; "Étude in A minor, Op. 10 No. 2" not. */
-const BEFORE_ITS_NUMBER = /(?<=^\D+)( in \S+ m(?:aj|in)or| “.+”)(, Op\. \d+ No\. \d+)/;
+const BEFORE_ITS_NUMBER = /(?<=^\D+)((?: in \S+ m(?:aj|in)or| “[^”]+”)+)(, Op\. \d+ No\. \d+)/;
 /** In each book of the Well-Tempered Clavier, every key comes in major and then in minor. */
 const TONICS = 'C C-sharp D E-flat E F F-sharp G A-flat A B-flat B'.split(' ');
 

@@ -1,8 +1,8 @@
 import type { Clock } from '../runtime/clock';
 import { asFailure, Failure } from '../runtime/failure';
+import { inSlices } from '../runtime/pacer';
 import { BACKEND_PATH, INDEX_PATH } from './backend-path';
 import { cancelled, type CatalogClient, type IndexReply, type Transfer } from './catalog-client';
-import { inSlices } from './in-slices';
 import { JsonReader } from './json-reader';
 import { soundPackListingSchema } from './schemas';
 

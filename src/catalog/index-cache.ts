@@ -1,7 +1,8 @@
 import type { Clock } from '../runtime/clock';
+import { jsonLine, linesOf } from '../runtime/lines';
+import { inSlices } from '../runtime/pacer';
 import type { FileStore } from '../storage/file-store';
 import type { CatalogEntry } from './catalog';
-import { inSlices } from './in-slices';
 
 /**
  * A line of `Heading`, then a line for each page of entries. They were checked and sorted before
@@ -10,7 +11,6 @@ import { inSlices } from './in-slices';
 const CACHE_PATH = 'catalog/index.jsonl';
 const FORMAT = 1;
 const ENTRIES_A_PAGE = 100;
-const NEWLINE = 10;
 
 interface Heading {
   readonly format: number;
@@ -23,22 +23,13 @@ export interface CachedIndex {
   readonly etag?: string;
 }
 
-function* linesOf(bytes: Uint8Array): Iterable<Uint8Array> {
-  let start = 0;
-  for (let end = bytes.indexOf(NEWLINE); end >= 0; end = bytes.indexOf(NEWLINE, start)) {
-    yield bytes.subarray(start, end);
-    start = end + 1;
-  }
-}
-
 /** Undefined if there is none or it is damaged; the backend then sends the whole index again. */
 export async function loadIndex(files: FileStore, clock: Clock): Promise<CachedIndex | undefined> {
   try {
     const bytes = await files.read(CACHE_PATH);
     if (!bytes) return undefined;
-    const decoder = new TextDecoder();
     const lines: unknown[] = [];
-    await inSlices(clock, linesOf(bytes), (line) => lines.push(JSON.parse(decoder.decode(line))));
+    await inSlices(clock, linesOf(bytes), (line) => lines.push(JSON.parse(line)));
     const [{ format, entryCount, etag }, ...pages] = lines as [Heading, ...CatalogEntry[][]];
     const entries = pages.flat();
     return format === FORMAT && entries.length === entryCount ? { entries, etag } : undefined;
@@ -53,11 +44,8 @@ export async function saveIndex(files: FileStore, clock: Clock, index: CachedInd
   const pages = Array.from({ length: Math.ceil(entries.length / ENTRIES_A_PAGE) }, (_, page) =>
     entries.slice(page * ENTRIES_A_PAGE, (page + 1) * ENTRIES_A_PAGE),
   );
-  const encoder = new TextEncoder();
   const lines: Uint8Array[] = [];
-  await inSlices(clock, [heading, ...pages], (line) =>
-    lines.push(encoder.encode(`${JSON.stringify(line)}\n`)),
-  );
+  await inSlices(clock, [heading, ...pages], (line) => lines.push(jsonLine(line)));
   const bytes = new Uint8Array(lines.reduce((sizeBytes, line) => sizeBytes + line.length, 0));
   let offset = 0;
   for (const line of lines) {

@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import type { Cancel, Clock } from '../runtime/clock';
 import { coalesce } from '../runtime/coalesce';
 import { Failure, type FailureReason } from '../runtime/failure';
+import type { Sha256 } from '../storage/database';
 import type { FileStore } from '../storage/file-store';
 import type { Catalog, CatalogEntry, CatalogState, DownloadedPiece } from './catalog';
 import { cancelled, type CatalogClient, type Transfer } from './catalog-client';
@@ -16,7 +17,7 @@ const SLOWEST_RETRY_MS = 60_000;
 export interface CatalogPorts {
   readonly catalogClient: CatalogClient;
   readonly files: FileStore;
-  readonly sha256: (bytes: Uint8Array) => Promise<string>;
+  readonly sha256: Sha256;
   readonly clock: Clock;
 }
 
@@ -112,17 +113,21 @@ export async function openCatalog(ports: CatalogPorts): Promise<Catalog> {
     return { entry, bytes, sha256: hash };
   }
 
+  async function catchUp(transfer?: Transfer): Promise<void> {
+    await unlessCancelled(refresh(), transfer?.signal);
+    if (state.getState().backend === 'offline') throw new Failure('offline');
+  }
+
   async function download(catalogId: string, transfer?: Transfer): Promise<DownloadedPiece> {
     await restored;
-    if (!entryOf(catalogId)) await unlessCancelled(refresh(), transfer?.signal);
+    if (!entryOf(catalogId)) await catchUp(transfer);
     try {
       return await fetchPiece(catalogId, transfer);
     } catch (error) {
       if (!failedAs('download-damaged', error)) throw error;
     }
     // The piece may have been published anew, with another size and hash.
-    await unlessCancelled(refresh(), transfer?.signal);
-    if (state.getState().backend === 'offline') throw new Failure('offline');
+    await catchUp(transfer);
     return fetchPiece(catalogId, transfer);
   }
 

@@ -1,3 +1,5 @@
+import { ascending } from '../runtime/grouping';
+
 const BEYOND_ASCII = /[^ -~]/;
 const ACCENTS = /[\u0300-\u036f]/g;
 /** Letters that Unicode does not take apart into a plain letter and an accent. */
@@ -72,7 +74,7 @@ export class CatalogOrder<Piece extends Named> {
 
   sorted(): Piece[] {
     // The published index is in order already, and a sort is the one step that cannot pause.
-    if (!this.inOrder) this.rows.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0));
+    if (!this.inOrder) this.rows.sort((a, b) => ascending(a.key, b.key));
     return this.rows.map((row) => row.piece);
   }
 }

@@ -1,7 +1,7 @@
 import type { Clock } from '../runtime/clock';
 import { Failure } from '../runtime/failure';
+import { inSlices } from '../runtime/pacer';
 import type { CatalogEntry } from './catalog';
-import { inSlices } from './in-slices';
 import { CatalogOrder } from './order';
 import { entrySchema } from './schemas';
 

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
+import { MAX_FILE_BYTES } from '../music/read-score';
 import { BACKEND_PATH } from './backend-path';
 
-const MEGABYTE = 1024 * 1024;
+const MAX_PACK_BYTES = 200 * 1024 * 1024;
 
 const text = z.string().check(z.trim(), z.minLength(1), z.maxLength(1000));
 const count = z.int().check(z.nonnegative());
@@ -20,7 +21,7 @@ export const entrySchema = z.object({
   genre: text,
   durationMs: count,
   fileUrl: z.string().check(z.maxLength(1000), z.regex(BACKEND_PATH)),
-  sizeBytes: sizeUpTo(5 * MEGABYTE),
+  sizeBytes: sizeUpTo(MAX_FILE_BYTES),
   license: text,
   version: count,
   sha256: z.optional(sha256),
@@ -34,7 +35,7 @@ export const entrySchema = z.object({
 
 export const soundPackListingSchema = z.object({
   version: count,
-  sizeBytes: sizeUpTo(200 * MEGABYTE),
+  sizeBytes: sizeUpTo(MAX_PACK_BYTES),
   decodedBytes: count,
   sha256,
 });

@@ -1,10 +1,11 @@
 import { artworkOf } from '../music/artwork';
+import { stemOf } from '../music/title';
+import type { Pace } from '../runtime/pacer';
 import type { Sha256 } from '../storage/database';
 import { IMPORTS_FOLDER } from '../storage/file-store';
 import type { Song } from '../storage/records';
 import { examineFile } from './examine-file';
 import type { IncomingFile } from './importer';
-import type { Pace } from '../runtime/pacer';
 import { importedSongId } from './song-id';
 
 /** A file that is fit to import, with the record that it would get. */
@@ -28,10 +29,7 @@ export async function arrivalOf(
 ): Promise<Arrival> {
   const { bytes, score, title } = await examineFile(file, pace);
   await pace();
-  const fileName = file.name
-    .replace(/\.\w+$/, '')
-    .trim()
-    .normalize('NFC');
+  const fileName = stemOf(file.name);
   const song = importedSong({
     title,
     // A track's name can say far less: "SOLOM02" for "Bach-Prelude-bwv_866.mid".

@@ -1,4 +1,3 @@
-import { strFromU8 } from 'fflate';
 import * as z from 'zod/mini';
 import { entrySchema } from '../catalog/schemas';
 import { ADJUSTMENT_LIMITS } from '../music/arrangement';
@@ -11,11 +10,12 @@ import {
 } from '../music/profile';
 import { STARTING_POINTS } from '../music/starting-points';
 import { Failure } from '../runtime/failure';
+import { jsonLine, linesOf } from '../runtime/lines';
+import type { Pace } from '../runtime/pacer';
 import type { Favorite, OutputDevice, Playlist, SavedAdjustments, Song } from '../storage/records';
 import { importedSong } from './arrival';
 import type { IncomingFile } from './importer';
 import { playlistName } from './names';
-import type { Pace } from '../runtime/pacer';
 import { catalogSongId } from './song-id';
 
 /** The first file of a backup. One JSON record a line, so it is written and read in small steps. */
@@ -23,7 +23,6 @@ export const MANIFEST_NAME = 'midi-piano-player-backup.jsonl';
 const VERSION = 1;
 /** Enough for half a million songs. */
 const MAX_MANIFEST_BYTES = 256 * 1024 * 1024;
-const NEWLINE = 10;
 
 export interface Manifest {
   readonly imports: Song[];
@@ -129,18 +128,10 @@ const KINDS = Object.keys(RECORDS) as (keyof Manifest)[];
 const heading = z.object({ backupVersion: z.int() });
 const line = z.tuple([z.enum(KINDS), z.unknown()]);
 
-export function* manifestLines(manifest: Manifest): Generator<string> {
-  yield `${JSON.stringify({ backupVersion: VERSION })}\n`;
+export function* manifestLines(manifest: Manifest): Generator<Uint8Array> {
+  yield jsonLine({ backupVersion: VERSION });
   for (const kind of KINDS) {
-    for (const record of manifest[kind]) yield `${JSON.stringify([kind, record])}\n`;
-  }
-}
-
-function* linesOf(bytes: Uint8Array): Generator<string> {
-  for (let start = 0; start < bytes.length;) {
-    const end = bytes.indexOf(NEWLINE, start) + 1 || bytes.length;
-    yield strFromU8(bytes.subarray(start, end)).trim();
-    start = end;
+    for (const record of manifest[kind]) yield jsonLine([kind, record]);
   }
 }
 

@@ -46,12 +46,11 @@ export async function manifestOf(library: BackedUp): Promise<Manifest> {
 }
 
 /**
- * Merges in the rest of a backup once its files are in. It only ever adds, songs before the lists
+ * Merges in the rest of a backup once its imports are in. It only ever adds, songs before the lists
  * that name them, so a restore that was cut off can simply be run again.
  */
 export async function restore(library: BackedUp, manifest: Manifest): Promise<Restored> {
   const { database, songs } = library;
-  await library.imports.addWithoutFiles(manifest.imports);
   await library.saved.add(manifest.pieces);
   await library.inTurn(async () => {
     const adjusted = new Set((await database.adjustments.all()).map(({ id }) => id));

@@ -1,7 +1,7 @@
 import type { CatalogEntry } from '../catalog/catalog';
 import { CatalogOrder, sortKey } from '../catalog/order';
+import { ascending, groupBy } from '../runtime/grouping';
 import type { Song } from '../storage/records';
-import { ascending, groupBy } from './grouping';
 import type { Genre, Library } from './library';
 import type { SavedSongs, SongChange } from './saved-songs';
 import { catalogSongId } from './song-id';

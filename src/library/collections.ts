@@ -1,10 +1,10 @@
 import { MAX_FILE_BYTES } from '../music/read-score';
 import { asFailure, Failure, type FailureReason } from '../runtime/failure';
+import { groupBy } from '../runtime/grouping';
+import type { Pace } from '../runtime/pacer';
 import { MANIFEST_NAME } from './backup-manifest';
 import { claimedType } from './file-types';
-import { groupBy } from './grouping';
 import type { IncomingFile } from './importer';
-import type { Pace } from '../runtime/pacer';
 import { ZipReader, type ZipEntry } from './zip-reader';
 
 // The wording of `zip-too-large` and `zip-too-many` states these.
@@ -12,8 +12,6 @@ export const MAX_ZIP_BYTES = 1024 ** 3;
 export const MAX_ZIP_FILES = 50_000;
 /** Room for the folders, and for the shadow that macOS adds to each file and folder. */
 const MAX_ZIP_ENTRIES = 4 * MAX_ZIP_FILES;
-/** Far beyond what any file system allows. */
-const MAX_PATH_LENGTH = 4096;
 
 /** The files worth trying from one zip or dropped folder, or those that came singly. */
 export type Collection = readonly IncomingFile[];
@@ -31,7 +29,6 @@ function isWorthTrying(file: IncomingFile): boolean {
 }
 
 function fileOf(zip: ZipReader, entry: ZipEntry): IncomingFile {
-  if (entry.path.length > MAX_PATH_LENGTH) throw new Failure('zip-damaged');
   // Some Windows tools write backslashes.
   const steps = entry.path.split(entry.fromUnix ? '/' : /[\\/]/);
   return {

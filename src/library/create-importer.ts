@@ -1,11 +1,11 @@
 import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../runtime/clock';
+import { pacer } from '../runtime/pacer';
 import type { Sha256 } from '../storage/database';
 import type { BackedUp } from './backup';
 import { ImportJob } from './import-job';
 import type { Importer, ImportSummary, IncomingFile } from './importer';
-import { pacer } from '../runtime/pacer';
 
 /** Each report redraws the screen, which costs more than importing a small file. */
 const REPORT_EVERY_MS = 100;

@@ -2,10 +2,10 @@ import { MAX_FILE_BYTES, readScoreInSteps } from '../music/read-score';
 import type { Score } from '../music/score';
 import { titleOf } from '../music/title';
 import { asFailure, Failure } from '../runtime/failure';
+import type { Pace } from '../runtime/pacer';
 import { claimedType } from './file-types';
 import type { IncomingFile } from './importer';
 import { LONGEST_TITLE } from './names';
-import type { Pace } from '../runtime/pacer';
 
 export interface ExaminedFile {
   readonly bytes: Uint8Array;
@@ -28,6 +28,6 @@ export async function examineFile(file: IncomingFile, pace?: Pace): Promise<Exam
   if (file.sizeBytes > MAX_FILE_BYTES) throw new Failure('file-too-large');
   const bytes = await contentOf(file);
   const score = await readScoreInSteps(bytes, () => pace?.());
-  const title = [...titleOf(score, file.name.trim())].slice(0, LONGEST_TITLE).join('').trim();
+  const title = [...titleOf(score, file.name)].slice(0, LONGEST_TITLE).join('').trim();
   return { bytes, score, title };
 }

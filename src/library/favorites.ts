@@ -1,5 +1,5 @@
+import { ascending } from '../runtime/grouping';
 import type { Favorite } from '../storage/records';
-import { ascending } from './grouping';
 import type { Library } from './library';
 import type { ListContext, SongList } from './list-context';
 import { timestamp } from './timestamp';

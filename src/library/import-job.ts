@@ -1,4 +1,5 @@
 import { asFailure, Failure, type FailureReason } from '../runtime/failure';
+import type { Pace } from '../runtime/pacer';
 import type { Sha256 } from '../storage/database';
 import type { Song } from '../storage/records';
 import { writeFailure } from '../storage/write-failure';
@@ -7,7 +8,6 @@ import { restore, type BackedUp, type Restored } from './backup';
 import { MANIFEST_NAME, readManifest, type Manifest } from './backup-manifest';
 import { collectionsOf, pathOf, type Collection } from './collections';
 import type { ImportSummary, IncomingFile } from './importer';
-import type { Pace } from '../runtime/pacer';
 import { timestamp } from './timestamp';
 
 /** Files are stored in batches, as each commit waits for the disk. Two fill a page of songs. */
@@ -31,6 +31,8 @@ export class ImportJob {
   private readonly manifests: Manifest[] = [];
   /** What backups say of their songs, matched by content, so that renamed files do no harm. */
   private readonly backedUp = new Map<string, Song>();
+  /** The songs whose files came. One that has been deleted since must not return without it. */
+  private readonly arrived = new Set<string>();
   /** Lists wait until all their songs could be stored, so that a second try restores them exactly. */
   private restoreHeldUpBy?: FailureReason;
   private readonly batch = new Map<string, Arrival & { name: string }>();
@@ -131,6 +133,7 @@ export class ImportJob {
     this.batchBytes = 0;
     const refusals = await this.library.imports.add(arrivals);
     for (const { song, name } of arrivals) {
+      this.arrived.add(song.id);
       const reason = refusals.get(song.id);
       if (reason === 'already-imported') this.alreadyThere++;
       else if (!reason) this.imported.push(this.library.saved.get(song.id) ?? song);
@@ -144,6 +147,8 @@ export class ImportJob {
   private async restore(manifest: Manifest): Promise<void> {
     try {
       if (this.restoreHeldUpBy) throw new Failure(this.restoreHeldUpBy);
+      const fileless = manifest.imports.filter(({ id }) => !this.arrived.has(id));
+      await this.library.imports.addWithoutFiles(fileless);
       const added = await restore(this.library, manifest);
       this.restored = {
         playlists: added.playlists + (this.restored?.playlists ?? 0),

@@ -1,12 +1,12 @@
 import pLimit from 'p-limit';
 import { Failure, type FailureReason } from '../runtime/failure';
+import type { Pace } from '../runtime/pacer';
 import { IMPORTS_FOLDER } from '../storage/file-store';
 import type { Song } from '../storage/records';
 import { writeFailure } from '../storage/write-failure';
 import { arrivalOf, type Arrival } from './arrival';
 import type { ListContext, SongList } from './list-context';
 import { checkedName, songTitle } from './names';
-import type { Pace } from '../runtime/pacer';
 import { unpaired, verifiedBytes, type SongFiles } from './song-files';
 import { timestamp } from './timestamp';
 
@@ -21,10 +21,19 @@ export class ImportedSongs {
   ) {}
 
   async read(songId: string): Promise<Uint8Array> {
-    const song = this.existing(songId);
-    const bytes = await verifiedBytes(this.context, song);
-    this.context.songs.setStatus([songId], bytes ? undefined : { problem: 'file-missing' });
-    if (!bytes) throw new Failure('file-missing');
+    const { songs } = this.context;
+    const look = () => verifiedBytes(this.context, this.existing(songId));
+    // Playing does not wait for an import. But a file that seems gone may be in the midst of a
+    // delete or a mend, so that verdict waits its turn.
+    const bytes =
+      (await look()) ??
+      (await this.inTurn(async () => {
+        const found = await look();
+        if (found) return found;
+        songs.setStatus([songId], { problem: 'file-missing' });
+        throw new Failure('file-missing');
+      }));
+    songs.setStatus([songId], undefined);
     return bytes;
   }
 

@@ -1,6 +1,6 @@
 import { sortKey } from '../catalog/order';
+import { ascending, groupBy } from '../runtime/grouping';
 import type { Settings, Song } from '../storage/records';
-import { ascending, groupBy } from './grouping';
 import type { Folder } from './library';
 import type { SongChange } from './saved-songs';
 

@@ -1,8 +1,8 @@
 import { nanoid } from 'nanoid/non-secure';
 import { sortKey } from '../catalog/order';
 import { Failure } from '../runtime/failure';
+import { ascending } from '../runtime/grouping';
 import type { Playlist } from '../storage/records';
-import { ascending } from './grouping';
 import type { Library } from './library';
 import type { ListContext, SongList } from './list-context';
 import { checkedName, playlistName } from './names';
@@ -74,12 +74,20 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
     return true;
   }
 
+  const all = (): readonly Playlist[] =>
+    (shown ??= [...saved.values()]
+      .map((playlist) => ({ playlist, key: `${sortKey(playlist.name)}\n${playlist.createdAt}` }))
+      .sort((a, b) => ascending(a.key, b.key))
+      .map(({ playlist }) => [...unsavedMoves].reduce(moved, playlist)));
+
+  const insert = (id: string, index: number, songId: string): Promise<void> =>
+    command(async () => {
+      await songs.keep([songId]);
+      await edit(id, ({ songIds }) => ({ songIds: withAt(songIds, index, songId) }));
+    });
+
   return {
-    all: () =>
-      (shown ??= [...saved.values()]
-        .map((playlist) => ({ playlist, key: `${sortKey(playlist.name)}\n${playlist.createdAt}` }))
-        .sort((a, b) => ascending(a.key, b.key))
-        .map(({ playlist }) => [...unsavedMoves].reduce(moved, playlist))),
+    all,
     create: (typedName, songIds = []) =>
       command(async () => {
         const name = checkedName(playlistName, typedName);
@@ -94,11 +102,7 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
         await table.remove([id]);
         saved.delete(id);
       }),
-    add: (id, songId) =>
-      command(async () => {
-        await songs.keep([songId]);
-        await edit(id, ({ songIds }) => ({ songIds: songIds.concat(songId) }));
-      }),
+    add: (id, songId) => insert(id, Infinity, songId),
     move(playlistId, from, to) {
       const move = { playlistId, from, to };
       unsavedMoves.add(move);
@@ -109,17 +113,15 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
         ),
       );
     },
-    removeAt: (id, index) =>
-      command(async () => {
-        const songId = existing(id).songIds[index];
-        if (songId === undefined) throw new Failure('no-longer-there');
+    removeAt(id, index) {
+      // A removal that is still being saved may bring another song to this place.
+      const songId = all().find((playlist) => playlist.id === id)?.songIds[index];
+      return command(async () => {
+        if (!songId || existing(id).songIds[index] !== songId) throw new Failure('no-longer-there');
         await edit(id, ({ songIds }) => ({ songIds: withoutAt(songIds, index) }));
-        return () =>
-          command(async () => {
-            await songs.keep([songId]);
-            await edit(id, ({ songIds }) => ({ songIds: withAt(songIds, index, songId) }));
-          });
-      }),
+        return () => insert(id, index, songId);
+      });
+    },
     merge: (others) =>
       command(async () => {
         let count = 0;

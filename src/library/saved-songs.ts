@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
+import { groupBy } from '../runtime/grouping';
 import type { Table } from '../storage/database';
 import type { SavedSong, Song, SongPage } from '../storage/records';
-import { groupBy } from './grouping';
 
 /** Few enough that a rename writes little, many enough that a launch reads few rows. */
 const SONGS_A_PAGE = 128;

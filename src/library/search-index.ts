@@ -1,19 +1,6 @@
-import { plainText } from '../catalog/order';
+import { AGAIN, isNumber, singularOf, wordsToFind, wordsToIndex } from './search-words';
 
-/** Digits and letters part company, so "bwv772" and "BWV 772" are the same two words. */
-const WORD = /[1-9]\d*|0(?!\d)|[^\d ]+/g;
-/** Marks a number that comes a second time, as in "Op. 2 No. 2". */
-const AGAIN = '+';
-
-const isNumber = (word: string): boolean => word.charCodeAt(0) <= 57;
 const isShort = (word: string): boolean => word.length <= 2 && word.charCodeAt(0) < 128;
-
-function wordsOf(text: string): string[] {
-  const words: string[] = plainText(text).match(WORD) ?? [];
-  return words.map((word, at) =>
-    isNumber(word) && words.indexOf(word) < at ? word + AGAIN : word,
-  );
-}
 
 /** One bit for each song, in the order in which they were added. */
 type Matches = Int32Array;
@@ -32,9 +19,7 @@ export class SearchIndex {
 
   add(id: string, ...texts: (string | undefined)[]): void {
     const song = this.ids.push(id) - 1;
-    for (const written of texts.flatMap((text) => (text ? wordsOf(text) : []))) {
-      // Both "op" and "opus" find this.
-      const word = written === 'op' ? 'opus' : written;
+    for (const word of texts.flatMap((text) => (text ? wordsToIndex(text) : []))) {
       const songs = this.songsByWord.get(word);
       if (songs) songs.push(song);
       else this.addWord(word, [song]);
@@ -46,13 +31,11 @@ export class SearchIndex {
    * Chopin's D major. Only if that finds nothing are they taken as words still being typed.
    */
   find(query: string): string[] {
-    const words = wordsOf(query);
+    const words = wordsToFind(query);
     const exact = words.filter((word) => isNumber(word) || (isShort(word) && word.length === 1));
     let sure: Matches | undefined;
     for (const word of words) {
-      // Two letters occur inside too many words to mean anything there.
-      if (!exact.includes(word))
-        sure = this.narrow(sure, this.lookUp(isShort(word) ? `\n${word}` : word));
+      if (!exact.includes(word)) sure = this.narrow(sure, this.songsLike(word));
     }
 
     const whole = exact.map((word) => this.songsByWord.get(word) ?? []);
@@ -73,6 +56,15 @@ export class SearchIndex {
     this.vocabularyLength += word.length + 1;
     this.songsByWord.set(word, songs);
     this.songsByWordEnd.set(this.vocabularyLength, songs);
+  }
+
+  private songsLike(word: string): number[][] {
+    // Two letters occur inside too many words to mean anything there.
+    if (isShort(word)) return this.lookUp(`\n${word}`);
+    const lists = this.lookUp(word);
+    const singular =
+      word.length > 3 && word.endsWith('s') && this.songsByWord.get(singularOf(word));
+    return singular ? [...lists, singular] : lists;
   }
 
   /** The songs of each word that holds `fragment`. */

@@ -1,5 +1,5 @@
-import { inSlices } from '../catalog/in-slices';
 import type { Clock } from '../runtime/clock';
+import { inSlices } from '../runtime/pacer';
 import { SearchIndex } from './search-index';
 
 interface Searchable {

@@ -1,5 +1,5 @@
-import type { Sha256 } from '../storage/database';
 import { asFailure } from '../runtime/failure';
+import type { Sha256 } from '../storage/database';
 import type { FileStore } from '../storage/file-store';
 import type { Song } from '../storage/records';
 import type { SavedSongs } from './saved-songs';

@@ -1,8 +1,8 @@
 import { buf as crc32 } from 'crc-32';
 import { Inflate, strFromU8 } from 'fflate';
 import { asFailure, Failure } from '../runtime/failure';
-import type { IncomingFile } from './importer';
 import type { Pace } from '../runtime/pacer';
+import type { IncomingFile } from './importer';
 
 // fflate reads a zip's directory only with the whole zip in memory, so this reads it by ranges.
 // The layouts are those of PKWARE's APPNOTE.TXT, section 4.3.
@@ -20,9 +20,18 @@ const ENCRYPTED_FLAG = 0x0001;
 const UTF8_FLAG = 0x0800;
 /** Unix and macOS, whose tools write names in UTF-8 and do not always set the flag. */
 const UNIX_SYSTEMS = [3, 19];
+/**
+ * The upper half of code page 850, in which Windows writes other names. It has the letters of the
+ * standard's 437 in their places, and more of them. `TextDecoder` knows neither.
+ */
+const DOS_CHARACTERS =
+  'ÇüéâäàåçêëèïîìÄÅÉæÆôöòûùÿÖÜø£Ø×ƒáíóúñÑªº¿®¬½¼¡«»░▒▓│┤ÁÂÀ©╣║╗╝¢¥┐' +
+  '└┴┬├─┼ãÃ╚╔╩╦╠═╬¤ðÐÊËÈıÍÎÏ┘┌█▄¦Ì▀ÓßÔÒõÕµþÞÚÛÙýÝ¯´\u00ad±‗¾¶§÷¸°¨·¹³²■\u00a0';
 const STORED = 0;
 const DEFLATED = 8;
 
+/** Far beyond what any file system allows. */
+const LONGEST_PATH_BYTES = 8192;
 const READ_AHEAD_BYTES = 512 * 1024;
 /** Deflate can grow a thousandfold, so this much is at most 4 MB of work. */
 const STEP_BYTES = 4096;
@@ -41,10 +50,18 @@ export interface ZipEntry {
   readonly crc: number;
 }
 
+const damaged = (error?: unknown): Failure => asFailure(error, 'zip-damaged');
+
 const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 const uint16 = (view: DataView, at: number): number => view.getUint16(at, true);
 const uint32 = (view: DataView, at: number): number => view.getUint32(at, true);
 const uint64 = (view: DataView, at: number) => uint32(view, at) + uint32(view, at + 4) * 2 ** 32;
+
+const fromDos = (bytes: Uint8Array): string =>
+  strFromU8(bytes, true).replace(
+    /[\x80-\xff]/g,
+    (character) => DOS_CHARACTERS[character.charCodeAt(0) - 0x80]!,
+  );
 
 function extraField(fields: Uint8Array, id: number): Uint8Array | undefined {
   const view = viewOf(fields);
@@ -59,13 +76,15 @@ function entryOf(header: DataView, name: Uint8Array, fields: Uint8Array): ZipEnt
   const unicodeName = extraField(fields, UNICODE_PATH_FIELD)?.subarray(5);
   const fromUnix = UNIX_SYSTEMS.includes(header.getUint8(5));
   const isUtf8 = fromUnix || (flags & UTF8_FLAG) !== 0;
+  const utf8Name = unicodeName?.length ? unicodeName : isUtf8 && name;
+  if ((utf8Name || name).length > LONGEST_PATH_BYTES) throw damaged();
   let wideValues = 0;
   const wide = (value: number): number =>
     value === SEE_ZIP64
       ? uint64(viewOf(extraField(fields, ZIP64_FIELD)!), 8 * wideValues++)
       : value;
   return {
-    path: unicodeName?.length ? strFromU8(unicodeName) : strFromU8(name, !isUtf8),
+    path: utf8Name ? strFromU8(utf8Name) : fromDos(name),
     fromUnix,
     // In the order in which the Zip64 field holds them.
     sizeBytes: wide(uint32(header, 24)),
@@ -76,8 +95,6 @@ function entryOf(header: DataView, name: Uint8Array, fields: Uint8Array): ZipEnt
     crc: header.getInt32(16, true),
   };
 }
-
-const damaged = (error?: unknown): Failure => asFailure(error, 'zip-damaged');
 
 /** Every method rejects with a `Failure`. */
 export class ZipReader {

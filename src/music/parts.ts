@@ -1,7 +1,7 @@
 import type { Part } from './arrangement';
 import { DRUM_CHANNEL } from './message';
 import { PROGRAM_NAMES } from './program-names';
-import { isCleanText, isPlaceholder, namesDrums } from './track-names';
+import { isCleanText, isPlaceholder, namesDrums, pieceNameAmong } from './track-names';
 
 /** What the reader learns of a part. */
 export interface PartTally {
@@ -20,11 +20,14 @@ const PIANO_PROGRAMS = 8;
 export function describeParts(tallies: PartTally[], trackNames: readonly string[]): Part[] {
   tallies.sort((a, b) => a.id - b.id);
   const hasOneTrack = tallies[0]?.track === tallies[tallies.length - 1]?.track;
+  const pieceName = pieceNameAmong(trackNames);
+  const isNamedAfterDrums = namesDrums(pieceName, false);
 
   const parts = tallies.map(({ id, track, channel, program, noteCount }, index): Part => {
     const trackName = trackNames[track] ?? '';
     const sharesTrack = tallies[index - 1]?.track === track || tallies[index + 1]?.track === track;
-    const mayBeTitle = track === 0 || hasOneTrack || sharesTrack;
+    const mayBeTitle =
+      hasOneTrack || sharesTrack || (isNamedAfterDrums && trackName.includes(pieceName));
     const isDrums = channel === DRUM_CHANNEL || namesDrums(trackName, mayBeTitle);
 
     const label = sharesTrack ? '' : labelOf(trackName);

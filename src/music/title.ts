@@ -1,16 +1,22 @@
 import type { Score } from './score';
-import { isCleanText, onlyNamesTrack } from './track-names';
+import { isCleanText, onlyNamesTrack, pieceNameAmong } from './track-names';
+
+/** What people and programs file as a track's name instead of a title: a credit or an address. */
+const REMARK =
+  /^(copyright\b|©|\(c\) ?\d|(sequenced|arranged|generated|created) (by|with)\b|https?:|www\.|[a-z]:\\|@KMIDI)/i;
 
 /** The first track's name or the file's only track name, unless it is no title; else the file's. */
 export function titleOf(score: Pick<Score, 'trackNames'>, fileName: string): string {
-  const [first = '', ...rest] = score.trackNames;
-  const others = rest.filter((name) => name !== '');
-  const name = first === '' && others.length === 1 ? others[0]! : first;
-  const title = isCleanText(name) && !onlyNamesTrack(name) ? name : stemOf(fileName);
-  // macOS hands over names with their accents as separate characters.
-  return title.normalize('NFC') || 'Untitled';
+  const name = stemOf(pieceNameAmong(score.trackNames));
+  const isTitle = isCleanText(name) && !onlyNamesTrack(name) && !REMARK.test(name);
+  return (isTitle ? name : stemOf(fileName)) || 'Untitled';
 }
 
-function stemOf(fileName: string): string {
-  return fileName.replace(/\.(midi?|kar|rmi)$/i, '').trim();
+/** A file's name as it is shown. macOS hands over accents as separate characters. */
+export function stemOf(fileName: string): string {
+  return fileName
+    .trim()
+    .replace(/(\.(midi?|kar|rmi)){1,3}$/i, '')
+    .trim()
+    .normalize('NFC');
 }

@@ -19,6 +19,12 @@ export function isCleanText(name: string): boolean {
   return name !== '' && !/[^ -~\u00a0-\ufffc]/.test(name);
 }
 
+/** The name that may be the piece's: the first track's, or else the only one. Empty if none. */
+export function pieceNameAmong(trackNames: readonly string[]): string {
+  const given = trackNames.filter((name) => name !== '');
+  return trackNames[0] || (given.length === 1 ? given[0]! : '');
+}
+
 const wordSet = (words: string): ReadonlySet<string> => new Set(words.trim().split(/\s+/));
 
 const DRUM_WORDS = wordSet(`
@@ -39,7 +45,7 @@ const DRUM_QUALIFIERS = wordSet(`
 const PLACEHOLDER_WORDS = wordSet(`
   track trk spur piste pista traccia 音轨 トラック channel chan ch staff stave staves system part
   instrument inst instr midi gm gs xg smf out export sequence seq untitled unnamed unbenannt noname
-  unknown default new`);
+  unknown default new template 無題 未命名 дорожка musicxml smartmusic softsynth`);
 
 const ROLE_WORDS = wordSet(`
   control conductor tempo master meta setup marker markers words lyrics chords dynamics
@@ -47,15 +53,20 @@ const ROLE_WORDS = wordSet(`
   linke mano destra sinistra derecha izquierda primo secondo solo melody accompaniment accomp lead
   rhythm pedal pedals i ii iii iv and
   piano pianoforte pno pf klavier flügel keyboard keys grand acoustic electric bright upright
-  steinway bösendorfer boesendorfer yamaha disklavier
+  elec classic fortepiano fortepian klavír zongora piyano фортепиано пианино 피아노 鋼琴
+  steinway bösendorfer boesendorfer yamaha disklavier pianoteq kontakt garritan
   cembalo clavier clavecin organ orgel guitar bass string ensemble synth pad brass sax saxophone
   horn violino violoncello voice vocal vocals choir soprano alto tenor baritone basso ピアノ 钢琴`);
 
 /** Whole names, whose words are too ordinary to count one by one. */
+// prettier-ignore
 const TRACK_PHRASES: ReadonlySet<string> = new Set(
-  [...PROGRAM_NAMES, 'Soft Karaoke', 'New Song', 'Untitled Score', 'No Name', 'No Title'].map(
-    (name) => wordsOf(name).join(' '),
-  ),
+  [
+    ...PROGRAM_NAMES, 'A. Piano', 'E. Piano', 'Concert Grand', 'Concert Grand Piano', 'FL Keys',
+    'ARIA Player', 'Microsoft GS Wavetable Synth', 'General MIDI', 'Soft Karaoke', 'WinJammer Demo',
+    'New Song', 'NewSong', 'Untitled Score', 'No Name', 'No Title', 'Sans titre', 'Sin título',
+    'Senza titolo', 'Ohne Titel', 'Без названия',
+  ].map((name) => wordsOf(name).join(' ')),
 );
 
 function wordsOf(name: string): string[] {
@@ -73,6 +84,7 @@ export function onlyNamesTrack(name: string): boolean {
   // A number is a track's, unless it is long enough for a year, as in "1812".
   if (words.length === 0) return !/\d{3}/.test(name);
   return (
+    /^[a-z]$/i.test(name) ||
     isStaffName(name) ||
     namesDrums(name, true) ||
     TRACK_PHRASES.has(words.join(' ').replace(/ (i+|iv)$/, '')) ||

@@ -15,6 +15,7 @@ const WORDING = {
   'zip-method': 'This zip uses an unusual compression. Unpack it first',
   'zip-in-zip': 'This zip is inside another. Unpack the outer one first',
   'backup-damaged': "Part of this backup is damaged and couldn't be restored",
+  'backup-too-large': 'My MIDI is too large for a backup, which holds 4 GB',
   'backup-too-new': 'This backup comes from a newer version. Update the app to restore it',
   'invalid-name': 'That name is empty or too long',
   'no-longer-there': 'That is no longer in the library',

@@ -37,6 +37,23 @@ test('a version rises with the bytes alone, and a piece that is gone takes its f
   ]);
 });
 
+test('every id stays when the archive gains a namesake, an edition or a movement', async () => {
+  const idsOf = ({ entries }) => entries.map(({ catalogId, sha256 }) => `${catalogId} ${sha256}`);
+  const before = idsOf(await build());
+  const zip = { 'piece1.mid': midiFile(tune(1)), 'piece1-1.mid': midiFile(tune(50)) };
+  const gained = [{ title: 'Air 2' }, { title: 'Air 3', midi: midiFile(tune(3)) }];
+  writeFiles(folder, archiveFiles([{ zip }, ...Array(7).fill({}), ...gained]));
+  const after = await build();
+  expect(after).toMatchObject({ added: 2, changed: 0, removed: 0 });
+  expect(idsOf(after)).toEqual(expect.arrayContaining(before));
+});
+
+test('pieces that are not for the piano do not hide how many of the rest are damaged', async () => {
+  const [damaged, unwanted] = [Array(6).fill({ midi: 'No' }), Array(60).fill({ for: 'Tuba' })];
+  writeFiles(folder, archiveFiles([{}, ...damaged, ...unwanted]));
+  await expect(build()).rejects.toThrow(/6 of 7 pieces/);
+});
+
 test.each([
   ['no piece list', () => rmSync(`${folder}/${PIECE_LIST}`), /has no datafiles/],
   [

@@ -194,3 +194,8 @@ describe('a download', () => {
     expect(now().backend).toBe('online');
   });
 });
+
+test('offline, a piece that is newer than the cached index is not called unavailable', async () => {
+  client.offline = true;
+  await expect(catalog.download('from-a-backup')).rejects.toMatchObject({ reason: 'offline' });
+});

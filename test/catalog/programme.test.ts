@@ -73,6 +73,14 @@ test('namesakes are told apart', async () => {
   ]);
 });
 
+test('a hymn tune goes by the words that it is known by', async () => {
+  const pieces = [
+    { title: 'Eventide (hymntune)', style: 'Hymn', composer: 'MonkWH' },
+    { title: 'Eventide', style: 'Hymn' },
+  ];
+  expect(titlesOf(await build(...pieces))).toEqual(['Eventide', 'Abide with Me (Eventide)']);
+});
+
 test('movements that the archive holds apart are one work', async () => {
   const titles = ['Sonata (2nd Movement)', 'Sonata (1st Movement)'];
   expect((await build(...titles.map((title) => ({ title })))).entries).toMatchObject([

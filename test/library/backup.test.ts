@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { MANIFEST_NAME } from '../../src/library/backup-manifest';
+import { ZipWriter } from '../../src/library/zip-writer';
 import { STARTING_POINTS } from '../../src/music/starting-points';
 import { seeded } from '../support/seeded';
 import { damage } from './damage';
@@ -59,6 +60,15 @@ test('merging keeps every later change, and brings back what has gone', async ()
   });
   expect(install.titles()).toEqual(['Aria', 'Étude 🎹', 'Newer', 'Two-Step "in F"']);
   expect(await database.adjustments.get(air)).toMatchObject({ tempoPct: 120 });
+});
+
+test('a song deleted while the rest of a backup comes in stays deleted', async () => {
+  const install = await livedIn();
+  const others = Array.from({ length: 64 }, (_, at) => incoming('a.mid', tune(100 + at)));
+  const read = () => install.library.deleteSong(install.air).then(() => tune(200));
+  await install.import(await install.backup(), ...others, incoming('z.mid', tune(200), { read }));
+  expect(install.library.song(install.air)).toBeUndefined();
+  await expectNoDanglingIds(install);
 });
 
 test('a backup is an ordinary zip with readable names, and still restores once unpacked', async () => {
@@ -159,6 +169,12 @@ test('a backup that cannot be written out says so', async () => {
     throw new Error('No space left');
   });
   await expect(writing).rejects.toThrow('No space left');
+});
+
+test('a zip is not written past the size at which it could be read back', async () => {
+  const zip = new ZipWriter(vi.fn(), vi.fn(), 100);
+  await zip.add('a.mid', [tune(1)]);
+  expect(() => zip.end()).toThrow(failure('backup-too-large'));
 });
 
 test('a backup from a newer version is refused whole', async () => {

@@ -88,6 +88,19 @@ describe('playlists', () => {
     ]);
   });
 
+  test('lose only the song that was shown, when Remove is pressed twice', async () => {
+    const install = await launched();
+    const [a, b, c] = await install.importTitles('A', 'B', 'C');
+    const { playlists } = install.library;
+    const { id } = await playlists.create('Evening', [a, b, c]);
+    await Promise.allSettled([
+      playlists.move(id, 2, 0),
+      playlists.removeAt(id, 0),
+      playlists.removeAt(id, 0),
+    ]);
+    expect(playlists.all()[0].songIds).toEqual([a, b]);
+  });
+
   test.each(['', '   ', 'x'.repeat(61)])('cannot be named %j', async (name) => {
     const { library } = await launched();
     await expect(library.playlists.create(name)).rejects.toEqual(failure('invalid-name'));
@@ -124,8 +137,8 @@ test('a command that cannot be saved says so and changes nothing', async () => {
     library.playlists.create('Other'),
     library.playlists.rename(id, 'Other'),
     library.playlists.add(id, air),
-    library.playlists.move(id, 0, 1),
     library.playlists.removeAt(id, 0),
+    library.playlists.move(id, 0, 1),
     library.playlists.delete(id),
     library.history.record(air, 'usb'),
     library.history.clear(),

@@ -100,6 +100,15 @@ test('names from macOS, which sets no UTF-8 flag and splits off accents, show as
   ]);
 });
 
+test('names from Windows, in its DOS code page, show as typed', async () => {
+  const fromWindows = edited({ '_tudes/F_r Elise.mid': tune(1) }, (header) =>
+    header.write('\x90tudes/F\x81r', 46, 'latin1'),
+  );
+  expect((await opened(fromWindows)).files).toMatchObject([
+    { name: 'Für Elise.mid', folder: 'Études' },
+  ]);
+});
+
 test('a Unicode name beside a legacy one is the one used', async () => {
   const extra = { 0x7075: new Uint8Array([1, 0, 0, 0, 0, ...strToU8('Вальс.mid')]) };
   const { files } = await opened(zipOf({ '_____.mid': [tune(1), { extra }] }));

@@ -18,6 +18,9 @@ describe('a title', () => {
     '🎹 <b>../Rag</b>',
     '🎹',
     'Chopin: Waltz',
+    'Stand by Me',
+    'A Classic Rag',
+    '月',
   ])('is the first track’s name: %s', (name) =>
     expect(titleOf(withTracks(name, 'Coda'), 'file.mid')).toBe(name),
   );
@@ -46,6 +49,23 @@ describe('a title', () => {
     'upper:',
     '---',
     '2',
+    'a',
+    'Grand Piano (Classic)',
+    'Elec. Piano (Classic)',
+    'Piano Template',
+    'A.PIANO 1',
+    'SmartMusic SoftSynth 1',
+    'Microsoft GS Wavetable Synth',
+    'NewSong001',
+    'Sans titre',
+    'Фортепиано',
+    '피아노',
+    'WinJammer Demo',
+    '@KMIDI KARAOKE FILE',
+    'Copyright © 1997 by A. Typist',
+    'Sequenced by A. Typist',
+    'www.example.org',
+    'C:\\SONGS\\OP9_2.WRK',
   ])('is the file’s name when the track is called "%s"', (name) =>
     expect(titleOf(withTracks(name), 'Op. 9 No. 2.MID')).toBe('Op. 9 No. 2'),
   );
@@ -58,6 +78,12 @@ describe('a title', () => {
   ])('behaviour 15: a name in %s counts as no name', (_, bytes) => {
     expect(titleOf(withTracks(bytes, 'Ostinato'), 'spring.kar')).toBe('spring');
     expect(withTracks(bytes).parts[0].name).toBe('Piano');
+  });
+
+  test('has no extension, single or double', () => {
+    expect(titleOf(withTracks('Piano'), 'Waltz.MID.mid')).toBe('Waltz');
+    expect(titleOf(withTracks('Waltz.mid'), 'file.mid')).toBe('Waltz');
+    expect(titleOf(withTracks('untitled.mid'), 'Waltz.mid')).toBe('Waltz');
   });
 
   test('is "Untitled" when the file has no name either', () => {
@@ -93,6 +119,10 @@ describe('parts', () => {
     [['Song', 'Hi-Hat 2'], 'drums'],
     [['Song', 'Schlagzeug'], 'drums'],
     [['The Drums of War'], 'piano'],
+    [['', 'Fife and Drum'], 'piano'],
+    [['Toy Drum', 'Toy Drum LH'], 'piano'],
+    [['Toy Drum', 'Drums'], 'drums'],
+    [['Song', 'Song Drums'], 'drums'],
     [['Conga'], 'piano'],
     [['Song', 'Er hat ein Lied'], 'piano'],
     [['Song', 'Steel Drums'], 'piano'],

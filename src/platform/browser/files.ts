@@ -11,12 +11,33 @@ interface StoredFile {
   readonly firstPart: Uint8Array;
 }
 
+/**
+ * Browsers keep large values as files of their own, which disk cleaners remove. IndexedDB's name
+ * for that is `NotReadableError`. As an error, one such song would stop every backup for good.
+ */
+function unlessLost(error: unknown): undefined {
+  if (!String(error).includes('NotReadableError')) throw error;
+}
+
 /** Files in IndexedDB. */
 export function browserFiles(): FileStore {
   const database = new Dexie('files', { chromeTransactionDurability: 'strict', cache: 'disabled' });
   database.version(1).stores({ files: '', parts: '' });
   const files = database.table<StoredFile, string>('files');
   const parts = database.table<Uint8Array, [string, number]>('parts');
+
+  async function load(path: string): Promise<Uint8Array | undefined> {
+    const file = await files.get(path);
+    if (!file || file.sizeBytes === file.firstPart.length) return file?.firstPart;
+    const bytes = new Uint8Array(file.sizeBytes);
+    bytes.set(file.firstPart);
+    for (let offset = file.firstPart.length; offset < bytes.length;) {
+      const part = (await parts.get([path, offset]))!;
+      bytes.set(part, offset);
+      offset += part.length;
+    }
+    return bytes;
+  }
 
   async function store(path: string, bytes: Uint8Array | undefined): Promise<void> {
     await parts.where(':id').between([path, 0], [path, Infinity]).delete();
@@ -61,18 +82,7 @@ export function browserFiles(): FileStore {
 
   return {
     read: (path) =>
-      database.transaction('r', files, parts, async () => {
-        const file = await files.get(path);
-        if (!file || file.sizeBytes === file.firstPart.length) return file?.firstPart;
-        const bytes = new Uint8Array(file.sizeBytes);
-        bytes.set(file.firstPart);
-        for (let offset = file.firstPart.length; offset < bytes.length;) {
-          const part = (await parts.get([path, offset]))!;
-          bytes.set(part, offset);
-          offset += part.length;
-        }
-        return bytes;
-      }),
+      database.transaction('r', files, parts, async () => load(path)).catch(unlessLost),
     write(path, bytes) {
       askToPersist(path);
       return change(path, bytes);
