@@ -4,6 +4,7 @@ import { clamp } from '../../runtime/clamp';
 import type { Song } from '../../storage/records';
 import { useApp, useSong } from '../app-context';
 import { Text } from '../components/Text';
+import { useNextTask } from '../components/use-next-task';
 import { formatTitle } from '../format';
 import { useLargeText } from '../layout';
 import { size, space } from '../theme';
@@ -43,6 +44,8 @@ export const Deck = memo(function Deck({ viewHeight, level }: DeckProps) {
   const seen = useSeen(height);
   // The offer of another sound then takes the roll's place.
   const lost = useOutputs(({ link }) => link.status === 'lost');
+  const ready = useNextTask(true, false);
+  if (!ready) return <View style={{ height }} />;
   return (
     <View style={!lost && { minHeight: height }}>
       <LostLinkOffer />
