@@ -1,9 +1,11 @@
 import { createContext, use } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { size } from './theme';
 
 export type Layout = 'phone' | 'tablet-portrait' | 'tablet-landscape';
 
 const NARROWEST_LIST = 360;
+const LOW_WINDOW = 500;
 
 /** Each column appears once it fits. A phone on its side gets the sidebar, which spares its height. */
 export function layoutOf(width: number, height: number): Layout {
@@ -18,6 +20,11 @@ export const LargeTextContext = createContext(false);
 /** Follows the app's own container, which may be narrower than the window. */
 export function useLayout(): Layout {
   return use(LayoutContext);
+}
+
+/** As on a phone on its side, where there is no height to spare for decoration. */
+export function useLowWindow(): boolean {
+  return useWindowDimensions().height < LOW_WINDOW;
 }
 
 /** The user's text is so large that pictures should give up their room, and rows should stack. */

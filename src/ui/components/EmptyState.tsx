@@ -1,6 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
-import { useLargeText } from '../layout';
+import { useLargeText, useLowWindow } from '../layout';
 import { space, usePalette } from '../theme';
 import { Button, type Action } from './Button';
 import { Text } from './Text';
@@ -14,9 +14,15 @@ export interface EmptyStateProps {
 /** Unpunched paper, one sentence and one button. */
 export function EmptyState({ text, hint, action }: EmptyStateProps) {
   const largeText = useLargeText();
+  const lowWindow = useLowWindow();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      {!largeText && <BlankRoll />}
+    <ScrollView
+      // With no button in it, the keyboard could not otherwise scroll it.
+      tabIndex={action ? undefined : 0}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    >
+      {!largeText && !lowWindow && <BlankRoll />}
       <Text variant="label" style={styles.words}>
         {text}
       </Text>

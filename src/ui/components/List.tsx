@@ -1,6 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useMemo, type ReactElement, type Ref } from 'react';
-import { Platform } from 'react-native';
+import { Platform, View } from 'react-native';
 import { size } from '../theme';
 import { useNextTask } from './use-next-task';
 
@@ -49,7 +49,7 @@ export function List<T>({ data, header, empty, ...props }: Props<T>) {
       style={FILL}
       contentContainerStyle={CONTENT}
       ListHeaderComponent={header}
-      ListEmptyComponent={empty}
+      ListEmptyComponent={empty && <View>{empty}</View>}
       {...props}
     />
   );

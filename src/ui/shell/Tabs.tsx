@@ -9,7 +9,7 @@ import { Platform, ScrollView, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
-import { useLargeText } from '../layout';
+import { useLargeText, useLowWindow } from '../layout';
 import type { Section, TabRoutes } from '../routes';
 import { radius, size, space, TAB_TEXT, themedStyles } from '../theme';
 import { APP_NAME } from './addresses';
@@ -76,6 +76,7 @@ export function BottomTabs(props: BottomTabBarProps) {
 export function Sidebar(props: BottomTabBarProps) {
   const styles = useStyles();
   const largeText = useLargeText();
+  const lowWindow = useLowWindow();
   const { top, left } = props.insets;
   return (
     <View
@@ -83,16 +84,18 @@ export function Sidebar(props: BottomTabBarProps) {
       style={[styles.sidebar, { width: size.sidebar + left, paddingTop: top, paddingLeft: left }]}
     >
       <ScrollView alwaysBounceVertical={false}>
-        <Text variant="heading" style={styles.appName}>
-          {APP_NAME}
-        </Text>
+        {!lowWindow && (
+          <Text variant="heading" style={styles.appName}>
+            {APP_NAME}
+          </Text>
+        )}
         <View role="tablist" style={styles.sections}>
           {tabsOf(props).map(({ name, icon, selected, control }) => (
             <Tappable
               key={name}
               {...control}
               filled={selected}
-              style={[styles.section, selected && styles.selected]}
+              style={[styles.section, lowWindow && styles.low, selected && styles.selected]}
             >
               {!largeText && <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} />}
               <Text variant="label" color={selected ? 'onAccent' : 'text'}>
@@ -113,8 +116,14 @@ const useStyles = themedStyles((colors) => ({
   pill: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.sheet },
   selected: { backgroundColor: colors.accent },
   sidebar: { backgroundColor: colors.surface, borderRightWidth: 1, borderColor: colors.hairline },
-  appName: { paddingLeft: space.m + space.l, paddingRight: space.xxxl, paddingVertical: space.xl },
-  sections: { gap: space.xs, padding: space.m, paddingTop: 0 },
+  appName: {
+    paddingLeft: space.m + space.l,
+    paddingRight: space.xxxl,
+    paddingTop: space.xl,
+    paddingBottom: space.m,
+  },
+  sections: { gap: space.xs, padding: space.m },
+  low: { minHeight: size.target },
   section: {
     minHeight: size.button,
     flexDirection: 'row',
