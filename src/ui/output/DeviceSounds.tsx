@@ -15,7 +15,7 @@ import { SectionHeading } from '../components/SectionHeading';
 import { Text } from '../components/Text';
 import { formatSize } from '../format';
 import { useOutputs } from '../player/use-player';
-import { underRow } from './InstrumentRow';
+import { underRow } from './under-row';
 
 export function DeviceSounds() {
   const { outputs, grand } = useApp();

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import type { Link } from '../../application/app';
 import type { Destination } from '../../instruments/midi-port';
 import { useApp } from '../app-context';
@@ -10,7 +10,8 @@ import { Row } from '../components/Row';
 import { Text } from '../components/Text';
 import { useOutputs } from '../player/use-player';
 import { useStack } from '../routes';
-import { size, space, type ColorName } from '../theme';
+import type { ColorName } from '../theme';
+import { underRow } from './under-row';
 import { useInstrument } from './use-instrument';
 
 const LINKS: Record<Exclude<Link['status'], 'none'>, { words: string; color: ColorName }> = {
@@ -81,11 +82,3 @@ export function InstrumentRow({
     </>
   );
 }
-
-const TITLE_INSET = space.margin + size.icon + space.l;
-
-/** For what belongs to the row above, in line with its title. */
-export const underRow = StyleSheet.create({
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: TITLE_INSET - space.m },
-  block: { marginLeft: TITLE_INSET, marginRight: space.margin, gap: space.xs },
-});

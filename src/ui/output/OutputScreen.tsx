@@ -18,6 +18,7 @@ const PROBLEMS = {
   'midi-denied': { icon: Unplug, mendedInSettings: true },
   'bluetooth-denied': { icon: BluetoothOff, mendedInSettings: true },
   'bluetooth-off': { icon: BluetoothOff, mendedInSettings: false },
+  'location-off': { icon: BluetoothOff, mendedInSettings: false },
   'network-denied': { icon: WifiOff, mendedInSettings: true },
 };
 
