@@ -13,7 +13,12 @@ export interface Destination {
 export type WirelessTransport = 'bluetooth' | 'network';
 
 export type MidiProblem =
-  'midi-unsupported' | 'midi-denied' | 'bluetooth-denied' | 'bluetooth-off' | 'network-denied';
+  | 'midi-unsupported'
+  | 'midi-denied'
+  | 'bluetooth-denied'
+  | 'bluetooth-off'
+  | 'location-off'
+  | 'network-denied';
 
 export interface Discovery {
   readonly destinations: readonly Destination[];

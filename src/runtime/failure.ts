@@ -30,6 +30,7 @@ const WORDING = {
   'midi-denied': 'This browser has not allowed MIDI access. Music plays on this device',
   'bluetooth-denied': 'Bluetooth access needed to find MIDI adapters',
   'bluetooth-off': 'Turn on Bluetooth to find MIDI adapters',
+  'location-off': 'Turn on Location to find MIDI adapters',
   'network-denied': 'Local network access needed to find MIDI instruments',
   'instrument-unreachable': "The instrument didn't answer. Check that it is on and in range",
 } as const;

@@ -1,5 +1,6 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { noteOff, noteOn } from '../../src/music/message';
+import { commandOf, simplestPeer } from '../support/fake-rtp-peer';
 import { chord, melody, pedalDown } from '../support/midi-file';
 import { EVERY_WAY, Phone, phoneWith } from './phone';
 
@@ -88,6 +89,45 @@ describe.each(EVERY_WAY)('on %s over %s', (os, transport) => {
   });
 });
 
+test('a network piano whose answers are lost has its keys lifted before the goodbye', async () => {
+  const session = { isHeard: true, hasEnded: false };
+  function peer(bytes, { reply, play }) {
+    session.hasEnded ||= commandOf(bytes) === 'BY';
+    if (session.hasEnded) return;
+    simplestPeer(bytes, { play, reply: (answer) => session.isHeard && reply(answer) });
+  }
+  const phone = await phoneWith('android', 'network', { peer });
+  phone.choose(phone.destination);
+  await phone.wait(1000);
+  phone.play(pedalDown(), chord('C4 E4', { forMs: 25_000 }));
+  await phone.wait(500);
+  expect(phone.piano.held()).toEqual(['C4', 'E4', 'sustain']);
+  session.isHeard = false;
+  await phone.wait(7000);
+  expect([phone.status(), session.hasEnded]).toEqual(['reconnecting', true]);
+  expect(phone.piano.held()).toEqual([]);
+});
+
+test.each([
+  [true, 'connectBluetooth'],
+  [false, 'connectPort'],
+])('with permission %s, an adapter that Android lists is reached by %s', async (isGranted, way) => {
+  const phone = await phoneWith('android', 'bluetooth');
+  phone.native.setListed(phone.instrument, true);
+  phone.permission.isGranted = isGranted;
+  const connect = vi.spyOn(phone.native, way);
+  expect(await phone.connect(phone.destination)).toHaveProperty('queue');
+  expect(connect).toHaveBeenCalledOnce();
+});
+
+test('iOS reports a silent network piano late, so the drop is dated 5 s back', async () => {
+  const phone = await phoneWith('ios', 'network');
+  await phone.connect(phone.destination);
+  phone.native.emit('midiLinkDown', { link: phone.native.link.number });
+  await phone.wait(0);
+  expect(phone.drops).toEqual([5000]);
+});
+
 describe('a connection that has ended', () => {
   const batch = (queue, ...delaysMs) => ({
     events: delaysMs.map((inMs) => ({ atMs: queue.nowMs() + inMs, message: noteOn(0, 60, 80) })),
@@ -131,6 +171,17 @@ describe('an adapter that iOS will not activate', () => {
     expect(phone.native.isPickerShown).toBe(true);
     phone.native.setListed(phone.instrument, true);
     expect(await connecting).toHaveProperty('queue');
+  });
+
+  test('waits for a listener who takes half a minute over the picker', async () => {
+    const phone = await phoneWith('ios', 'bluetooth', { resistsActivation: true });
+    phone.midi.search('bluetooth');
+    phone.choose(phone.destination);
+    await phone.wait(30_000);
+    expect(phone.status()).toBe('connecting');
+    phone.native.setListed(phone.instrument, true);
+    await phone.wait(1000);
+    expect(phone.status()).toBe('connected');
   });
 
   test('brings up no screen during an unattended retry', async () => {

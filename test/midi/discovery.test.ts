@@ -28,6 +28,7 @@ describe('ports', () => {
       listed(
         { driver: '', portName: 'MIDI Monitor' },
         { driver: 'com.apple.AppleMIDIRTPDriver', portName: 'Network Session 1' },
+        { driver: 'com.apple.AppleMIDINetworkDriver', portName: 'Network Session 1' },
       ),
     ).toMatchObject([{ name: 'MIDI Monitor', transport: 'midi' }]);
   });
@@ -100,6 +101,23 @@ test.each(SYSTEMS)('on %s, Bluetooth being off is told until it is on', async (o
   phone.native.setSearchState('bluetooth', 'off');
   expect(await phone.connect(phone.destination)).toBe('bluetooth-off');
   expect(phone.problems()).toEqual(['bluetooth-off']);
+  phone.native.setSearchState('bluetooth', 'on');
+  await phone.wait(0);
+  expect(phone.problems()).toEqual([]);
+});
+
+test('Location being off is told to one who searches, and stops no reconnecting', async () => {
+  const { destination } = await phoneWith('android', 'bluetooth');
+  const phone = new Phone('android');
+  phone.native.add('bluetooth', 'Piano');
+  phone.native.setSearchState('bluetooth', 'location-off');
+  const connecting = phone.connect(destination);
+  await phone.wait(3000);
+  expect(await connecting).toHaveProperty('queue');
+  expect(phone.problems()).toEqual([]);
+  phone.midi.search('bluetooth')();
+  await phone.wait(60_000);
+  expect(phone.problems()).toEqual(['location-off']);
   phone.native.setSearchState('bluetooth', 'on');
   await phone.wait(0);
   expect(phone.problems()).toEqual([]);

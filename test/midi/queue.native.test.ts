@@ -1,3 +1,4 @@
+import { once } from 'node:events';
 import { setTimeout as wait } from 'node:timers/promises';
 import fc from 'fast-check';
 import { beforeAll, describe, expect, onTestFinished, test } from 'vitest';
@@ -14,7 +15,7 @@ const [C_ON, C_OFF, E_ON] = [noteOn(0, 60, 80), noteOff(0, 60), noteOn(0, 64, 80
 const eventually = (read) => expect.poll(read, { timeout: 20_000, interval: 10 });
 
 function compileJvmDriver() {
-  const kotlin = ['MidiConnection', 'TimedQueue', 'UdpPair', 'WaitAtMost'];
+  const kotlin = ['CrashWatch', 'MidiConnection', 'TimedQueue', 'UdpPair', 'WaitAtMost'];
   return compileKotlin({
     name: 'midi-jni',
     library: 'pianomidi',
@@ -123,6 +124,26 @@ describe.each([...SANITIZERS, 'JNI'])('the C queue on its own thread, checked fo
   });
 
   if (check !== 'JNI') return;
+  test('an uncaught exception sends the failsafe before the process ends', () => {
+    const { call, feed } = start();
+    feed([0, C_ON], [60_000, E_ON]);
+    expect(call('crash').match(/\w+(?= |$)/g)).toEqual([C_ON, C_OFF].map((m) => m.toString(16)));
+  });
+
+  test('closing UDP sends the failsafe and the farewell', async () => {
+    const { call, feed } = start();
+    const [control, data] = await loopbackPair();
+    const heard = Promise.all([once(data, 'message'), once(control, 'message')]);
+    call('openUdp', control.address().port);
+    call('setFarewell', 0, [0xff, 2]);
+    feed([60_000, E_ON]);
+    call('disconnect');
+    expect((await heard).map(([bytes]) => bytes.toString('hex'))).toEqual([
+      C_OFF.toString(16),
+      'ff02',
+    ]);
+  });
+
   test('UDP goes out from an even port and its neighbour, and answers become events', async () => {
     const { call, feed } = start();
     const peer = await loopbackPair();

@@ -18,6 +18,7 @@ function start(peer) {
       listener = given;
       return () => (listener = undefined);
     },
+    setFarewell: (bytes) => (session.farewell = commandOf(bytes)),
     send(socket, bytes) {
       session.sent.push({ socket, command: commandOf(bytes), bytes: Buffer.from(bytes) });
       peer(bytes, {
@@ -32,14 +33,14 @@ function start(peer) {
   return session;
 }
 
-test('invites on both ports, synchronizes, and says goodbye once', async () => {
-  const { clock, sent, reports, end } = start(simplestPeer);
+test('invites on both ports, synchronizes, and leaves its goodbye to the port', async () => {
+  const { clock, sent, reports, end, farewell } = start(simplestPeer);
   await clock.advance(10);
   end();
   end();
   const exchange = sent.map(({ command, socket }) => `${command}@${socket}`);
-  expect(exchange).toEqual(['IN@0', 'IN@1', 'CK@1', 'CK@1', 'BY@0']);
-  expect([reports, clock.timerCount]).toEqual([['ready'], 0]);
+  expect(exchange).toEqual(['IN@0', 'IN@1', 'CK@1', 'CK@1']);
+  expect([reports, farewell, clock.timerCount]).toEqual([['ready'], 'BY', 0]);
 });
 
 test("answers the instrument's own synchronization with both times", async () => {
@@ -62,6 +63,14 @@ test('a refusal or a goodbye ends it at once, but not one from a stranger', asyn
   expect(reports).toEqual(['ready']);
   receive(0, packetOf('BY', ZEROS, ZEROS, PEER_SSRC));
   expect(reports).toEqual(['ready', 0]);
+});
+
+test('the refusal of a repeated invitation does not undo its acceptance', async () => {
+  const { clock, sent, receive, reports } = start(simplestPeer);
+  await clock.advance(1);
+  receive(0, packetOf('NO', [...sent[0].bytes.subarray(4, 16)]));
+  await clock.advance(10);
+  expect(reports).toEqual(['ready']);
 });
 
 test('silence is a drop within 6 s, dated from the last answer', async () => {
@@ -107,7 +116,7 @@ test('no reply makes it throw, report twice, flood, or outlive the instrument', 
     }
     await clock.advance(12_000);
     expect(reports.join()).toMatch(/^(ready,)?\d+$/);
-    expect([sent.at(-1).command, clock.timerCount]).toEqual(['BY', 0]);
+    expect(clock.timerCount).toBe(0);
   });
   return fc.assert(property, seeded(200));
 });

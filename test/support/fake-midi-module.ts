@@ -6,7 +6,7 @@ const DRIVERS = {
   android: { usb: 'usb', bluetooth: 'bluetooth' },
 };
 const MISSING_ON = {
-  ios: ['sendDatagram', 'needsNetworkPermission'],
+  ios: ['sendDatagram', 'setFarewell', 'needsNetworkPermission'],
   android: ['showBluetoothPicker'],
 };
 
@@ -132,11 +132,16 @@ export class FakeMidiModule {
     if (this.link) this.deliver(this.link, { bytes, atMs: this.clock.nowMs() }, socket);
   }
 
+  setFarewell(bytes) {
+    if (this.link) this.link.farewell = bytes;
+  }
+
   disconnect() {
     const { link } = this;
     if (!link) return;
     this.useQueue(undefined, (schedule) => schedule.end());
     for (const packet of link.schedule.takeDue(Infinity)) this.deliver(link, packet);
+    if (link.farewell) this.sendDatagram(0, link.farewell);
     link.cancelWake?.();
     this.link = undefined;
     if (link.instrument.transport === 'bluetooth') this.setListed(link.instrument, false);

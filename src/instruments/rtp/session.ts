@@ -18,6 +18,9 @@ export interface SessionListener {
 
 const randomUint32 = (): number => Math.floor(Math.random() * 2 ** 32);
 
+const invitingOn = (socket: number): 'inviting-control' | 'inviting-data' =>
+  socket === CONTROL_SOCKET ? 'inviting-control' : 'inviting-data';
+
 /** Invites a network instrument, and keeps the session alive until cancelled. */
 export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionListener): Cancel {
   const token = randomUint32();
@@ -40,7 +43,7 @@ export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionLis
   }
 
   function invite(socket: number): void {
-    stage = socket === CONTROL_SOCKET ? 'inviting-control' : 'inviting-data';
+    stage = invitingOn(socket);
     ask(socket, () => exchangePacket('IN', token, ssrc), INVITE_AGAIN_MS);
   }
 
@@ -53,7 +56,6 @@ export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionLis
     stage = 'ended';
     cancelTimer?.();
     stopListening();
-    udp.send(CONTROL_SOCKET, exchangePacket('BY', token, ssrc));
   }
 
   function lose(silentForMs: number): void {
@@ -90,7 +92,7 @@ export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionLis
         break;
       case 'NO':
         // An instrument may refuse a repeat of the invitation that it has already accepted.
-        if (packet.token === token && stage.startsWith('inviting')) lose(0);
+        if (packet.token === token && stage === invitingOn(socket)) lose(0);
         break;
       case 'BY':
         if (packet.ssrc === peerSsrc) lose(0);
@@ -100,6 +102,8 @@ export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionLis
         break;
     }
   });
+  // Left to the port: an instrument that had heard it would ignore the failsafe, keys down.
+  udp.setFarewell(exchangePacket('BY', token, ssrc));
   invite(CONTROL_SOCKET);
   return end;
 }

@@ -26,6 +26,8 @@ export interface UdpPort {
   /** Sends each packet from the data socket when it is due. */
   readonly queue: PacketQueue;
   send(socket: number, bytes: Uint8Array): void;
+  /** Sent from the control socket when the port closes, after the queue's failsafe. */
+  setFarewell(bytes: Uint8Array): void;
   /** Datagrams may come from anyone, and hold anything. */
   onDatagram(listener: (socket: number, bytes: Uint8Array) => void): Cancel;
 }

@@ -12,7 +12,12 @@ import type { WirelessSearch } from './midi-search';
 
 const LOOK_FOR_MS = { bluetooth: 2000, network: 4000 };
 /** About how long a radio link has been dead by the time the system says so. */
-const UNNOTICED_MS = { ios: 2000, android: 5000 };
+const UNNOTICED_MS = {
+  ios: { bluetooth: 2000, network: 5000 },
+  android: { bluetooth: 5000, network: 5000 },
+};
+/** How long a network instrument has been gone by the time its name is withdrawn. */
+const WITHDRAWN_MS = 2000;
 
 export interface Dialling {
   readonly phone: MidiPhone;
@@ -20,6 +25,7 @@ export interface Dialling {
   readonly destination: Destination;
   readonly ports: State<{ readonly listed: readonly ListedPort[] }>;
   readonly searches: Record<WirelessTransport, WirelessSearch>;
+  readonly onPrompt?: () => void;
 }
 
 /** Brings the link up by whichever way leads to the destination. */
@@ -27,9 +33,13 @@ export async function dial(dialling: Dialling): Promise<TimedQueue> {
   const { phone, link, destination } = dialling;
   const { transport } = destination;
   const isWireless = transport === 'bluetooth' || transport === 'network';
-  link.on('midiLinkDown', () => link.lose(isWireless ? UNNOTICED_MS[phone.os] : 0));
+  link.on('midiLinkDown', () => link.lose(isWireless ? UNNOTICED_MS[phone.os][transport] : 0));
 
   const port = portOf(dialling);
+  if (port && phone.os === 'android' && transport === 'bluetooth') {
+    // Only a connection of our own makes the radio send often enough for even rhythm.
+    if (await phone.isAllowed(transport, { ask: false })) return dialBluetooth(dialling);
+  }
   if (port) return dialPort(dialling, port);
   if (!isWireless) throw new Failure('instrument-unreachable');
 
@@ -77,14 +87,14 @@ async function lookFor(
   await search.start({ ask: false });
   await link.step((done) => {
     const check = (): void => {
-      if (search.problem() || hasFound(search, destination)) done();
+      if (search.obstacle() || hasFound(search, destination)) done();
     };
     link.atEnd(search.state.subscribe(check));
     link.atEnd(phone.clock.after(forMs, done));
     check();
   });
-  const problem = search.problem();
-  if (problem) throw new Failure(problem);
+  const obstacle = search.obstacle();
+  if (obstacle) throw new Failure(obstacle);
   return hasFound(search, destination);
 }
 
@@ -99,6 +109,7 @@ async function dialBluetooth(dialling: Dialling): Promise<TimedQueue> {
 function offerPicker(dialling: Dialling): void {
   const { phone, link, ports, searches } = dialling;
   if (searches.bluetooth.state.getState().shownCount === 0) return link.lose(0);
+  dialling.onPrompt?.();
   phone.native.showBluetoothPicker();
   const stopWaiting = ports.subscribe(() => {
     const port = portOf(dialling);
@@ -117,7 +128,7 @@ function watchSystemSession({ link, destination, searches: { network } }: Dialli
     network.state.subscribe(({ condition }) => {
       const hasLeft = wasFound && condition === 'on' && !hasFound(network, destination);
       wasFound = hasFound(network, destination);
-      if (hasLeft) link.lose(UNNOTICED_MS.ios);
+      if (hasLeft) link.lose(WITHDRAWN_MS);
     }),
   );
   return messageQueue(link);
@@ -127,6 +138,7 @@ function inviteOverUdp({ phone, link }: Dialling): Promise<TimedQueue> {
   const udp: UdpPort = {
     queue: link,
     send: (socket, bytes) => phone.native.sendDatagram(socket, bytes),
+    setFarewell: (bytes) => phone.native.setFarewell(bytes),
     onDatagram: (listener) =>
       link.on('midiDatagram', ({ socket, bytes }) => listener(socket, new Uint8Array(bytes))),
   };

@@ -8,6 +8,7 @@ const TRANSPORT_OF_DRIVER = new Map<string, Transport>([
   ['com.apple.AppleMIDIUSBDriver', 'usb'],
   ['com.apple.AppleMIDIBluetoothDriver', 'bluetooth'],
   ['com.apple.AppleMIDIRTPDriver', 'network'],
+  ['com.apple.AppleMIDINetworkDriver', 'network'],
 ]);
 const NAMELESS = 'MIDI instrument';
 

@@ -62,7 +62,7 @@ export function createMidiPort(phone: MidiPhone): MidiPort {
       return searches[transport].hold({ shown: true });
     },
 
-    async connect(destination, { signal, onDrop }) {
+    async connect(destination, { signal, onDrop, onPrompt }) {
       let isConnected = false;
       const link = new NativeLink(native, ++linkCount, (silentForMs) => {
         if (isConnected) onDrop(silentForMs);
@@ -72,7 +72,7 @@ export function createMidiPort(phone: MidiPhone): MidiPort {
       if (signal.aborted) close();
       try {
         await link.step((done) => void relist().then(done));
-        const queue = await dial({ phone, link, destination, ports, searches });
+        const queue = await dial({ phone, link, destination, ports, searches, onPrompt });
         if (link.hasEnded()) throw new Failure('instrument-unreachable');
         isConnected = true;
         return { queue, close };

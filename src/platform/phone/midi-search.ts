@@ -25,6 +25,7 @@ export class WirelessSearch {
   }));
   readonly state: State<SearchState> = this.store;
   private readonly holds = new Set<{ shown: boolean }>();
+  private wasShown = false;
   /** Set while the search runs. */
   private cancelReview?: Cancel;
 
@@ -45,6 +46,13 @@ export class WirelessSearch {
   }
 
   problem(): MidiProblem | undefined {
+    // A remembered adapter is reached without Location, so only a listener who has searched is told.
+    const lacksLocation = this.wasShown && this.store.getState().condition === 'location-off';
+    return lacksLocation ? 'location-off' : this.obstacle();
+  }
+
+  /** A problem that rules out connecting too. */
+  obstacle(): MidiProblem | undefined {
     const { condition } = this.store.getState();
     if (condition === 'denied') return `${this.transport}-denied`;
     return condition === 'off' ? 'bluetooth-off' : undefined;
@@ -56,6 +64,7 @@ export class WirelessSearch {
     const count = (): void =>
       this.store.setState({ shownCount: [...this.holds].filter((each) => each.shown).length });
     this.holds.add(hold);
+    this.wasShown ||= shown;
     count();
     return () => {
       this.holds.delete(hold);

@@ -1,4 +1,5 @@
 // Takes the commands of queue_driver.c, through the module's own Kotlin and its JNI glue.
+import app.midipianoplayer.midi.CrashWatch
 import app.midipianoplayer.midi.LinkListener
 import app.midipianoplayer.midi.MidiConnection
 import app.midipianoplayer.midi.MidiLink
@@ -8,6 +9,7 @@ import java.io.File
 import java.io.IOException
 import java.net.InetAddress
 import java.util.HexFormat
+import kotlin.concurrent.thread
 
 const val REFUSING = 1
 const val BLOCKING = 2
@@ -38,7 +40,20 @@ class LoopbackLink(private val controlPort: Int) : MidiLink {
 
   override fun sendDatagram(socket: Int, bytes: ByteArray) = udp.send(socket, bytes)
 
+  override fun setFarewell(bytes: ByteArray) {
+    udp.farewell = bytes
+  }
+
   override fun close() = udp.close()
+}
+
+/** Gives what had been sent by the time that Android would have ended the process. */
+fun crash(): String {
+  var sentByThen = ""
+  Thread.setDefaultUncaughtExceptionHandler { _, _ -> sentByThen = log.toString() }
+  CrashWatch { queue.close() }.start()
+  thread { error("Uncaught") }.join()
+  return sentByThen
 }
 
 fun apply(name: String, number: Int, first: ByteArray, second: ByteArray): Any? = when (name) {
@@ -48,6 +63,8 @@ fun apply(name: String, number: Int, first: ByteArray, second: ByteArray): Any? 
   }
   "openUdp" -> connection.connect(2, LoopbackLink(number))
   "sendDatagram" -> connection.current?.sendDatagram(number, first)
+  "setFarewell" -> connection.current?.setFarewell(first)
+  "crash" -> crash()
   "enqueue" -> if (queue.enqueue(first, second)) 1 else 0
   "nowMs" -> queue.nowMs()
   "cancel" -> queue.cancel()
