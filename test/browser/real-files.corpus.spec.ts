@@ -13,6 +13,8 @@ const FILES = {
 };
 
 const NOT_OURS = [
+  // An advertisement for the paid edition.
+  'RxDB Open Core RxStorage',
   // sonner-native's own choice, when a toast moves.
   '[Reanimated] Selected easing is not currently supported on web',
   // Chromium asks for it unbidden, as the dev entry's page names no icon.
