@@ -31,7 +31,7 @@ const PERIOD_IF_BORN_BEFORE = [
   [Infinity, 'Modern'],
 ] as const;
 
-export function isForKeyboard(piece: Description): boolean {
+function isForKeyboard(piece: Description): boolean {
   const words = piece.for.toLowerCase().match(/\p{L}+/gu) ?? [];
   return (
     words.some((word) => KEYBOARD.test(word)) &&

@@ -6,9 +6,10 @@ import { writeFailure } from '../storage/write-failure';
 import { arrivalOf, type Arrival } from './arrival';
 import { restore, type BackedUp, type Restored } from './backup';
 import { MANIFEST_NAME, readManifest, type Manifest } from './backup-manifest';
-import { collectionsOf, pathOf, type Collection } from './collections';
+import { collectionsOf, type Collection } from './collections';
 import type { ImportSummary, IncomingFile } from './importer';
 import { timestamp } from './timestamp';
+import { pathOf, type Refuse } from './zipped-files';
 
 /** Files are stored in batches, as each commit waits for the disk. Two fill a page of songs. */
 const BATCH_FILES = 64;
@@ -64,7 +65,7 @@ export class ImportJob {
   };
 
   /** A file that a cancel cut short is not at fault. */
-  private readonly refuse = (name: string, reason: FailureReason): void => {
+  private readonly refuse: Refuse = (name, reason) => {
     if (!this.control.signal.aborted) this.refused.push({ name, reason });
   };
 
@@ -97,6 +98,8 @@ export class ImportJob {
         this.refuse(file.name, tooNew ? 'backup-too-new' : 'backup-damaged');
         // Taken in now, its songs would count as duplicates later and never get their titles.
         if (tooNew) return [];
+      } finally {
+        file.dispose?.();
       }
     }
     return collection.filter(({ name }) => name !== MANIFEST_NAME);
@@ -109,6 +112,7 @@ export class ImportJob {
         this.alreadyThere++;
         return;
       }
+      // A backup says what a song is called, and the file itself says the rest.
       const { durationMs, fileSizeBytes, sha256, artwork } = song;
       const named = {
         ...(this.backedUp.get(song.id) ?? song),

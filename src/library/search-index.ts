@@ -1,4 +1,14 @@
-import { AGAIN, isNumber, singularOf, wordsToFind, wordsToIndex } from './search-words';
+import {
+  AGAIN,
+  isNumber,
+  NUMERALS,
+  singularOf,
+  withNumerals,
+  wordsToFind,
+  wordsToIndex,
+} from './search-words';
+
+const SHORTEST_STEM = 5;
 
 const isShort = (word: string): boolean => word.length <= 2 && word.charCodeAt(0) < 128;
 
@@ -26,13 +36,21 @@ export class SearchIndex {
     }
   }
 
+  find(query: string): string[] {
+    const found = this.withAll(wordsToFind(query));
+    if (found.length > 0) return found;
+    const reworded = withNumerals(query);
+    return reworded === query ? found : this.withAll(wordsToFind(reworded));
+  }
+
   /**
    * Numbers and single letters are taken as whole words: "op 10 no 1" is not No. 12, nor "c major"
    * Chopin's D major. Only if that finds nothing are they taken as words still being typed.
    */
-  find(query: string): string[] {
-    const words = wordsToFind(query);
-    const exact = words.filter((word) => isNumber(word) || (isShort(word) && word.length === 1));
+  private withAll(words: readonly string[]): string[] {
+    const exact = words.filter(
+      (word) => isNumber(word) || NUMERALS.includes(word) || (isShort(word) && word.length === 1),
+    );
     let sure: Matches | undefined;
     for (const word of words) {
       if (!exact.includes(word)) sure = this.narrow(sure, this.songsLike(word));
@@ -64,7 +82,10 @@ export class SearchIndex {
     const lists = this.lookUp(word);
     const singular =
       word.length > 3 && word.endsWith('s') && this.songsByWord.get(singularOf(word));
-    return singular ? [...lists, singular] : lists;
+    if (singular) lists.push(singular);
+    if (lists.length > 0 || word.length <= SHORTEST_STEM) return lists;
+    // No song has the word, so it may have another ending: "Rachmaninov", "Claire de Lune".
+    return this.lookUp(`\n${word.slice(0, Math.max(SHORTEST_STEM, word.length - 2))}`);
   }
 
   /** The songs of each word that holds `fragment`. */

@@ -53,3 +53,16 @@ export function wordsToFind(query: string): string[] {
 
 /** "nocturne" for "nocturnes", "waltz" for "waltzes", and "chopin" for "chopin's". */
 export const singularOf = (word: string): string => word.replace(/(ch|z)es$|s$/, '$1');
+
+const MOVEMENTS = ['1st|first', '2nd|second', '3rd|third', '4th|fourth'].map(
+  (ordinal, at) =>
+    new RegExp(
+      `\\b((${ordinal})( (mo?|mov\\w*|mvt?))?|(movement|mov|mvt|book)\\W*${at + 1})\\b`,
+      'i',
+    ),
+);
+export const NUMERALS = ['i', 'ii', 'iii', 'iv'];
+
+/** The query with "2nd movement" or "movement 2" as a programme has it: "II". */
+export const withNumerals = (query: string): string =>
+  MOVEMENTS.reduce((text, movement, at) => text.replace(movement, NUMERALS[at]!), query);

@@ -6,7 +6,7 @@ import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 import { fillWithDefaultSettings, normalizeMangoQuery, now, prepareQuery } from 'rxdb';
 import { afterAll, expect, onTestFinished, test, vi } from 'vitest';
-import { groupBy } from '../../src/library/grouping';
+import { groupBy } from '../../src/runtime/grouping';
 import { openDatabase } from '../../src/storage/open-database';
 import { sqliteStorage } from '../../src/storage/sqlite-storage';
 import { memoryDatabase } from '../support/memory-database';

@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
 import { MANIFEST_NAME } from '../../src/library/backup-manifest';
-import { collectionsOf, MAX_ZIP_BYTES, MAX_ZIP_FILES } from '../../src/library/collections';
+import { collectionsOf } from '../../src/library/collections';
+import { MAX_ZIP_BYTES, MAX_ZIP_FILES } from '../../src/library/zipped-files';
 import { MAX_FILE_BYTES } from '../../src/music/read-score';
 import { seeded } from '../support/seeded';
 import { damage } from './damage';
@@ -51,13 +52,9 @@ test('folders are kept, and other files and macOS litter are passed over quietly
       'Joplin/.DS_Store': strToU8('x'),
       'Joplin/._Rag.mid': strToU8('x'),
       '__MACOSX/Joplin/._Rag.mid': strToU8('x'),
-      'More.zip': zipSync({ 'a.mid': tune(4) }),
     }),
   );
-  expect(summary.refused).toEqual([
-    { name: 'More.zip', reason: 'zip-in-zip' },
-    { name: 'Joplin/Bad.mid', reason: 'not-midi' },
-  ]);
+  expect(summary.refused).toEqual([{ name: 'Joplin/Bad.mid', reason: 'not-midi' }]);
   const { library } = install;
   expect(library.myMidi('title', '').folders).toEqual([
     { name: 'Joplin', path: 'Joplin', songCount: 3 },
@@ -82,6 +79,23 @@ test('a dropped folder is treated as a zip is, and a zip in it is opened', async
   );
   expect(imported.map(({ folder }) => folder).sort()).toEqual(['Mine/In', 'Mine/Old']);
   expect(refused).toEqual([{ name: 'Photos', reason: 'no-midi-inside' }]);
+});
+
+test('zips in a zip, as a cloud drive sends a folder of them, are opened, but no deeper', async () => {
+  const install = await launched();
+  const deeper = zipSync({ 'c.mid': tune(3) });
+  const { imported, refused } = await install.import(
+    zipOf({
+      'Drive/Rags.zip': zipSync({ 'Rags/a.mid': tune(1), 'Deeper.zip': deeper }),
+      'Drive/Cut.zip': deeper.slice(0, -30),
+      'Drive/b.mid': tune(2),
+    }),
+  );
+  expect(imported).toMatchObject([{ folder: 'Drive/Rags', title: 'a' }, { title: 'b' }]);
+  expect(refused).toEqual([
+    { name: 'Drive/Deeper.zip', reason: 'zip-in-zip' },
+    { name: 'Drive/Cut.zip', reason: 'zip-damaged' },
+  ]);
 });
 
 test('a zip with no name and a generic type is known by its bytes', async () => {
@@ -186,6 +200,17 @@ test('a zip that would unpack past the limit is refused, but not a backup', asyn
   const claim = (header) => header.writeUInt32LE(MAX_FILE_BYTES, 24);
   expect((await opened(edited(songs, claim))).reasons).toEqual(['zip-too-large']);
   expect((await opened(edited({ ...HEADING, ...songs }, claim))).reasons).toEqual([]);
+});
+
+test('zips in a zip count toward its limits, and a large one is not unpacked', async () => {
+  const claiming = (sizeBytes) => (header) => header.writeUInt32LE(sizeBytes, 24);
+  const half = await edited(
+    { ...HEADING, ...numbered(110, tune) },
+    claiming(MAX_FILE_BYTES),
+  ).read();
+  const { files, reasons } = await opened(zipOf({ 'a.zip': half, 'b.zip': half }));
+  expect([files.length, reasons]).toEqual([111, ['zip-too-large']]);
+  expect((await opened(edited({ 'a.zip': half }, claiming(1e8)))).reasons).toEqual(['zip-in-zip']);
 });
 
 test('a zip with too many files is refused, but not a backup', async () => {
