@@ -10,7 +10,7 @@ import type { IncomingFile } from '../../library/importer';
 import { copiedIn, movedIn, type Label } from './incoming-file';
 
 /** iOS puts its copies in `Documents/Inbox`, or in `tmp/<app id>-Inbox`. */
-const IN_INBOX = /(\/Documents\/|\/tmp\/[^/]+-)Inbox\//;
+const IN_OTHER_INBOX = /\/tmp\/[^/]+-Inbox\//;
 const HAS_EXTENSION = /\.[a-z]\w*$/i;
 
 const sharedUris = (): string[] => getSharedPayloads().map(({ value }) => value);
@@ -63,13 +63,13 @@ export async function takeShared(): Promise<IncomingFile[]> {
 export async function takeOpened(url?: string | null): Promise<IncomingFile[]> {
   if (Platform.OS !== 'ios') return [];
   const opened: IncomingFile[] = [];
-  if (url?.startsWith('file:')) {
-    if (!IN_INBOX.test(url)) opened.push(await copiedIn(url, labelOf(url)));
-    else if (new File(url).exists) opened.push(await movedIn(url, labelOf(url)));
-  }
   const inbox = new Directory(Paths.document, 'Inbox');
   for (const { uri } of inbox.exists ? inbox.list().filter((each) => each instanceof File) : []) {
     opened.push(await movedIn(uri, labelOf(uri)));
+  }
+  // If it is gone, it has been taken already.
+  if (url?.startsWith('file:') && new File(url).exists) {
+    opened.push(await (IN_OTHER_INBOX.test(url) ? movedIn : copiedIn)(url, labelOf(url)));
   }
   return opened;
 }

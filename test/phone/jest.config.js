@@ -1,0 +1,54 @@
+const path = require('node:path');
+
+/** Packages that ship Flow, TypeScript or only ES modules. */
+const UNCOMPILED = [
+  'react-native',
+  'expo',
+  'navigation',
+  'sonner',
+  'nanoid',
+  'p-limit',
+  'yocto-queue',
+  'chai',
+];
+/** Their parts that run as they are. Compiling is most of a first run's time. */
+const COMPILED = [
+  'react-native-[^/]+/lib/commonjs/.*\\.js$',
+  'react-native/Libraries/Renderer/implementations/',
+  'expo/virtual/streams',
+  'jest-expo/src/preset/moduleMocks/',
+];
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const babel = {
+    presets: ['expo/internal/babel-preset'],
+    caller: { name: 'metro', bundler: 'metro', platform },
+  };
+  return {
+    ...preset,
+    rootDir: path.join(__dirname, '../..'),
+    roots: ['<rootDir>/test/phone'],
+    testMatch: ['**/*.jest.tsx'],
+    resolver: 'react-native-worklets/jest/resolver',
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': ['babel-jest', babel],
+      '\\.mjs$': ['babel-jest', babel],
+    },
+    transformIgnorePatterns: [
+      `/node_modules/(?!(@[^/]+/)?[^/]*(${UNCOMPILED.join('|')}))`,
+      `/node_modules/(${COMPILED.join('|')})`,
+    ],
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^mingo/(.*)': '<rootDir>/node_modules/mingo/cjs/$1',
+      // Any asset will do for the pack, which a fresh clone has not built: only native code reads it.
+      '\\.pack$': '<rootDir>/assets/icon.png',
+    },
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/test/phone/support/setup.ts'],
+  };
+}
+
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 180_000 };

@@ -1,0 +1,37 @@
+import { nativeModules } from './native-modules';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+// In a development build, expo-sqlite opens a socket to Expo's tools.
+jest.mock('expo/devtools', () => ({
+  getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
+}));
+
+// react-native-screens asks whether its views are there.
+require('react-native').UIManager.getViewManagerConfig = () => ({});
+
+// A package takes its native module once, and each test has a phone of its own.
+const core = require('expo-modules-core');
+const { requireNativeModule } = core;
+core.requireNativeModule = (name) =>
+  name in nativeModules
+    ? new Proxy(
+        {},
+        {
+          get: (_, key) => nativeModules[name]?.[key],
+          set: (_, key, value) => Reflect.set(nativeModules[name], key, value),
+        },
+      )
+    : requireNativeModule(name);
+
+// What Node has, and Hermes lacks or has less of.
+Object.assign(globalThis, require('abort-controller/dist/abort-controller'));
+delete Array.prototype.toSorted;
+for (const name of ['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']) {
+  Reflect.deleteProperty(Intl, name);
+}
+for (const name of ['crypto', 'BroadcastChannel', 'CompressionStream', 'DecompressionStream']) {
+  Object.defineProperty(globalThis, name, { value: undefined, writable: true });
+}
