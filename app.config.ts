@@ -1,21 +1,12 @@
 import type { ExpoConfig } from 'expo/config';
+import importable from './src/library/mime-types.json';
 
 const APP_ID = 'app.midipianoplayer';
 const PAGE = { light: '#F7F3EA', dark: '#12100E' };
 const ROLL_PAPER = '#74222B';
 
-/** Those of src/library/file-types.ts, and what mail says of a file that it does not know. */
-const MIME_TYPES = [
-  'audio/midi',
-  'audio/mid',
-  'audio/x-midi',
-  'audio/x-mid',
-  'audio/sp-midi',
-  'application/x-midi',
-  'application/zip',
-  'application/x-zip-compressed',
-  'application/octet-stream',
-];
+/** The last is what mail says of a file that it does not know. */
+const MIME_TYPES = [...importable.midi, ...importable.zip, 'application/octet-stream'];
 
 const MIDI_UTI = 'public.midi-audio';
 const ZIP_UTI = 'public.zip-archive';
