@@ -9,26 +9,35 @@ export interface PartTally {
   readonly id: Part['id'];
   readonly track: number;
   readonly channel: number;
-  /** The one in force at its first note. */
+  // Those in force at its first note.
+  readonly bank: number;
   readonly program: number;
   readonly noteCount: number;
 }
 
 /** General MIDI's first family: the pianos, with harpsichord and clavinet. */
 const PIANO_PROGRAMS = 8;
+const GENERAL_MIDI_2_KITS = 120;
+/** Only on Yamaha's instruments: on Roland's, these hold pitched voices. */
+const XG_KITS_FROM = 126;
 
-export function describeParts(tallies: PartTally[], trackNames: readonly string[]): Part[] {
+export function describeParts(
+  tallies: PartTally[],
+  trackNames: readonly string[],
+  isForXg: boolean,
+): Part[] {
   tallies.sort((a, b) => a.id - b.id);
   const hasOneTrack = tallies[0]?.track === tallies[tallies.length - 1]?.track;
   const pieceName = pieceNameAmong(trackNames);
   const isNamedAfterDrums = namesDrums(pieceName, false);
 
-  const parts = tallies.map(({ id, track, channel, program, noteCount }, index): Part => {
+  const parts = tallies.map(({ id, track, channel, bank, program, noteCount }, index): Part => {
     const trackName = trackNames[track] ?? '';
     const sharesTrack = tallies[index - 1]?.track === track || tallies[index + 1]?.track === track;
     const mayBeTitle =
       hasOneTrack || sharesTrack || (isNamedAfterDrums && trackName.includes(pieceName));
-    const isDrums = channel === DRUM_CHANNEL || namesDrums(trackName, mayBeTitle);
+    const isKit = bank === GENERAL_MIDI_2_KITS || (isForXg && bank >= XG_KITS_FROM);
+    const isDrums = channel === DRUM_CHANNEL || isKit || namesDrums(trackName, mayBeTitle);
 
     const label = sharesTrack ? '' : labelOf(trackName);
     return {

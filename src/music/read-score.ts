@@ -46,7 +46,7 @@ function startReading(bytes: Uint8Array): () => Score | undefined {
     if (survey.lastStrike < 0) throw new Failure('no-notes');
 
     const { count, events, trackNames } = reader;
-    const parts = describeParts(survey.parts(), trackNames);
+    const parts = describeParts(survey.parts(), trackNames, reader.isForXg);
     return {
       format: layout.format,
       timesMs: events.timesMs.subarray(0, count),

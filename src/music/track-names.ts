@@ -103,7 +103,7 @@ export function namesDrums(name: string, mayBeTitle: boolean): boolean {
   const hasDrumWord = words.some((word) => DRUM_WORDS.has(word));
   if (!hasDrumWord && (mayBeTitle || !words.some((word) => KIT_WORDS.has(word)))) return false;
   if (/steel|chromatic|\b(tuned|pitched)|organ|piano/i.test(name)) return false;
-  if (hasDrumWord && !mayBeTitle) return true;
+  if (hasDrumWord && (!mayBeTitle || /\bon (drums|percussion)$/i.test(name))) return true;
   const known = [DRUM_WORDS, KIT_WORDS, DRUM_QUALIFIERS, PLACEHOLDER_WORDS, ROLE_WORDS];
   return words.every((word) => known.some((set) => set.has(word)));
 }

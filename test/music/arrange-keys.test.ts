@@ -4,6 +4,7 @@ import { readScore } from '../../src/music/read-score';
 import {
   chord,
   controller,
+  event,
   keyDown,
   keyUp,
   melody,
@@ -42,6 +43,15 @@ describe('which parts reach the keys', () => {
       '0 G4 down',
       '500 G4 up',
     ]);
+  });
+
+  test.each([
+    ['General MIDI 2', [], 120, 'drums'],
+    ['XG', event({ type: 'sysEx', data: [0x43, 0x10, 0x4c, 0, 0, 0x7e, 0, 0xf7] }), 127, 'drums'],
+    ['Roland', [], 127, 'piano'],
+  ])('a bank decides whether another channel is a drum kit: %s', (_, opening, bank, kind) => {
+    const bytes = midiFile(opening, controller(0, bank), program(0), note('C2'));
+    expect(readScore(bytes).parts).toMatchObject([{ kind }]);
   });
 
   test('behaviour 10: a piano part on channel 4 leaves on the instrument’s channel, without the band', () => {

@@ -86,6 +86,16 @@ describe('damage that players accept', () => {
     ['behaviour 16: both at once', joinBytes([fileOf(NOTE, NOTE), NOTE, NOTE])],
     ['a RIFF wrapper', riff(fileOf(twoNotes))],
     ['a MacBinary header', joinBytes([new Uint8Array(128), fileOf(twoNotes)])],
+    ['MacBinary around RIFF', joinBytes([new Uint8Array(128), riff(fileOf(twoNotes))])],
+    [
+      'an ID3 tag',
+      joinBytes([text('ID3\x03\0\0\0\0\x01\x10'), new Uint8Array(144), fileOf(twoNotes)]),
+    ],
+    [
+      'a short length, and padding',
+      joinBytes([HEADER, chunk('MTrk', twoNotes, 8), new Uint8Array(30)]),
+    ],
+    ['a recording that was cut off', joinBytes([HEADER, chunk('MTrk', [...NOTE, ...NOTE], 0)])],
     [
       'a long header',
       joinBytes([chunk('MThd', [0, 0, 0, 1, 1, 244, 0, 0]), chunk('MTrk', twoNotes)]),

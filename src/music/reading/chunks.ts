@@ -17,11 +17,13 @@ const HEADER_ID = 0x4d546864; // MThd
 const TRACK_ID = 0x4d54726b; // MTrk
 const RIFF_ID = 0x52494646; // RIFF
 const RIFF_DATA_ID = 0x64617461; // data
+const ID3_ID = 0x494433; // ID3
 const END_OF_TRACK = 0xff2f00;
 
 const CHUNK_HEAD_BYTES = 8;
 const HEADER_BYTES = 6;
 const RIFF_HEAD_BYTES = 12;
+const ID3_HEAD_BYTES = 10;
 const MACBINARY_HEAD_BYTES = 128;
 const MOST_TRACKS = 0xffff;
 
@@ -45,11 +47,19 @@ export function readLayout(bytes: Uint8Array): Layout {
   return { format, division, spans };
 }
 
-/** Windows wraps MIDI files in RIFF, and old Macs put a MacBinary header before them. */
+/** Taggers put an ID3 tag before a file, and old Macs a MacBinary header. */
+function prefixBytes(view: DataView): number {
+  const id = idAt(view, 0);
+  if (id === HEADER_ID || id === RIFF_ID) return 0;
+  if (id >>> 8 !== ID3_ID || view.byteLength < ID3_HEAD_BYTES) return MACBINARY_HEAD_BYTES;
+  return ID3_HEAD_BYTES + [6, 7, 8, 9].reduce((size, at) => size * 0x80 + view.getUint8(at), 0);
+}
+
+/** Windows wraps MIDI files in RIFF. */
 function headerPosition(view: DataView): number {
-  if (idAt(view, 0) === HEADER_ID) return 0;
-  if (idAt(view, 0) !== RIFF_ID) return MACBINARY_HEAD_BYTES;
-  let position = RIFF_HEAD_BYTES;
+  const start = prefixBytes(view);
+  if (idAt(view, start) !== RIFF_ID) return start;
+  let position = start + RIFF_HEAD_BYTES;
   while (position + CHUNK_HEAD_BYTES <= view.byteLength && idAt(view, position) !== RIFF_DATA_ID) {
     const length = view.getUint32(position + 4, true);
     position += CHUNK_HEAD_BYTES + length + (length % 2);
@@ -69,7 +79,7 @@ function findTracks(view: DataView, from: number): TrackSpan[] {
     if (id === TRACK_ID) {
       position = trackEnd(view, start, declaredEnd);
       spans.push({ start, end: position });
-    } else if (isPrintable(id) && declaredEnd <= view.byteLength) {
+    } else if (isChunk(view, position)) {
       position = declaredEnd;
     } else {
       position = nextChunk(view, position + 1);
@@ -82,7 +92,17 @@ function findTracks(view: DataView, from: number): TrackSpan[] {
 function trackEnd(view: DataView, start: number, declaredEnd: number): number {
   if (idAt(view, declaredEnd) === TRACK_ID || closesTrack(view, declaredEnd)) return declaredEnd;
   const next = nextChunk(view, start);
-  return next < declaredEnd || closesTrack(view, next) ? next : declaredEnd;
+  if (next < declaredEnd) return next;
+  if (isChunk(view, declaredEnd)) return declaredEnd;
+  // A recorder that is cut off writes neither the length nor an end-of-track.
+  if (declaredEnd === start) return next;
+  for (let end = next; end > declaredEnd; end--) if (closesTrack(view, end)) return next;
+  return declaredEnd;
+}
+
+function isChunk(view: DataView, position: number): boolean {
+  const end = position + CHUNK_HEAD_BYTES + idAt(view, position + 4);
+  return isPrintable(idAt(view, position)) && end <= view.byteLength;
 }
 
 /** The position of the next track or header, or the end of the file. */

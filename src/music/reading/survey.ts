@@ -16,6 +16,16 @@ const RING_OUT_MS = 2000;
 const PEDAL_HOLDS_FROM = 32;
 const SLOTS_PER_CHANNEL = 0x100;
 
+const BANK_SELECT = 0;
+
+/** A part's first note. */
+interface Entrance {
+  readonly id: number;
+  readonly atMs: number;
+  /** 128 × bank + program. */
+  voice: number;
+}
+
 /** Follows a file's events as they are read, to learn who plays and when the music ends. */
 export class Survey {
   // Indexes of events, or -1.
@@ -34,12 +44,13 @@ export class Survey {
   private readonly awaited = new Int32Array(CHANNEL_COUNT * SLOTS_PER_CHANNEL);
   /** By the id of the part. */
   private readonly noteCounts: Uint32Array;
-  private readonly entrances: { id: number; atMs: number; program: number }[] = [];
+  private readonly entrances: Entrance[] = [];
   // By channel.
   private readonly pedalBits = new Uint8Array(CHANNEL_COUNT);
-  private readonly programs = new Uint8Array(CHANNEL_COUNT);
+  private readonly banks = new Uint8Array(CHANNEL_COUNT);
+  private readonly voices = new Uint16Array(CHANNEL_COUNT);
   private readonly sweptAt = new Int32Array(CHANNEL_COUNT);
-  private readonly latestEntrances = new Map<number, { atMs: number; program: number }>();
+  private readonly latestEntrances = new Map<number, Entrance>();
 
   constructor(events: TrackEvents, trackCount: number) {
     this.events = events;
@@ -55,8 +66,9 @@ export class Survey {
       const slot = (message >> 8) & 0xfff;
       const strikes = awaited[slot]!;
       if (message >= 0xa00000) {
-        // Of all the rest, only programs and the controllers from 64 up matter here.
-        if (message < 0xc00000 ? slot & 64 : message < 0xd00000) this.followControl(message, index);
+        // Of all the rest, only programs, banks and the controllers from 64 up matter here.
+        if (message < 0xc00000 ? slot & 64 || !(slot & 63) : message < 0xd00000)
+          this.followControl(message, index);
       } else if (message >= 0x900000 && message & 0x7f) {
         if ((noteCounts[tracks[index]! * 16 + (slot >> 8)]! += 1) < 2) this.enter(index);
         awaited[slot] = strikes > 0 ? 1 + strikes : 1 - strikes;
@@ -70,11 +82,12 @@ export class Survey {
   }
 
   parts(): PartTally[] {
-    return this.entrances.map(({ id, program }) => ({
+    return this.entrances.map(({ id, voice }) => ({
       id,
       track: Math.floor(id / CHANNEL_COUNT),
       channel: id % CHANNEL_COUNT,
-      program,
+      bank: voice >> 7,
+      program: voice & 0x7f,
       noteCount: this.noteCounts[id]!,
     }));
   }
@@ -97,7 +110,7 @@ export class Survey {
   private enter(index: number): void {
     const channel = channelOf(this.events.messages[index]!);
     const id = this.events.tracks[index]! * CHANNEL_COUNT + channel;
-    const entrance = { id, atMs: this.events.timesMs[index]!, program: this.programs[channel]! };
+    const entrance = { id, atMs: this.events.timesMs[index]!, voice: this.voices[channel]! };
     this.entrances.push(entrance);
     this.latestEntrances.set(channel, entrance);
     if (this.firstStrike < 0) this.firstStrike = index;
@@ -111,7 +124,9 @@ export class Survey {
     if (kind !== 0xb) return;
 
     const down = this.pedalBits[channel]!;
-    if (number === SUSTAIN_PEDAL || PEDALS.includes(number)) {
+    if (number === BANK_SELECT) {
+      this.banks[channel] = message & 0x7f;
+    } else if (number === SUSTAIN_PEDAL || PEDALS.includes(number)) {
       const bit = 1 << (number - SUSTAIN_PEDAL);
       if ((message & 0x7f) >= PEDAL_HOLDS_FROM) {
         if (!(down & bit)) this.pedalBits[channel] = down | bit;
@@ -144,9 +159,9 @@ export class Survey {
   }
 
   private changeProgram(channel: number, program: number, index: number): void {
-    this.programs[channel] = program;
+    const voice = (this.voices[channel] = (this.banks[channel]! << 7) | program);
     // On one tick, a later track's program change is meant for an earlier track's first notes.
     const entrance = this.latestEntrances.get(channel);
-    if (entrance && entrance.atMs === this.events.timesMs[index]) entrance.program = program;
+    if (entrance && entrance.atMs === this.events.timesMs[index]) entrance.voice = voice;
   }
 }

@@ -21,6 +21,8 @@ const META = 0xff;
 const TRACK_NAME = 0x03;
 const END_OF_TRACK = 0x2f;
 const SET_TEMPO = 0x51;
+const YAMAHA = 0x43;
+const XG = 0x4c;
 
 /** Over three weeks. Only damage puts an event later, where milliseconds would lose precision. */
 const LATEST_MS = 2 ** 31 - 1;
@@ -34,6 +36,8 @@ export class TrackReader {
   readonly events: TrackEvents;
   count = 0;
   readonly trackNames: string[];
+  /** The file has a message for Yamaha's XG instruments. */
+  isForXg = false;
 
   private readonly bytes: Uint8Array;
   private readonly division: number;
@@ -183,6 +187,8 @@ export class TrackReader {
       this.readMetaEvent(cursor, tick, timeMs);
     } else if (status === SYSEX || status === SYSEX_ESCAPE) {
       const length = readQuantity(this.bytes, cursor);
+      this.isForXg ||=
+        this.bytes[cursor.position] === YAMAHA && this.bytes[cursor.position + 2] === XG;
       cursor.position = Math.min(cursor.position + length, cursor.end);
     } else if (status === SONG_POSITION) {
       // Live messages do not belong in a file, but recorders leave them in.
