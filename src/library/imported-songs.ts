@@ -21,19 +21,12 @@ export class ImportedSongs {
   ) {}
 
   async read(songId: string): Promise<Uint8Array> {
-    const { songs } = this.context;
-    const look = () => verifiedBytes(this.context, this.existing(songId));
-    // Playing does not wait for an import. But a file that seems gone may be in the midst of a
-    // delete or a mend, so that verdict waits its turn.
-    const bytes =
-      (await look()) ??
-      (await this.inTurn(async () => {
-        const found = await look();
-        if (found) return found;
-        songs.setStatus([songId], { problem: 'file-missing' });
-        throw new Failure('file-missing');
-      }));
-    songs.setStatus([songId], undefined);
+    const song = this.existing(songId);
+    const bytes = await verifiedBytes(this.context, song);
+    // Playing takes no turn, so the song may have been deleted meanwhile, and even imported again.
+    if (!bytes && this.context.saved.get(songId) !== song) return this.read(songId);
+    this.context.songs.setStatus([songId], bytes ? undefined : { problem: 'file-missing' });
+    if (!bytes) throw new Failure('file-missing');
     return bytes;
   }
 

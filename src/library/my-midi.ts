@@ -47,17 +47,17 @@ function cached<Value>(cache: Map<string, Value>, key: string, make: () => Value
 
 /** The imported songs in order. A change is merged in, as sorting 10,000 again would stall a phone. */
 export class MyMidi {
-  private sorted: readonly ListedImport[];
+  /** Not made until it is asked for, as a launch need not show it. */
+  private sorted?: readonly ListedImport[];
   private readonly added = new Map<string, ListedImport>();
   private readonly removed = new Set<string>();
   private readonly folders = new Map<string, Folder>();
   private readonly idsWithin = new Map<string, readonly string[]>();
 
-  constructor(songs: readonly Song[]) {
-    this.sorted = songs.map(listed).sort(byTitle);
-  }
+  constructor(private readonly allImports: () => readonly Song[]) {}
 
   apply({ id, before, after }: SongChange): void {
+    if (!this.sorted) return;
     if ((before ?? after)?.source !== 'imported' || before?.title === after?.title) return;
     if (before) this.removed.add(id);
     if (after) this.added.set(id, listed(after));
@@ -69,6 +69,7 @@ export class MyMidi {
   /** By title. */
   listed(): readonly ListedImport[] {
     const { added, removed } = this;
+    this.sorted ??= this.allImports().map(listed).sort(byTitle);
     if (removed.size > 0) this.sorted = this.sorted.filter(({ id }) => !removed.has(id));
     if (added.size > 0) this.sorted = merged(this.sorted, [...added.values()].sort(byTitle));
     removed.clear();

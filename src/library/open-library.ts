@@ -64,7 +64,7 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
   });
   const catalogSongs: CatalogSongs = new CatalogSongs(saved);
   const songs: Songs = new Songs(saved, catalogSongs, changed);
-  const myMidi: MyMidi = new MyMidi(saved.all('imported'));
+  const myMidi: MyMidi = new MyMidi(() => saved.all('imported'));
 
   const context = { database, files, sha256, saved, songs, changed, inTurn: pLimit(1) };
   const lists = await Promise.all([
