@@ -34,6 +34,8 @@ export interface PlayerControls {
   readonly state: State<PlayerState>;
   /** What is heard now. Cheap enough to read on every frame. */
   positionMs(): number;
+  /** Sends the notes that are due, without waiting for a wake-up. For work that cannot pause. */
+  keepTime(): void;
   play(): void;
   pause(): void;
   toggle(): void;

@@ -50,6 +50,8 @@ export function createPlayerControls(
   return {
     state,
     positionMs: () => player.positionMs(),
+    // A queue that is asked the time commits whatever has fallen due.
+    keepTime: () => void player.positionMs(),
     play: () => play(conductor, link),
     pause: () => player.pause(),
     toggle: () => (player.state.getState().wanted ? player.pause() : play(conductor, link)),
