@@ -6,7 +6,8 @@ import { ensureBuiltinPack } from './sounds/packs';
 
 const ROOT = path.join(__dirname, '..');
 
-export interface Addresses {
+/** These overrule the environment's. */
+interface Addresses {
   /** Empty for the site's own address. */
   readonly EXPO_PUBLIC_BACKEND_URL: string;
   /** Empty for no analytics. */
@@ -17,7 +18,7 @@ export interface Addresses {
 export async function buildWebApp(
   entry: 'web' | 'dev',
   outDir: string,
-  addresses: Addresses,
+  addresses?: Addresses,
 ): Promise<void> {
   await ensureBuiltinPack();
   await runExpo(path.join(ROOT, entry), ['export', '-p', 'web', '--output-dir', outDir], {
