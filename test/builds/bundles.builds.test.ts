@@ -5,7 +5,7 @@ import { promisify } from 'node:util';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { runExpo } from '../../publish/expo';
 import { ensureBuiltinPack } from '../../publish/sounds/packs';
-import { scratch } from '../catalog/scratch';
+import { scratch } from '../support/scratch';
 import { filesIn, ROOT } from './project';
 
 const HERMES_MAGIC = 'c61fbc03c103191f';

@@ -6,7 +6,7 @@ import { beforeAll, describe, expect, test } from 'vitest';
 import { runExpo } from '../../publish/expo';
 import { IMPORTABLE_MIME_TYPES } from '../../src/library/file-types';
 import { DOWNLOADS_FOLDER, IMPORTS_FOLDER } from '../../src/storage/file-store';
-import { scratch } from '../catalog/scratch';
+import { scratch } from '../support/scratch';
 import { filesIn, ROOT } from './project';
 import { syntaxErrors } from './syntax';
 

@@ -2,7 +2,7 @@ import { Agent, setGlobalDispatcher } from 'undici';
 import { afterAll, expect, test } from 'vitest';
 import { ask, BACKEND_FILES, backendContract } from '../contracts/backend';
 import { startNginx } from '../support/nginx';
-import { contentsOf, scratch } from './scratch';
+import { contentsOf, scratch } from '../support/scratch';
 
 const PAGE = '<!doctype html><title>Midi Piano Player</title>';
 const BUNDLE = '_expo/static/js/web/index-0a1b.js';

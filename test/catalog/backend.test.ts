@@ -1,7 +1,7 @@
 import { afterAll, expect, test } from 'vitest';
 import { startBackend } from '../../dev/backend';
 import { ask, BACKEND_FILES, backendContract } from '../contracts/backend';
-import { scratch, writeFiles } from './scratch';
+import { scratch, writeFiles } from '../support/scratch';
 
 const events = [];
 const second = scratch({ 'catalog/index.json': '["hidden by the first folder"]' });

@@ -3,7 +3,7 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { buildCatalog } from '../../publish/catalog/build-catalog';
 import { midiFile } from '../support/midi-file';
 import { archiveFiles, serveArchive, tune } from './archive';
-import { contentsOf, scratch, writeFiles } from './scratch';
+import { contentsOf, scratch, writeFiles } from '../support/scratch';
 
 const PIECE_LIST = 'datafiles/musiccache.dat';
 const REVISION = { 'ftp/All/piece1/piece1.mid': midiFile(tune(50), tune(51)) };

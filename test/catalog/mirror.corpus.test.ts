@@ -12,7 +12,7 @@ import { MemoryFileStore, sha256 } from '../support/memory-file-store';
 import { outsideData } from '../support/outside-data';
 import { serveArchive } from './archive';
 import { allButDynamics, velocitiesOf } from './measure';
-import { contentsOf, scratch } from './scratch';
+import { contentsOf, scratch } from '../support/scratch';
 
 const mirror = outsideData('mutopia');
 const out = scratch();

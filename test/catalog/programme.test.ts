@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { buildCatalog } from '../../publish/catalog/build-catalog';
 import { midiFile, trackName } from '../support/midi-file';
 import { archiveFiles, tune } from './archive';
-import { scratch } from './scratch';
+import { scratch } from '../support/scratch';
 
 const build = (...pieces) => buildCatalog({ from: scratch(archiveFiles(pieces)), out: scratch() });
 const titlesOf = ({ entries }) => entries.map((entry) => entry.title);

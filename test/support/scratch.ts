@@ -11,7 +11,7 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { afterAll } from 'vitest';
 
-const root = mkdtempSync(path.join(tmpdir(), 'catalog-'));
+const root = mkdtempSync(path.join(tmpdir(), 'scratch-'));
 afterAll(() => rmSync(root, { recursive: true }));
 
 export function writeFiles(folder, files) {
