@@ -6,6 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { useKeepTime } from '../player/use-keep-time';
 import { themedStyles } from '../theme';
 
 export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'> {
@@ -17,6 +18,7 @@ export interface TappableProps extends Omit<PressableProps, 'style' | 'onPress'>
 
 /** The base of every control: it shows a press, a hover and keyboard focus. A button by default. */
 export function Tappable({ onPress, style, filled, role = 'button', ...props }: TappableProps) {
+  useKeepTime();
   const styles = useStyles();
 
   // react-native-web lets Space press buttons only, not switches, radios or tabs.
