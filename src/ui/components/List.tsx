@@ -1,5 +1,6 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useMemo, type ReactElement, type Ref } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, useMemo, type ReactElement, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { size } from '../theme';
 import { useNextTask } from './use-next-task';
@@ -37,20 +38,32 @@ function useFirstRowsFirst<T>(data: readonly T[]): readonly T[] {
   return useMemo(() => (limit ? data.slice(0, limit) : data), [data, limit]);
 }
 
+/**
+ * A browser gives the rows of a hidden screen no height, so a list that changed there would draw row
+ * after row to fill itself. It takes up its changes when it is shown again.
+ */
+const StillWhileHidden = memo(
+  ({ children }: { hidden: boolean; children: ReactElement }) => children,
+  (_, next) => next.hidden,
+);
+
 /** A list of any length. Its rows are recycled, so they must keep no state of their own. */
 export function List<T>({ data, header, empty, ...props }: Props<T>) {
+  const focused = useIsFocused();
   return (
-    <LegendList
-      recycleItems
-      data={useFirstRowsFirst(data)}
-      drawDistance={2 * size.row}
-      estimatedItemSize={size.row}
-      {...ON_SCREEN_KEYBOARD}
-      style={FILL}
-      contentContainerStyle={CONTENT}
-      ListHeaderComponent={header}
-      ListEmptyComponent={empty && <View>{empty}</View>}
-      {...props}
-    />
+    <StillWhileHidden hidden={Platform.OS === 'web' && !focused}>
+      <LegendList
+        recycleItems
+        data={useFirstRowsFirst(data)}
+        drawDistance={2 * size.row}
+        estimatedItemSize={size.row}
+        {...ON_SCREEN_KEYBOARD}
+        style={FILL}
+        contentContainerStyle={CONTENT}
+        ListHeaderComponent={header}
+        ListEmptyComponent={empty && <View>{empty}</View>}
+        {...props}
+      />
+    </StillWhileHidden>
   );
 }
