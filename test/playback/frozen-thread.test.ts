@@ -41,3 +41,12 @@ test('a Pause that was waiting behind a stall strikes no overdue note', async ()
   await clock.advance(1000);
   expect([piano.struck(), piano.held()]).toEqual([['C4'], []]);
 });
+
+test('work that cannot pause keeps the notes on time by asking the position', async () => {
+  const { clock, player, piano } = await frozenFor(1000);
+  for (let step = 0; step < 19; step++) {
+    await clock.advance(50);
+    player.positionMs();
+  }
+  expect(piano.strikes().map(({ atMs }) => atMs)).toEqual([10, 510, 1010]);
+});
