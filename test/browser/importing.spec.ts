@@ -104,7 +104,9 @@ test('a backup restores into an empty profile, with awkward names as typed', asy
   await empty.open('/settings');
   await empty.pick('Restore', backup);
   await expect(empty.dialog).toContainText('2 songs imported');
-  await expect(empty.dialog).toContainText('1 playlist, 1 favorite and 1 instrument restored');
+  for (const kind of ['playlist', 'favorite', 'instrument']) {
+    await expect(empty.dialog).toContainText(`1 ${kind} restored`);
+  }
   await empty.answer('Done');
   await empty.goTo('Output');
   await expect(empty.radio(USB_PIANO)).toContainText('Remembered');
