@@ -39,8 +39,14 @@ export function browserFiles(): FileStore {
     return bytes;
   }
 
+  /** Few files have parts, so one look-up serves for all of `paths`. */
+  async function dropParts(paths: string[]): Promise<void> {
+    paths.sort();
+    const nearby = parts.where(':id').between([paths[0], 0], [paths.at(-1), Infinity]);
+    await parts.bulkDelete((await nearby.primaryKeys()).filter(([path]) => paths.includes(path)));
+  }
+
   async function store(path: string, bytes: Uint8Array | undefined): Promise<void> {
-    await parts.where(':id').between([path, 0], [path, Infinity]).delete();
     if (!bytes) return files.delete(path);
     // A copy, since storing a view would store the whole buffer behind it.
     const partAt = (offset: number) => new Uint8Array(bytes.subarray(offset, offset + PART_BYTES));
@@ -58,6 +64,7 @@ export function browserFiles(): FileStore {
     batch = undefined;
     try {
       await database.transaction('rw', files, parts, async () => {
+        await dropParts(changes.map(([path]) => path));
         await Promise.all(changes.map(([path, bytes]) => store(path, bytes)));
       });
     } catch (error) {
