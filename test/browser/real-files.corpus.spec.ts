@@ -17,8 +17,6 @@ const NOT_OURS = [
   'RxDB Open Core RxStorage',
   // sonner-native's own choice, when a toast moves.
   '[Reanimated] Selected easing is not currently supported on web',
-  // Chromium asks for it unbidden, as the dev entry's page names no icon.
-  '/favicon.ico',
 ];
 
 for (const [kind, file] of Object.entries(FILES)) {

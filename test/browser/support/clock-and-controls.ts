@@ -3,6 +3,7 @@ import { browserClock } from '../../../src/platform/browser/clock';
 import { mediaSessionControls } from '../../../src/platform/browser/media-session';
 import { clockContract } from '../../contracts/clock';
 import { mediaControlsContract } from '../../contracts/media-controls';
+import { noteMediaHandlers } from './media-keys';
 
 const ACTIONS = { next: 'nexttrack', previous: 'previoustrack', seek: 'seekto' };
 
@@ -11,13 +12,7 @@ export const checkClock = (index) =>
 
 export function checkControls(index) {
   const session = globalThis.navigator.mediaSession;
-  // A page cannot press a media key, so the handlers are noted on their way to the real session.
-  const handlers = {};
-  const setActionHandler = session.setActionHandler.bind(session);
-  session.setActionHandler = (action, handler) => {
-    handlers[action] = handler;
-    setActionHandler(action, handler);
-  };
+  const handlers = noteMediaHandlers();
   return mediaControlsContract[index].run({
     controls: mediaSessionControls(session),
     press: ({ kind, positionMs }) =>
