@@ -18,7 +18,7 @@ import type { Ports } from './ports';
 import { createQueueControls, removeFromQueue } from './queue-controls';
 import { connectRemoteControl } from './remote-control';
 import { openRemembered } from './saved-instruments';
-import { keepQueueSaved } from './saved-queue';
+import { keepQueueSaved, readLastRun } from './saved-queue';
 import { openSettings } from './settings';
 import { createSleepTimer } from './sleep-timer';
 
@@ -34,7 +34,7 @@ export async function openApp(ports: Ports): Promise<App> {
   try {
     const areas = await openAreas(ports, closers);
     const { library, catalog, settings, notices } = areas;
-    const { deleteSong, ...controls } = await openPlayback(ports, areas, closers);
+    const { deleteSong, ...controls } = openPlayback(ports, areas, closers);
     const files = createFileControls({ ...ports, ...areas });
     const downloadAll = createDownloadAll(library, notices);
     closers.push(ports.documents.onIncoming(files.receive), downloadAll.cancel);
@@ -60,9 +60,11 @@ async function openAreas(ports: Ports, closers: Closer[]) {
   const notices = createNotices();
   const database = await openDatabase(ports);
   closers.push(() => database.close());
-  const [settings, deviceSound] = await Promise.all([
+  const [settings, deviceSound, lastRun] = await Promise.all([
     openSettings(database, notices),
     openDeviceSound(ports),
+    // Ahead of the library, whose check of its files keeps a browser's database busy.
+    readLastRun(database),
   ]);
   const { remembered, instruments } = await openRemembered(database, settings.state, notices);
   const catalog = await openCatalog(ports);
@@ -70,11 +72,21 @@ async function openAreas(ports: Ports, closers: Closer[]) {
   const { close, ...songs } = await openLibrary({ ...ports, database, catalog, instruments });
   closers.push(close);
   const track = createAnalytics(ports.analyticsUrl, settings.installId, settings.state);
-  return { ...songs, notices, database, settings, deviceSound, remembered, catalog, track };
+  return {
+    ...songs,
+    notices,
+    database,
+    settings,
+    deviceSound,
+    remembered,
+    catalog,
+    track,
+    lastRun,
+  };
 }
 
 /** The player, its queue and its outputs, as the last run left them. */
-async function openPlayback(ports: Ports, areas: Areas, closers: Closer[]) {
+function openPlayback(ports: Ports, areas: Areas, closers: Closer[]) {
   const { clock, midi } = ports;
   const { library, catalog, database, remembered, settings, notices } = areas;
   const conductor = new Conductor({
@@ -106,7 +118,7 @@ async function openPlayback(ports: Ports, areas: Areas, closers: Closer[]) {
     return canTell && !library.song(songId);
   }
 
-  await keepQueueSaved(conductor, database, clock, notices);
+  keepQueueSaved(conductor, areas.lastRun, database, clock, notices);
   follow(settings.state, 'evenOutLoudness', (evenedOut) => player.setLoudness({ evenedOut }));
   // A delete that was cut off may have left its song in the saved queue.
   follow(library.changes, 'loaded', (loaded) => {

@@ -10,18 +10,18 @@ import type { Conductor } from './conductor';
 /** How much of the position a crash can lose. */
 const SAVE_POSITION_EVERY_MS = 3000;
 
+export const readLastRun = (database: Database) =>
+  Promise.all([database.queue.get('queue'), database.cursor.get('cursor')]);
+
 /** Brings back the queue and position of the last run, paused, and saves them from then on. */
-export async function keepQueueSaved(
+export function keepQueueSaved(
   conductor: Conductor,
+  [list, cursor]: [SavedQueue | undefined, SavedCursor | undefined],
   database: Database,
   clock: Clock,
   notices: Notices,
-): Promise<void> {
+): void {
   const { queue, player } = conductor;
-  const [list, cursor] = await Promise.all([
-    database.queue.get('queue'),
-    database.cursor.get('cursor'),
-  ]);
   const cursorFits = list?.keys.some((key) => key === cursor?.currentKey);
   conductor.change(() => queue.restore(queueOf(list, cursor)), {
     positionMs: cursorFits ? cursor?.positionMs : 0,

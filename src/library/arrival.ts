@@ -14,6 +14,11 @@ export interface Arrival {
   readonly bytes: Uint8Array;
 }
 
+export interface Unhashed {
+  readonly fields: Omit<Song, 'id' | 'source' | 'downloadState' | 'sha256'>;
+  readonly bytes: Uint8Array;
+}
+
 /** The file is named after its hash, so nothing that people type ever becomes a path. */
 export function importedSong(fields: Omit<Song, 'id' | 'source' | 'downloadState'>): Song {
   const id = importedSongId(fields.sha256);
@@ -21,25 +26,27 @@ export function importedSong(fields: Omit<Song, 'id' | 'source' | 'downloadState
   return { ...fields, id, source: 'imported', fileUri, downloadState: 'downloaded' };
 }
 
-export async function arrivalOf(
+export async function unhashedOf(
   file: IncomingFile,
   importedAt: string,
-  sha256: Sha256,
   pace: Pace,
-): Promise<Arrival> {
+): Promise<Unhashed> {
   const { bytes, score, title } = await examineFile(file, pace);
   await pace();
   const fileName = stemOf(file.name);
-  const song = importedSong({
+  const fields = {
     title,
     // A track's name can say far less: "SOLOM02" for "Bach-Prelude-bwv_866.mid".
     ...(fileName && fileName !== title && { fileName }),
     ...(file.folder && { folder: file.folder.normalize('NFC') }),
     durationMs: Math.round(score.durationMs),
     fileSizeBytes: bytes.length,
-    sha256: await sha256(bytes),
     importedAt,
     artwork: artworkOf(score),
-  });
-  return { song, bytes };
+  };
+  return { fields, bytes };
+}
+
+export async function arrivalOf({ fields, bytes }: Unhashed, sha256: Sha256): Promise<Arrival> {
+  return { song: importedSong({ ...fields, sha256: await sha256(bytes) }), bytes };
 }

@@ -3,7 +3,7 @@ import type { Pace } from '../runtime/pacer';
 import type { Sha256 } from '../storage/database';
 import type { Song } from '../storage/records';
 import { writeFailure } from '../storage/write-failure';
-import { arrivalOf, type Arrival } from './arrival';
+import { arrivalOf, unhashedOf, type Arrival, type Unhashed } from './arrival';
 import { restore, type BackedUp, type Restored } from './backup';
 import { MANIFEST_NAME, readManifest, type Manifest } from './backup-manifest';
 import { collectionsOf, type Collection } from './collections';
@@ -14,6 +14,8 @@ import { pathOf, type Refuse } from './zipped-files';
 /** Files are stored in batches, as each commit waits for the disk. Two fill a page of songs. */
 const BATCH_FILES = 64;
 const BATCH_BYTES = 2 * 1024 * 1024;
+
+type Named<File> = File & { readonly name: string };
 
 export interface ImportControl {
   readonly signal: AbortSignal;
@@ -36,7 +38,7 @@ export class ImportJob {
   private readonly arrived = new Set<string>();
   /** Lists wait until all their songs could be stored, so that a second try restores them exactly. */
   private restoreHeldUpBy?: FailureReason;
-  private readonly batch = new Map<string, Arrival & { name: string }>();
+  private readonly batch: Named<Unhashed>[] = [];
   private batchBytes = 0;
 
   constructor(
@@ -107,33 +109,39 @@ export class ImportJob {
 
   private async take(file: IncomingFile): Promise<void> {
     try {
-      const { song, bytes } = await arrivalOf(file, this.importedAt, this.sha256, this.pace);
-      if (this.batch.has(song.id)) {
-        this.alreadyThere++;
-        return;
-      }
-      // A backup says what a song is called, and the file itself says the rest.
-      const { durationMs, fileSizeBytes, sha256, artwork } = song;
-      const named = {
-        ...(this.backedUp.get(song.id) ?? song),
-        durationMs,
-        fileSizeBytes,
-        sha256,
-        artwork,
-      };
-      this.batch.set(song.id, { song: named, bytes, name: pathOf(file) });
-      this.batchBytes += bytes.length;
+      const unhashed = await unhashedOf(file, this.importedAt, this.pace);
+      this.batch.push({ ...unhashed, name: pathOf(file) });
+      this.batchBytes += unhashed.bytes.length;
     } catch (error) {
       this.refuse(pathOf(file), asFailure(error, 'file-unreadable').reason);
     } finally {
       file.dispose?.();
     }
-    if (this.batch.size >= BATCH_FILES || this.batchBytes >= BATCH_BYTES) await this.storeBatch();
+    if (this.batch.length >= BATCH_FILES || this.batchBytes >= BATCH_BYTES) await this.storeBatch();
+  }
+
+  /** All at once: while the roll moves, each wait for a hash lasts as long as drawing a frame. */
+  private async distinctArrivals(files: readonly Named<Unhashed>[]): Promise<Named<Arrival>[]> {
+    const hashed = await Promise.allSettled(files.map((file) => arrivalOf(file, this.sha256)));
+    const byId = new Map<string, Named<Arrival>>();
+    hashed.forEach((outcome, at) => {
+      const { name, bytes } = files[at]!;
+      if (outcome.status === 'rejected') return this.refuse(name, 'file-unreadable');
+      const { song } = outcome.value;
+      if (byId.has(song.id)) this.alreadyThere++;
+      else byId.set(song.id, { song: this.asBackedUp(song), bytes, name });
+    });
+    return [...byId.values()];
+  }
+
+  /** A backup says what a song is called, and the file itself says the rest. */
+  private asBackedUp(song: Song): Song {
+    const { durationMs, fileSizeBytes, sha256, artwork } = song;
+    return { ...(this.backedUp.get(song.id) ?? song), durationMs, fileSizeBytes, sha256, artwork };
   }
 
   private async storeBatch(): Promise<void> {
-    const arrivals = [...this.batch.values()];
-    this.batch.clear();
+    const arrivals = await this.distinctArrivals(this.batch.splice(0));
     this.batchBytes = 0;
     const refusals = await this.library.imports.add(arrivals);
     for (const { song, name } of arrivals) {

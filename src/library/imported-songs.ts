@@ -4,7 +4,7 @@ import type { Pace } from '../runtime/pacer';
 import { IMPORTS_FOLDER } from '../storage/file-store';
 import type { Song } from '../storage/records';
 import { writeFailure } from '../storage/write-failure';
-import { arrivalOf, type Arrival } from './arrival';
+import { arrivalOf, unhashedOf, type Arrival } from './arrival';
 import type { ListContext, SongList } from './list-context';
 import { checkedName, songTitle } from './names';
 import { unpaired, verifiedBytes, type SongFiles } from './song-files';
@@ -159,7 +159,7 @@ export class ImportedSongs {
   private async songAt(path: string, importedAt: string, pace: Pace): Promise<Song> {
     const bytes = (await this.context.files.read(path))!;
     const file = { name: 'Recovered song.mid', sizeBytes: bytes.length, read: async () => bytes };
-    const { song } = await arrivalOf(file, importedAt, this.context.sha256, pace);
+    const { song } = await arrivalOf(await unhashedOf(file, importedAt, pace), this.context.sha256);
     return { ...song, fileUri: path };
   }
 }
