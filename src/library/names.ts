@@ -14,8 +14,14 @@ export const playlistName = nameOfAtMost(60);
 export const LONGEST_TITLE = 200;
 export const songTitle = nameOfAtMost(LONGEST_TITLE);
 
+export type NameRule = typeof songTitle;
+
+/** What to tell someone who typed this, if it will not do. */
+export const problemWith = (rule: NameRule, typed: string): string | undefined =>
+  rule.safeParse(typed).error?.issues[0]!.message;
+
 /** The name as it is to be stored. */
-export function checkedName(rule: typeof songTitle, typed: string): string {
+export function checkedName(rule: NameRule, typed: string): string {
   const { data } = rule.safeParse(typed);
   if (data === undefined) throw new Failure('invalid-name');
   return data;

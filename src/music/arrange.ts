@@ -14,6 +14,7 @@ import { mergePedals } from './arranging/pedal-lanes';
 import { dropPedalTwins } from './arranging/pedal-twins';
 import { leaveRepeatGaps } from './arranging/repeat-gap';
 import { shareKeys } from './arranging/shared-keys';
+import type { Steps } from './arranging/steps';
 import { thinPedals } from './arranging/thin-pedals';
 import { hasMechanism, type InstrumentProfile } from './profile';
 import type { Score } from './score';
@@ -33,15 +34,14 @@ export function arrange(
   }
 }
 
-/** Yields after each pass over the piece, so that the caller can let music play on between them. */
 export function* arrangeInSteps(
   score: Score,
   profile: InstrumentProfile,
   adjustments: SongAdjustments,
-): Generator<void, Arrangement> {
+): Steps<Arrangement> {
   const { events, notes, channels, controlsAt } =
     profile.kind === 'general-midi'
-      ? asWritten(score, castParts(score, adjustments.mutedParts), adjustments.transpose)
+      ? yield* asWritten(score, castParts(score, adjustments.mutedParts), adjustments.transpose)
       : yield* forPiano(score, profile, adjustments);
   yield;
   const durationMs = Math.max(score.durationMs, events.timesMs[events.timesMs.length - 1] ?? 0);
@@ -60,14 +60,13 @@ function* forPiano(
   score: Score,
   profile: InstrumentProfile,
   { tempoPct, transpose, mutedParts }: SongAdjustments,
-): Generator<void, Rendition> {
+): Steps<Rendition> {
   // An instrument's limits are in real time, and an arrangement is in the file's.
   const pace = tempoPct / 100;
   const channel = profile.channel - 1;
   const cast = castParts(score, mutedParts);
 
-  const { notes, pedalMoves } = pairNotes(score, cast);
-  yield;
+  const { notes, pedalMoves } = yield* pairNotes(score, cast);
   fitToRange(notes, transpose, profile);
   shareKeys(notes, SHORTEST_NOTE_MS * pace);
   yield;
@@ -77,15 +76,15 @@ function* forPiano(
     limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * pace);
   }
   yield;
-  const keys = keyEvents(notes, channel);
-  yield;
+  const keys = yield* keyEvents(notes, channel);
 
   const lanes = dropPedalTwins(pedalMoves, cast, score.durationMs);
-  const pedals = mergePedals(lanes, { channel, kind: profile.pedal, endMs: score.durationMs });
-  yield;
-  const thinned = thinPedals(pedals, keys.timesMs, pace);
-  yield;
-  const events = interleave(keys, thinned);
+  const pedals = yield* mergePedals(lanes, {
+    channel,
+    kind: profile.pedal,
+    endMs: score.durationMs,
+  });
+  const events = interleave(keys, yield* thinPedals(pedals, keys.timesMs, pace));
   yield;
   return { events, notes, channels: [channel], controlsAt: indexControls(events.messages) };
 }

@@ -1,3 +1,5 @@
+import { clamp } from '../runtime/clamp';
+
 export interface Touch {
   /** Piano Volume. */
   readonly volumePct: number;
@@ -7,9 +9,6 @@ export interface Touch {
 
 /** Near where recorded performances sit. */
 const USUAL_VELOCITY = 64;
-
-const clamp = (value: number, min: number, max: number): number =>
-  Math.min(Math.max(value, min), max);
 
 /** Applies Piano Volume, then maps 1–127 evenly onto the instrument's range. 0 stays a note-off. */
 export function strikeVelocity(velocity: number, { volumePct, softest, loudest }: Touch): number {

@@ -8,7 +8,7 @@ const LONG_FROM_EVENTS = 32_768;
 
 export const isLong = (score: Score): boolean => score.messages.length >= LONG_FROM_EVENTS;
 
-/** Arranges one pass at a time, and lets the notes that are due go out in between. */
+/** Arranges one step at a time, and lets the notes that are due go out in between. */
 export function arrangeBetweenNotes(
   clock: Clock,
   onDone: (arrangement: Arrangement) => void,

@@ -16,13 +16,14 @@ import { withDefaults } from './channel-defaults';
 import { indexControls } from './control-index';
 import { keyMap } from './key-range';
 import { NO_NOTE, type Rendition, roomForNotes } from './notes';
+import { inSteps, type Steps } from './steps';
 
 /**
  * For General MIDI: the file's channel messages, less the muted parts' notes, with all but the
  * drums transposed. Whatever the file leaves down, or ends only by a channel-wide message, gets a
  * release of its own, so that what is sounding can always be told from notes and pedals alone.
  */
-export function asWritten(score: Score, { roles }: Cast, transpose: number): Rendition {
+export function* asWritten(score: Score, { roles }: Cast, transpose: number): Steps<Rendition> {
   const { timesMs, messages, tracks, durationMs } = score;
   const length = messages.length;
   const events = new EventWriter(length + CHANNEL_COUNT * (KEY_COUNT + PEDALS.length));
@@ -54,50 +55,52 @@ export function asWritten(score: Score, { roles }: Cast, transpose: number): Ren
     }
   }
 
-  for (let index = 0; index < length; index++) {
-    let message = messages[index]!;
-    const kind = message >> 20;
-    const channel = (message >> 16) & 0x0f;
-    let key = (message >> 8) & 0x7f;
-    const timeMs = timesMs[index]!;
-    if (timeMs > durationMs) break;
+  yield* inSteps(length, (from, to) => {
+    for (let index = from; index < to; index++) {
+      let message = messages[index]!;
+      const kind = message >> 20;
+      const channel = (message >> 16) & 0x0f;
+      let key = (message >> 8) & 0x7f;
+      const timeMs = timesMs[index]!;
+      if (timeMs > durationMs) break;
 
-    // Note-off, note-on and key pressure all name a key.
-    if (kind <= 0xa) {
-      const role = roles[(tracks[index]! << 4) | channel];
-      if (role === MUTED) continue;
-      if (transpose !== 0 && role === PITCHED && channel !== DRUM_CHANNEL) {
-        key = landings[key]!;
-        message = (message & 0xff00ff) | (key << 8);
+      // Note-off, note-on and key pressure all name a key.
+      if (kind <= 0xa) {
+        const role = roles[(tracks[index]! << 4) | channel];
+        if (role === MUTED) continue;
+        if (transpose !== 0 && role === PITCHED && channel !== DRUM_CHANNEL) {
+          key = landings[key]!;
+          message = (message & 0xff00ff) | (key << 8);
+        }
       }
-    }
 
-    if (kind <= 0x9) {
-      const slot = (channel << 7) | key;
-      const earlier = sounding[slot]!;
-      if (earlier >= 0) endsMs[earlier] = timeMs;
-      if (kind === 0x9 && (message & 0x7f) > 0) {
-        const note = (sounding[slot] = notes.count++);
-        startsMs[note] = timeMs;
-        keys[note] = key;
-        velocities[note] = message & 0x7f;
-        usedChannels |= 1 << channel;
-        struckChannels |= 1 << channel;
-      } else {
-        sounding[slot] = NO_NOTE;
+      if (kind <= 0x9) {
+        const slot = (channel << 7) | key;
+        const earlier = sounding[slot]!;
+        if (earlier >= 0) endsMs[earlier] = timeMs;
+        if (kind === 0x9 && (message & 0x7f) > 0) {
+          const note = (sounding[slot] = notes.count++);
+          startsMs[note] = timeMs;
+          keys[note] = key;
+          velocities[note] = message & 0x7f;
+          usedChannels |= 1 << channel;
+          struckChannels |= 1 << channel;
+        } else {
+          sounding[slot] = NO_NOTE;
+        }
+      } else if (kind === 0xb && key >= SUSTAIN_PEDAL) {
+        if (key === SUSTAIN_PEDAL || PEDALS.includes(key)) {
+          depths[(channel << 7) | key] = message & 0x7f;
+          if (message & 0x7f) usedChannels |= 1 << channel;
+        } else if (key === RESET_CONTROLLERS) {
+          liftPedals(channel, timeMs);
+        } else if (endsAllNotes(key)) {
+          releaseKeys(channel, timeMs);
+        }
       }
-    } else if (kind === 0xb && key >= SUSTAIN_PEDAL) {
-      if (key === SUSTAIN_PEDAL || PEDALS.includes(key)) {
-        depths[(channel << 7) | key] = message & 0x7f;
-        if (message & 0x7f) usedChannels |= 1 << channel;
-      } else if (key === RESET_CONTROLLERS) {
-        liftPedals(channel, timeMs);
-      } else if (endsAllNotes(key)) {
-        releaseKeys(channel, timeMs);
-      }
+      events.add(timeMs, message);
     }
-    events.add(timeMs, message);
-  }
+  });
 
   const channels: number[] = [];
   for (let channel = 0; channel < CHANNEL_COUNT; channel++) {

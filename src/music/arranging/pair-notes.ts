@@ -13,6 +13,7 @@ import {
 import type { Score } from '../score';
 import { type Cast, PITCHED } from './cast';
 import { NO_NOTE, type Notes, removeSilent, roomForNotes } from './notes';
+import { inSteps, type Steps } from './steps';
 
 /** How many of a key's open notes are searched for the one from a note-off's own track. */
 const SEARCH_DEPTH = 8;
@@ -23,7 +24,7 @@ const SEARCH_DEPTH = 8;
  * All Controllers become the releases that they stand for, as many pianos obey neither. At the
  * very start they only tidy up after an earlier piece, though another track may have begun.
  */
-export function pairNotes(score: Score, cast: Cast): { notes: Notes; pedalMoves: Events } {
+export function* pairNotes(score: Score, cast: Cast): Steps<{ notes: Notes; pedalMoves: Events }> {
   const { timesMs, messages, tracks, durationMs } = score;
   const { roles, pedalChannels } = cast;
   const notes = roomForNotes(score.noteOns);
@@ -38,50 +39,52 @@ export function pairNotes(score: Score, cast: Cast): { notes: Notes; pedalMoves:
   let pedalledChannels = 0;
   let count = 0;
 
-  for (let index = 0, length = messages.length; index < length; index++) {
-    const message = messages[index]!;
-    const kind = message >> 20;
-    const channel = (message >> 16) & 0x0f;
-    const key = (message >> 8) & 0x7f;
-    const timeMs = timesMs[index]!;
-    if (timeMs > durationMs) break;
+  yield* inSteps(messages.length, (from, to) => {
+    for (let index = from; index < to; index++) {
+      const message = messages[index]!;
+      const kind = message >> 20;
+      const channel = (message >> 16) & 0x0f;
+      const key = (message >> 8) & 0x7f;
+      const timeMs = timesMs[index]!;
+      if (timeMs > durationMs) break;
 
-    if (kind <= 0x9) {
-      const slot = (channel << 7) | key;
-      const track = tracks[index]!;
-      const open = newest[slot]!;
-      if (kind === 0x9 && (message & 0x7f) > 0) {
-        // If its note-off never comes, a note ends at its key's next strike, or with the piece.
-        if (open >= 0 && endsMs[open]! > timeMs) endsMs[open] = timeMs;
-        startsMs[count] = timeMs;
-        endsMs[count] = durationMs;
-        keys[count] = key;
-        if (roles[(track << 4) | channel] === PITCHED) velocities[count] = message & 0x7f;
-        noteTracks[count] = track;
-        below[count] = open;
-        newest[slot] = count++;
-        struckChannels |= 1 << channel;
-      } else if (open >= 0) {
-        const buried =
-          noteTracks[open] === track ? NO_NOTE : takeOwn(open, track, below, noteTracks);
-        if (buried < 0) newest[slot] = below[open]!;
-        endsMs[buried < 0 ? open : buried] = timeMs;
-      }
-    } else if (kind === 0xb) {
-      const channelBit = 1 << channel;
-      if (key === SUSTAIN_PEDAL || key === SOFT_PEDAL || key === SOSTENUTO_PEDAL) {
-        if ((pedalChannels & channelBit) === 0) continue;
-        pedalledChannels |= channelBit;
-        pedalMoves.add(timeMs, message);
-      } else if (timeMs > 0 && key === RESET_CONTROLLERS && pedalledChannels & channelBit) {
-        pedalledChannels &= ~channelBit;
-        for (const pedal of PEDALS) pedalMoves.add(timeMs, controlChange(channel, pedal, 0));
-      } else if (timeMs > 0 && struckChannels & channelBit && endsAllNotes(key)) {
-        struckChannels &= ~channelBit;
-        endChannel(channel, timeMs, newest, endsMs);
+      if (kind <= 0x9) {
+        const slot = (channel << 7) | key;
+        const track = tracks[index]!;
+        const open = newest[slot]!;
+        if (kind === 0x9 && (message & 0x7f) > 0) {
+          // If its note-off never comes, a note ends at its key's next strike, or with the piece.
+          if (open >= 0 && endsMs[open]! > timeMs) endsMs[open] = timeMs;
+          startsMs[count] = timeMs;
+          endsMs[count] = durationMs;
+          keys[count] = key;
+          if (roles[(track << 4) | channel] === PITCHED) velocities[count] = message & 0x7f;
+          noteTracks[count] = track;
+          below[count] = open;
+          newest[slot] = count++;
+          struckChannels |= 1 << channel;
+        } else if (open >= 0) {
+          const buried =
+            noteTracks[open] === track ? NO_NOTE : takeOwn(open, track, below, noteTracks);
+          if (buried < 0) newest[slot] = below[open]!;
+          endsMs[buried < 0 ? open : buried] = timeMs;
+        }
+      } else if (kind === 0xb) {
+        const channelBit = 1 << channel;
+        if (key === SUSTAIN_PEDAL || key === SOFT_PEDAL || key === SOSTENUTO_PEDAL) {
+          if ((pedalChannels & channelBit) === 0) continue;
+          pedalledChannels |= channelBit;
+          pedalMoves.add(timeMs, message);
+        } else if (timeMs > 0 && key === RESET_CONTROLLERS && pedalledChannels & channelBit) {
+          pedalledChannels &= ~channelBit;
+          for (const pedal of PEDALS) pedalMoves.add(timeMs, controlChange(channel, pedal, 0));
+        } else if (timeMs > 0 && struckChannels & channelBit && endsAllNotes(key)) {
+          struckChannels &= ~channelBit;
+          endChannel(channel, timeMs, newest, endsMs);
+        }
       }
     }
-  }
+  });
 
   notes.count = count;
   removeSilent(notes);

@@ -8,6 +8,7 @@ import {
   SUSTAIN_PEDAL,
 } from '../message';
 import type { InstrumentProfile } from '../profile';
+import { inSteps, type Steps } from './steps';
 
 /** The sostenuto comes last, as it may have to wait for strikes that the others lead. */
 const PEDALS = [SUSTAIN_PEDAL, SOFT_PEDAL, SOSTENUTO_PEDAL];
@@ -36,7 +37,7 @@ interface Pedal {
 }
 
 /** Merges the channels' pedals onto one channel: each is as far down as any part holds it. */
-export function mergePedals({ timesMs, messages }: Events, target: Target): Events {
+export function* mergePedals({ timesMs, messages }: Events, target: Target): Steps<Events> {
   const count = messages.length;
   const merged = new EventWriter(count + PEDALS.length);
   const isOnOff = target.kind === 'on-off';
@@ -67,20 +68,22 @@ export function mergePedals({ timesMs, messages }: Events, target: Target): Even
   }
 
   let movesAtOnce = 0;
-  for (let index = 0; index < count; index++) {
-    const message = messages[index]!;
-    const timeMs = timesMs[index]!;
-    const lane = (lanes[laneOf(message)] ??= addLane(pedals, message));
-    lane.depth = message & 0x7f;
-    if (lane.movedAtMs !== timeMs || lane.depth < lane.shallowest) lane.shallowest = lane.depth;
-    lane.movedAtMs = timeMs;
+  yield* inSteps(count, (from, to) => {
+    for (let index = from; index < to; index++) {
+      const message = messages[index]!;
+      const timeMs = timesMs[index]!;
+      const lane = (lanes[laneOf(message)] ??= addLane(pedals, message));
+      lane.depth = message & 0x7f;
+      if (lane.movedAtMs !== timeMs || lane.depth < lane.shallowest) lane.shallowest = lane.depth;
+      lane.movedAtMs = timeMs;
 
-    movesAtOnce++;
-    if (index + 1 < count && timesMs[index + 1] === timeMs) continue;
-    if (movesAtOnce === 1) settle(lane.pedal, timeMs);
-    else for (const pedal of pedals) settle(pedal, timeMs);
-    movesAtOnce = 0;
-  }
+      movesAtOnce++;
+      if (index + 1 < count && timesMs[index + 1] === timeMs) continue;
+      if (movesAtOnce === 1) settle(lane.pedal, timeMs);
+      else for (const pedal of pedals) settle(pedal, timeMs);
+      movesAtOnce = 0;
+    }
+  });
 
   for (const pedal of pedals) if (pedal.sentDepth > 0) merged.add(target.endMs, pedal.lift);
   return merged.finish();

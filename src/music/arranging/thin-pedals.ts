@@ -1,5 +1,6 @@
 import { type Events, EventWriter } from '../events';
 import { CABLE_MS_PER_MESSAGE, type Message, PEDAL_DOWN_FROM } from '../message';
+import { inSteps, type Steps } from './steps';
 
 /** No pedal follows positions that come faster than this. */
 const POSITION_SPACING_MS = 4;
@@ -22,7 +23,7 @@ interface Pedal {
  *
  * `pace` is the file's milliseconds to a real one.
  */
-export function thinPedals(moves: Events, keyTimesMs: Float64Array, pace: number): Events {
+export function* thinPedals(moves: Events, keyTimesMs: Float64Array, pace: number): Steps<Events> {
   const { timesMs, messages } = moves;
   const count = messages.length;
   if (count === 0) return moves;
@@ -46,54 +47,56 @@ export function thinPedals(moves: Events, keyTimesMs: Float64Array, pace: number
   let key = 0;
   let keyMs = keyCount > 0 ? keyTimesMs[0]! : never;
 
-  for (let index = 0; index < count; index++) {
-    const timeMs = timesMs[index]!;
+  yield* inSteps(count, (from, to) => {
+    for (let index = from; index < to; index++) {
+      const timeMs = timesMs[index]!;
 
-    // Run the cable up to this move, sending what waits wherever there is room.
-    for (;;) {
-      const gapMs = cableFreeMs > nextPositionMs ? cableFreeMs : nextPositionMs;
-      if (line.length > 0 && gapMs < timeMs && gapMs + messageMs <= keyMs) {
-        const next = line.shift()!;
-        thinned.add(gapMs, next.waiting!);
-        next.sentDepth = next.waiting! & 0x7f;
-        next.waiting = undefined;
-        cableFreeMs = gapMs + messageMs;
-        nextPositionMs = gapMs + spacingMs;
-      } else if (keyMs < timeMs) {
-        cableFreeMs = (cableFreeMs > keyMs ? cableFreeMs : keyMs) + messageMs;
-        keyMs = ++key < keyCount ? keyTimesMs[key]! : never;
-      } else {
-        break;
+      // Run the cable up to this move, sending what waits wherever there is room.
+      for (;;) {
+        const gapMs = cableFreeMs > nextPositionMs ? cableFreeMs : nextPositionMs;
+        if (line.length > 0 && gapMs < timeMs && gapMs + messageMs <= keyMs) {
+          const next = line.shift()!;
+          thinned.add(gapMs, next.waiting!);
+          next.sentDepth = next.waiting! & 0x7f;
+          next.waiting = undefined;
+          cableFreeMs = gapMs + messageMs;
+          nextPositionMs = gapMs + spacingMs;
+        } else if (keyMs < timeMs) {
+          cableFreeMs = (cableFreeMs > keyMs ? cableFreeMs : keyMs) + messageMs;
+          keyMs = ++key < keyCount ? keyTimesMs[key]! : never;
+        } else {
+          break;
+        }
+      }
+      if (nextPositionMs < timeMs) nextPositionMs = timeMs;
+
+      const message = messages[index]!;
+      const depth = message & 0x7f;
+      const pedal = pedals[(message >> 8) & 3]!;
+      const isEdge = depth === 0 || depth >= PEDAL_DOWN_FROM !== pedal.sentDepth >= PEDAL_DOWN_FROM;
+      const goesNow = isEdge
+        ? timeMs - pedal.edgeBeforeMs >= FASTEST_CHANGE_MS * pace
+        : nextPositionMs <= timeMs && cableFreeMs <= timeMs && timeMs + messageMs <= keyMs;
+      if (goesNow && depth !== pedal.sentDepth) {
+        thinned.add(timeMs, message);
+        pedal.sentDepth = depth;
+        cableFreeMs = (cableFreeMs > timeMs ? cableFreeMs : timeMs) + messageMs;
+        if (!isEdge) nextPositionMs = timeMs + spacingMs;
+      }
+      if (isEdge) {
+        pedal.edgeBeforeMs = pedal.lastEdgeMs;
+        pedal.lastEdgeMs = timeMs;
+      }
+
+      if (depth !== pedal.sentDepth) {
+        if (pedal.waiting === undefined) line.push(pedal);
+        pedal.waiting = message;
+      } else if (pedal.waiting !== undefined) {
+        line.splice(line.indexOf(pedal), 1);
+        pedal.waiting = undefined;
       }
     }
-    if (nextPositionMs < timeMs) nextPositionMs = timeMs;
-
-    const message = messages[index]!;
-    const depth = message & 0x7f;
-    const pedal = pedals[(message >> 8) & 3]!;
-    const isEdge = depth === 0 || depth >= PEDAL_DOWN_FROM !== pedal.sentDepth >= PEDAL_DOWN_FROM;
-    const goesNow = isEdge
-      ? timeMs - pedal.edgeBeforeMs >= FASTEST_CHANGE_MS * pace
-      : nextPositionMs <= timeMs && cableFreeMs <= timeMs && timeMs + messageMs <= keyMs;
-    if (goesNow && depth !== pedal.sentDepth) {
-      thinned.add(timeMs, message);
-      pedal.sentDepth = depth;
-      cableFreeMs = (cableFreeMs > timeMs ? cableFreeMs : timeMs) + messageMs;
-      if (!isEdge) nextPositionMs = timeMs + spacingMs;
-    }
-    if (isEdge) {
-      pedal.edgeBeforeMs = pedal.lastEdgeMs;
-      pedal.lastEdgeMs = timeMs;
-    }
-
-    if (depth !== pedal.sentDepth) {
-      if (pedal.waiting === undefined) line.push(pedal);
-      pedal.waiting = message;
-    } else if (pedal.waiting !== undefined) {
-      line.splice(line.indexOf(pedal), 1);
-      pedal.waiting = undefined;
-    }
-  }
+  });
 
   // Each pedal's last move is its release, which is never dropped.
   for (const pedal of line) thinned.add(lastMs, pedal.waiting!);
