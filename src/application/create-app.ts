@@ -16,7 +16,7 @@ export function createApp(ports: Ports): State<Launch> {
       enter({ status: 'opening' });
       enter({ status: 'ready', app: await openApp(ports) });
     } catch (error) {
-      enter({ status: 'failed', detail: String(error), retry });
+      enter({ status: 'failed', detail: detailOf(error), retry });
     }
   }
 
@@ -29,4 +29,9 @@ export function createApp(ports: Ports): State<Launch> {
 
   void open();
   return store;
+}
+
+/** Dexie repeats the browser's error on a second line. */
+function detailOf(error: unknown): string {
+  return [...new Set(String(error).split(/\s*\n\s*/))].join('\n');
 }
