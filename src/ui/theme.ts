@@ -81,6 +81,9 @@ export const size = {
 
 export const TRANSITION_MS = 200;
 
+/** For what takes the focus without being a control, or shows it in a way of its own. */
+export const noFocusRing = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+
 export const fonts = {
   serif: 'Literata_600SemiBold',
   regular: 'SourceSans3_400Regular',
@@ -103,6 +106,7 @@ export const TAB_TEXT = { fontSize: 14, lineHeight: 18 } as const;
 export const typography = StyleSheet.create({
   title: face(fonts.serif, 32, 42),
   heading: face(fonts.serif, 24, 32),
+  longTitle: face(fonts.serif, 20, 26),
   label: face(fonts.semibold, 20, 26),
   body: face(fonts.regular, 19, 28),
   detail: face(fonts.regular, 17, 24),

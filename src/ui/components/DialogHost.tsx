@@ -10,17 +10,22 @@ import {
   type ReactNode,
   type RefObject,
 } from 'react';
-import { Modal } from 'react-native';
+import { Keyboard, Modal, Platform, type ModalProps } from 'react-native';
 import { PaletteContext, usePalette } from '../theme';
 
 interface Host {
   show(dialog: ReactNode): void;
+  /** For opening a sheet of the system's, which iOS drops while a modal is still closing. */
+  closeThen(run: () => void): void;
   readonly titleId: string;
   /** What Escape and Android's Back do, as set by the sheet on show. */
   readonly dismissRef: RefObject<(() => void) | null>;
 }
 
 const HostContext = createContext<Host | undefined>(undefined);
+
+/** False until a field in the dialog can raise the keyboard. */
+export const DialogReadyContext = createContext(true);
 
 export function useDialogHost(): Host {
   const host = use(HostContext);
@@ -29,15 +34,20 @@ export function useDialogHost(): Host {
 }
 
 /** `open` takes an element that renders a `Sheet`, and shows it in the opener's palette. */
-export function useDialogs(): { open(dialog: ReactNode): void; close(): void } {
-  const { show } = useDialogHost();
+export function useDialogs() {
+  const { show, closeThen } = useDialogHost();
   const colors = usePalette();
   return useMemo(
     () => ({
-      open: (dialog) => show(<PaletteContext value={colors}>{dialog}</PaletteContext>),
+      open(dialog: ReactNode) {
+        // A search's keyboard would cover the sheet.
+        Keyboard.dismiss();
+        show(<PaletteContext value={colors}>{dialog}</PaletteContext>);
+      },
       close: () => show(undefined),
+      closeThen,
     }),
-    [show, colors],
+    [show, closeThen, colors],
   );
 }
 
@@ -51,7 +61,20 @@ interface Props {
 export function DialogHost({ waiting, children }: Props) {
   const [opened, show] = useState<ReactNode>();
   const titleId = useId();
-  const host = useMemo<Host>(() => ({ show, titleId, dismissRef: createRef() }), [titleId]);
+  const [sequel, setSequel] = useState<{ run(): void }>();
+  const host = useMemo<Host>(
+    () => ({
+      show,
+      titleId,
+      dismissRef: createRef(),
+      closeThen(run) {
+        show(undefined);
+        if (Platform.OS === 'ios') setSequel({ run });
+        else run();
+      },
+    }),
+    [titleId],
+  );
   const navigation = useNavigation();
   const dialog = opened ?? waiting;
 
@@ -61,18 +84,36 @@ export function DialogHost({ waiting, children }: Props) {
   return (
     <HostContext value={host}>
       {children}
-      {dialog && (
-        <Modal
-          transparent
-          statusBarTranslucent
-          navigationBarTranslucent
-          supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      {(dialog ?? sequel) && (
+        <DialogWindow
+          visible={!!dialog}
           aria-labelledby={titleId}
           onRequestClose={() => host.dismissRef.current?.()}
+          onDismiss={() => {
+            setSequel(undefined);
+            sequel?.run();
+          }}
         >
           {dialog}
-        </Modal>
+        </DialogWindow>
       )}
     </HostContext>
+  );
+}
+
+function DialogWindow({ children, ...props }: ModalProps) {
+  // Android raises no keyboard for a field whose window is not yet on show.
+  const [ready, setReady] = useState(Platform.OS !== 'android');
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onShow={() => setReady(true)}
+      {...props}
+    >
+      <DialogReadyContext value={ready}>{children}</DialogReadyContext>
+    </Modal>
   );
 }

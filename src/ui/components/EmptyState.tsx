@@ -9,10 +9,12 @@ export interface EmptyStateProps {
   text: string;
   hint?: string;
   action?: Action;
+  /** Keeps it up under a text field, clear of the on-screen keyboard. */
+  underField?: boolean;
 }
 
 /** Unpunched paper, one sentence and one button. */
-export function EmptyState({ text, hint, action }: EmptyStateProps) {
+export function EmptyState({ text, hint, action, underField }: EmptyStateProps) {
   const largeText = useLargeText();
   const lowWindow = useLowWindow();
   return (
@@ -20,7 +22,7 @@ export function EmptyState({ text, hint, action }: EmptyStateProps) {
       // With no button in it, the keyboard could not otherwise scroll it.
       tabIndex={action ? undefined : 0}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, underField && styles.raised]}
     >
       {!largeText && !lowWindow && <BlankRoll />}
       <Text variant="label" style={styles.words}>
@@ -68,6 +70,7 @@ const styles = StyleSheet.create({
     paddingTop: space.l,
     paddingBottom: space.xxxl,
   },
+  raised: { justifyContent: 'flex-start' },
   words: { width: '100%', maxWidth: 400, textAlign: 'center' },
   action: { marginTop: space.l, minWidth: 180 },
 });

@@ -1,6 +1,7 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
+import { noFocusRing } from '../theme';
 
 /**
  * The outermost view of a screen. In a browser it keeps the keyboard out while another screen is on
@@ -33,4 +34,4 @@ export function FocusScope({ style, ...props }: ViewProps) {
   return <View ref={screenRef} {...keyboard} {...props} style={[styles.scope, style]} />;
 }
 
-const styles = StyleSheet.create({ scope: { flex: 1, outlineStyle: 'solid', outlineWidth: 0 } });
+const styles = StyleSheet.create({ scope: { flex: 1, ...noFocusRing } });

@@ -13,6 +13,8 @@ export interface MenuItem {
   onPress(): void;
   danger?: boolean;
   disabled?: boolean;
+  /** Such as the share sheet. */
+  opensSystemSheet?: boolean;
 }
 
 interface Props extends Pick<SheetProps, 'title' | 'subtitle' | 'leading'> {
@@ -37,14 +39,15 @@ export function Menu({ groups, ...heading }: Props) {
   );
 }
 
-function MenuRow({ label, icon, onPress, danger, disabled }: MenuItem) {
+function MenuRow({ label, icon, onPress, danger, disabled, opensSystemSheet }: MenuItem) {
   const styles = useStyles();
-  const { close } = useDialogs();
+  const { close, closeThen } = useDialogs();
   return (
     <Tappable
       disabled={disabled}
       style={styles.item}
       onPress={() => {
+        if (opensSystemSheet) return closeThen(onPress);
         close();
         onPress();
       }}

@@ -1,11 +1,11 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
+import { use, useEffect, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLargeText, useLayout } from '../layout';
-import { radius, size, space, themedStyles } from '../theme';
-import { useDialogHost, useDialogs } from './DialogHost';
+import { noFocusRing, radius, size, space, themedStyles } from '../theme';
+import { DialogReadyContext, useDialogHost, useDialogs } from './DialogHost';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -36,6 +36,7 @@ export function Sheet({
   const styles = useStyles();
   const { titleId, dismissRef } = useDialogHost();
   const { close } = useDialogs();
+  const ready = use(DialogReadyContext);
   const docked = useLayout() === 'phone';
   const largeText = useLargeText();
   const insets = useSafeAreaInsets();
@@ -44,10 +45,11 @@ export function Sheet({
 
   useImperativeHandle(dismissRef, () => dismiss);
   useEffect(() => {
+    if (!ready) return;
     // A frame later, so that the modal has noted where to give the focus back.
     const frame = requestAnimationFrame(() => (initialFocusRef ?? headerRef).current?.focus());
     return () => cancelAnimationFrame(frame);
-  }, [initialFocusRef]);
+  }, [initialFocusRef, ready]);
 
   // An Android modal is a window of its own, which needs its own root for gestures.
   return (
@@ -112,8 +114,7 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.s,
     paddingTop: space.l,
     paddingBottom: space.s,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...noFocusRing,
   },
   words: { flex: 1, minHeight: size.target, justifyContent: 'center' },
   body: { gap: space.l, paddingHorizontal: space.margin, paddingBottom: space.s },

@@ -2,7 +2,7 @@ import { useState, type KeyboardEvent } from 'react';
 import { Platform, View, type AccessibilityActionEvent } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from '../../runtime/clamp';
-import { radius, size, space, themedStyles } from '../theme';
+import { noFocusRing, radius, size, space, themedStyles } from '../theme';
 
 export interface SliderProps {
   /** What a screen reader calls it. */
@@ -116,8 +116,7 @@ const useStyles = themedStyles((colors) => ({
   slider: {
     height: size.target,
     justifyContent: 'center',
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...noFocusRing,
     cursor: 'pointer',
   },
   track: {

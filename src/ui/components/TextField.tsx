@@ -1,6 +1,6 @@
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { radius, size, space, themedStyles, typography, usePalette } from '../theme';
+import { noFocusRing, radius, size, space, themedStyles, typography, usePalette } from '../theme';
 import { LARGEST_TEXT_SCALE } from './Text';
 
 interface Props extends Omit<TextInputProps, 'style' | 'onFocus' | 'onBlur'> {
@@ -59,7 +59,6 @@ const useStyles = themedStyles((colors) => ({
     minWidth: 0,
     minHeight: size.button,
     color: colors.text,
-    outlineStyle: 'solid',
-    outlineWidth: 0,
+    ...noFocusRing,
   },
 }));

@@ -37,7 +37,12 @@ export function useImportedSongItems(): (song: Song) => MenuItem[] {
       );
       return [
         { label: 'Rename', icon: Pencil, onPress: () => dialogs.open(rename) },
-        { label: 'Share', icon: Share, onPress: () => files.shareSong(song.id) },
+        {
+          label: 'Share',
+          icon: Share,
+          opensSystemSheet: true,
+          onPress: () => files.shareSong(song.id),
+        },
         { label: 'Delete', icon: Trash, danger: true, onPress: () => dialogs.open(confirmDelete) },
       ];
     },

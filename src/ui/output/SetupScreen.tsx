@@ -6,7 +6,7 @@ import { Button } from '../components/Button';
 import { Screen } from '../components/Screen';
 import { Text } from '../components/Text';
 import type { ScreenProps } from '../routes';
-import { space } from '../theme';
+import { noFocusRing, space } from '../theme';
 import { ForgottenScreen } from './ForgottenScreen';
 import { NotConnectedBanner } from './NotConnectedBanner';
 import { HelpStep } from './HelpStep';
@@ -68,5 +68,5 @@ export function SetupScreen({ route, navigation }: ScreenProps<'Setup'>) {
 
 const styles = StyleSheet.create({
   step: { maxWidth: 600, gap: space.l, paddingHorizontal: space.margin },
-  count: { marginTop: space.s, marginBottom: -space.l, outlineStyle: 'solid', outlineWidth: 0 },
+  count: { marginTop: space.s, marginBottom: -space.l, ...noFocusRing },
 });

@@ -32,6 +32,7 @@ const Outcome = memo(function Outcome({ query }: { query: string }) {
   if (!results) {
     return (
       <EmptyState
+        underField
         text="Search the catalog and My MIDI"
         hint={formatTitle('Type at least 2 characters, such as “Chopin” or “BWV 772”.')}
       />
@@ -39,9 +40,13 @@ const Outcome = memo(function Outcome({ query }: { query: string }) {
   }
   if (results.catalog.length + results.myMidi.length > 0)
     return <Groups query={query} {...results} />;
-  if (!loaded) return <EmptyState text="Loading…" />;
+  if (!loaded) return <EmptyState underField text="Loading…" />;
   return (
-    <EmptyState text={`Nothing matches “${query.trim()}”`} hint="Try fewer or shorter words." />
+    <EmptyState
+      underField
+      text={`Nothing matches “${query.trim()}”`}
+      hint="Try fewer or shorter words."
+    />
   );
 });
 

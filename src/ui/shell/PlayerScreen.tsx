@@ -7,7 +7,8 @@ import { Overlay } from '../components/Overlay';
 import { useLayout } from '../layout';
 import { NowPlaying } from '../player/NowPlaying';
 import { useOpenSection, useRootStack } from '../routes';
-import { DarkPalette, palettes, size } from '../theme';
+import { DarkPalette, noFocusRing, palettes, size } from '../theme';
+import { SKIP_TARGET } from './SkipToPlayer';
 import { Transfers } from './Transfers';
 
 function useSafeArea() {
@@ -17,13 +18,15 @@ function useSafeArea() {
 
 /** The third column of a tablet in landscape. */
 export function PlayerPane() {
-  const safeArea = useSafeArea();
+  // It starts below the status bar, whose dark symbols could not be read on it.
+  const { paddingTop: marginTop, ...safeArea } = useSafeArea();
   const openOutput = useOpenSection('Output');
   return (
     <View
       role="region"
       aria-label="Now Playing"
-      style={[styles.player, styles.beside, styles.pane, safeArea]}
+      {...SKIP_TARGET}
+      style={[styles.player, styles.beside, styles.pane, safeArea, { marginTop }]}
     >
       <NowPlaying onOpenOutput={openOutput} />
     </View>
@@ -50,7 +53,7 @@ export function PlayerScreen() {
   if (paneShown) return null;
   return (
     <FocusScope role="main" {...escape} style={styles.stage}>
-      {phone && <StatusBar style="light" />}
+      <StatusBar style="light" />
       <Overlay
         role="region"
         aria-label="Now Playing"
@@ -72,7 +75,7 @@ const styles = StyleSheet.create({
   stage: { alignItems: 'flex-end' },
   player: { backgroundColor: palettes.dark.page },
   beside: { borderLeftWidth: 1, borderColor: palettes.dark.hairline },
-  pane: { width: '32%', minWidth: size.paneMin, maxWidth: size.paneMax },
+  pane: { width: '32%', minWidth: size.paneMin, maxWidth: size.paneMax, ...noFocusRing },
   whole: { flex: 1, width: '100%' },
   slideOver: { maxWidth: size.paneMax },
 });

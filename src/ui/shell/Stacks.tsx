@@ -20,6 +20,8 @@ const Stack = createNativeStackNavigator<Routes>();
 
 /** `Screen` draws the header, since a native one cannot wrap a title. */
 const NO_HEADER = { headerShown: false };
+/** From iOS 26 a swipe anywhere goes back, which would compete with a slider's drag. */
+const BACK_FROM_EDGE_ONLY = { fullScreenGestureEnabled: false };
 
 export function LibraryStack() {
   return (
@@ -56,7 +58,7 @@ export function OutputStack() {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Output" component={OutputScreen} />
-      <Stack.Screen name="Instrument" component={InstrumentScreen} />
+      <Stack.Screen name="Instrument" component={InstrumentScreen} options={BACK_FROM_EDGE_ONLY} />
       <Stack.Screen name="Setup" component={SetupScreen} />
     </Stack.Navigator>
   );

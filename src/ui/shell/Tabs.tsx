@@ -13,6 +13,7 @@ import { useLargeText, useLowWindow } from '../layout';
 import type { Section, TabRoutes } from '../routes';
 import { radius, size, space, TAB_TEXT, themedStyles } from '../theme';
 import { APP_NAME } from './addresses';
+import { SkipToPlayer } from './SkipToPlayer';
 
 const SECTIONS: Record<keyof TabRoutes, { name: Section; icon: LucideIcon }> = {
   LibraryTab: { name: 'Library', icon: Library },
@@ -84,7 +85,7 @@ export function Sidebar(props: BottomTabBarProps) {
       style={[styles.sidebar, { width: size.sidebar + left, paddingTop: top, paddingLeft: left }]}
     >
       <ScrollView alwaysBounceVertical={false}>
-        {!lowWindow && (
+        {!lowWindow && !largeText && (
           <Text variant="heading" style={styles.appName}>
             {APP_NAME}
           </Text>
@@ -104,6 +105,7 @@ export function Sidebar(props: BottomTabBarProps) {
             </Tappable>
           ))}
         </View>
+        <SkipToPlayer />
       </ScrollView>
     </View>
   );
@@ -112,7 +114,7 @@ export function Sidebar(props: BottomTabBarProps) {
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.hairline },
   tabs: { flexDirection: 'row' },
-  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6 },
+  tab: { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 6, borderRadius: radius.sheet },
   pill: { paddingHorizontal: space.l, paddingVertical: space.xs, borderRadius: radius.sheet },
   selected: { backgroundColor: colors.accent },
   sidebar: { backgroundColor: colors.surface, borderRightWidth: 1, borderColor: colors.hairline },

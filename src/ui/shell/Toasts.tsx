@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, Platform, StyleSheet, View } from 'react-native';
 import { FadeIn, FadeOut } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FullWindowOverlay } from 'react-native-screens';
 import { toast, Toaster } from 'sonner-native';
 import type { Notice } from '../../application/app';
 import { useApp } from '../app-context';
@@ -55,8 +56,18 @@ export function Toasts({ playerOpen }: { playerOpen: boolean }) {
         visibleToasts={2}
         gap={space.s}
         animation={FADE}
+        ToasterOverlayWrapper={Platform.OS === 'ios' ? AboveModals : undefined}
       />
     </View>
+  );
+}
+
+/** The toaster's own overlay keeps VoiceOver from the rest of the app for as long as a toast shows. */
+function AboveModals({ children }: { children: ReactNode }) {
+  return (
+    <FullWindowOverlay unstable_accessibilityContainerViewIsModal={false}>
+      {children}
+    </FullWindowOverlay>
   );
 }
 
