@@ -66,3 +66,10 @@ export function formatSize(sizeBytes: number): string {
 export function formatTitle(title: string): string {
   return title.replace(/\b(Op\.|No\.|Hob\.|Anh\.|[A-Z]\.|BWV|HWV|KV|WoO) (?=\d)/g, '$1\u00A0');
 }
+
+const LONG_TITLE_LETTERS = 44;
+
+/** As a heading it would take over two lines of a phone, so it is set in a smaller face. */
+export function isLongTitle(title: string): boolean {
+  return title.length > LONG_TITLE_LETTERS;
+}

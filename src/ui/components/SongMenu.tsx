@@ -5,12 +5,13 @@ import ListPlus from 'lucide-react-native/icons/list-plus';
 import ListStart from 'lucide-react-native/icons/list-start';
 import Play from 'lucide-react-native/icons/play';
 import type { Song } from '../../storage/records';
-import { useApp, useLibrary } from '../app-context';
+import { useApp } from '../app-context';
 import { formatTitle } from '../format';
 import { AddToPlaylist } from './AddToPlaylist';
 import { Artwork } from './Artwork';
 import { useDialogs } from './DialogHost';
 import { Menu, type MenuItem } from './Menu';
+import { useFavorite } from './use-favorite';
 
 interface Props {
   song: Song;
@@ -22,9 +23,9 @@ interface Props {
 
 /** The five things that can be done with a song wherever it appears, then those of its list. */
 export function SongMenu({ song, outOfReach: disabled, onPlay, extraItems = [] }: Props) {
-  const { library, notices, queue } = useApp();
+  const { queue } = useApp();
   const dialogs = useDialogs();
-  const favorite = useLibrary(() => library.favorites.has(song.id));
+  const { favorite, toggle } = useFavorite(song.id);
   const items: MenuItem[] = [
     { label: 'Play', icon: Play, disabled, onPress: onPlay },
     { label: 'Play Next', icon: ListStart, disabled, onPress: () => queue.playNext(song.id) },
@@ -32,7 +33,7 @@ export function SongMenu({ song, outOfReach: disabled, onPlay, extraItems = [] }
     {
       label: favorite ? 'Remove from Favorites' : 'Favorite',
       icon: favorite ? HeartOff : Heart,
-      onPress: () => notices.report(toggleFavorite()),
+      onPress: toggle,
     },
     {
       label: 'Add to Playlist',
@@ -40,16 +41,6 @@ export function SongMenu({ song, outOfReach: disabled, onPlay, extraItems = [] }
       onPress: () => dialogs.open(<AddToPlaylist song={song} />),
     },
   ];
-
-  async function toggleFavorite() {
-    await library.favorites.set(song.id, !favorite);
-    const run = () => notices.report(library.favorites.set(song.id, true));
-    notices.post(
-      favorite
-        ? { tone: 'info', text: 'Removed from Favorites', action: { label: 'Undo', run } }
-        : { tone: 'info', text: 'Added to Favorites' },
-    );
-  }
 
   return (
     <Menu

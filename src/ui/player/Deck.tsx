@@ -1,16 +1,13 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../runtime/clamp';
-import type { Song } from '../../storage/records';
 import { useApp, useSong } from '../app-context';
-import { Text } from '../components/Text';
 import { useNextTask } from '../components/use-next-task';
-import { formatTitle } from '../format';
-import { useLargeText } from '../layout';
 import { size, space } from '../theme';
 import { Invitation } from './Invitation';
 import { ListeningTools } from './ListeningTools';
 import { LostLinkOffer } from './LostLinkOffer';
+import { Names } from './Names';
 import { PianoVolume } from './PianoVolume';
 import { SeekBar } from './SeekBar';
 import { Stage, STAGE_HEIGHT } from './Stage';
@@ -69,22 +66,6 @@ export const Deck = memo(function Deck({ viewHeight, level }: DeckProps) {
   );
 });
 
-function Names({ song, level }: { song: Song } & Pick<DeckProps, 'level'>) {
-  const largeText = useLargeText();
-  return (
-    <View style={styles.names}>
-      <Text variant={largeText ? 'label' : 'heading'} level={level}>
-        {formatTitle(song.title)}
-      </Text>
-      {!!song.composer && (
-        <Text variant={largeText ? 'detail' : 'body'} color="textSoft">
-          {song.composer}
-        </Text>
-      )}
-    </View>
-  );
-}
-
 function InstrumentVolume() {
   const { outputs } = useApp();
   const instrument = useOutputs(chosenInstrument);
@@ -102,6 +83,5 @@ function InstrumentVolume() {
 
 const styles = StyleSheet.create({
   deck: { flexGrow: 1, paddingHorizontal: space.margin },
-  names: { marginTop: space.m },
   volume: { marginTop: space.s },
 });

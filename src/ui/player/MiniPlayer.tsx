@@ -6,10 +6,11 @@ import { Button } from '../components/Button';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { formatTitle } from '../format';
-import { useLargeText } from '../layout';
+import { useLargeText, useLayout } from '../layout';
 import { DarkPalette, size, space, themedStyles } from '../theme';
 import { useLostLinkOffer } from './LostLinkOffer';
 import { PlayButton } from './PlayButton';
+import { SkipButton } from './SkipButton';
 import { useStatus } from './StatusLine';
 import { usePlayer } from './use-player';
 import { usePositionMs } from './use-position';
@@ -37,6 +38,7 @@ function Bar({ onOpen }: Props) {
   const { words, brass, color } = useStatus();
   const offer = useLostLinkOffer();
   const largeText = useLargeText();
+  const skips = useLayout() !== 'phone' && !brass;
   if (!song) return null;
 
   return (
@@ -64,7 +66,9 @@ function Bar({ onOpen }: Props) {
             </Text>
           </View>
         </Tappable>
+        {skips && <SkipButton to="previous" diameter={size.button} />}
         <PlayButton diameter={size.target} style={brass && styles.onBand} />
+        {skips && <SkipButton to="next" diameter={size.button} />}
       </View>
       {offer && <Button kind="quiet" {...offer.action} style={styles.offer} />}
     </View>

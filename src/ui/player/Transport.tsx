@@ -7,13 +7,12 @@ import { useApp } from '../app-context';
 import { IconButton } from '../components/IconButton';
 import { size, themedStyles } from '../theme';
 import { PlayButton } from './PlayButton';
-import { SolidNext, SolidPrevious } from './solid-icons';
+import { SkipButton } from './SkipButton';
 
 const NEXT_REPEAT = { off: 'all', all: 'one', one: 'off' } as const;
-const SKIP = { diameter: size.skip, iconSize: 32 };
 
 export function Transport() {
-  const { player, queue } = useApp();
+  const { queue } = useApp();
   const styles = useStyles();
   const shuffle = useStore(queue.state, (now) => now.shuffle);
   const repeat = useStore(queue.state, (now) => now.repeat);
@@ -30,14 +29,9 @@ export function Transport() {
         aria-checked={shuffle}
         onPress={() => queue.setShuffle(!shuffle)}
       />
-      <IconButton
-        {...SKIP}
-        icon={SolidPrevious}
-        label="Previous"
-        onPress={() => player.previous()}
-      />
+      <SkipButton to="previous" diameter={size.skip} />
       <PlayButton diameter={size.play} />
-      <IconButton {...SKIP} icon={SolidNext} label="Next" onPress={() => player.next()} />
+      <SkipButton to="next" diameter={size.skip} />
       <IconButton
         {...toggle(repeat !== 'off')}
         icon={repeat === 'one' ? RepeatOne : RepeatAll}

@@ -1,4 +1,5 @@
 import type { LucideIcon, LucideProps } from 'lucide-react-native';
+import Heart from 'lucide-react-native/icons/heart';
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import SkipBack from 'lucide-react-native/icons/skip-back';
@@ -13,6 +14,7 @@ function solid(Outline: LucideIcon): LucideIcon {
   });
 }
 
+export const SolidHeart = solid(Heart);
 export const SolidPlay = solid(Play);
 export const SolidPause = solid(Pause);
 export const SolidStop = solid(Square);
