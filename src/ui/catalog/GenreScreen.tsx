@@ -1,11 +1,12 @@
 import { useMemo } from 'react';
 import type { Library } from '../../library/library';
-import { useApp, useLibrary } from '../app-context';
+import { useApp, useLibrary, useOffline } from '../app-context';
 import { CollectionScreen, DownloadAllButton } from '../components/CollectionScreen';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { SectionHeading } from '../components/SectionHeading';
 import { SongList, type Insert } from '../components/SongList';
 import { formatCount } from '../format';
+import { needsDownload } from '../needs-download';
 import type { ScreenProps } from '../routes';
 import { useBrowseCatalog } from './use-browse-catalog';
 
@@ -15,10 +16,14 @@ export function GenreScreen({ route }: ScreenProps<'Genre'>) {
   const { genre } = route.params;
   const { library } = useApp();
   const browse = useBrowseCatalog();
-  const songIds = useLibrary(
+  const offline = useOffline();
+  const pieces = useLibrary(
     () => library.genres().find(({ name }) => name === genre)?.songIds ?? NONE,
   );
-  const headings = useMemo(() => composerHeadings(library, songIds), [library, songIds]);
+  const { songIds, headings } = useMemo(
+    () => sectionsOf(library, pieces, offline),
+    [library, pieces, offline],
+  );
   return (
     <CollectionScreen
       title={genre}
@@ -33,11 +38,17 @@ export function GenreScreen({ route }: ScreenProps<'Genre'>) {
   );
 }
 
-function composerHeadings(library: Library, songIds: readonly string[]): Insert[] {
-  const composers = songIds.map((songId) => library.song(songId)?.composer ?? 'Anonymous');
-  return composers.flatMap((composer, index) => {
-    if (composer === composers[index - 1]) return [];
-    const element = <SectionHeading key={songIds[index]} sticky title={composer} />;
-    return { before: index, sticky: true, element };
+/** By composer. Offline, the pieces that can be played come first, under a heading of their own. */
+function sectionsOf(library: Library, pieces: readonly string[], offline: boolean) {
+  const atHand = new Set(offline ? pieces.filter((id) => !needsDownload(library.song(id))) : []);
+  const songIds = [...atHand, ...pieces.filter((id) => !atHand.has(id))];
+  const titles = songIds.map((id) =>
+    atHand.has(id) ? 'On This Device' : (library.song(id)?.composer ?? 'Anonymous'),
+  );
+  const headings = titles.flatMap((title, index): Insert[] => {
+    if (title === titles[index - 1]) return [];
+    const element = <SectionHeading key={`${title} ${songIds[index]}`} sticky title={title} />;
+    return [{ before: index, sticky: true, element }];
   });
+  return { songIds, headings };
 }

@@ -5,7 +5,9 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp, useLibrary, useLibraryLoaded, useOffline } from '../app-context';
-import { useLargeText, useLayout } from '../layout';
+import { isLongTitle } from '../format';
+import { useLargeText, useLayout, useLowWindow } from '../layout';
+import { needsDownload } from '../needs-download';
 import { space } from '../theme';
 import { Mosaic } from './Artwork';
 import { Button, ButtonRow } from './Button';
@@ -34,10 +36,13 @@ interface Props extends CoverProps {
 const TITLE_SCROLLED_OUT = 56;
 /** From this width, a word as long as "Downloaded" fits beside the artwork in the largest face. */
 const ROOMY_WIDTH = 440;
+/** A step down for want of room, and another for a long title. */
+const TITLE_FACES = ['title', 'heading', 'longTitle'] as const;
 
 /** A list of songs under a cover with Play All and Shuffle. */
 export function CollectionScreen({ actions, banner, empty, children, ...cover }: Props) {
   const loaded = useLibraryLoaded();
+  const lowWindow = useLowWindow();
   const [scrolled, setScrolled] = useState(false);
   const hasSongs = cover.songIds.length > 0;
   if (scrolled && !hasSongs) setScrolled(false);
@@ -46,13 +51,13 @@ export function CollectionScreen({ actions, banner, empty, children, ...cover }:
       back
       title={cover.title}
       ruled={scrolled}
-      titleInContent={hasSongs && !scrolled}
+      titleInContent={hasSongs && !scrolled && !lowWindow}
       actions={actions}
     >
       {banner}
       {hasSongs ? (
         children({
-          header: <Cover {...cover} />,
+          header: lowWindow ? <LowCover {...cover} /> : <Cover {...cover} />,
           onScroll: (event) => setScrolled(event.nativeEvent.contentOffset.y > TITLE_SCROLLED_OUT),
         })
       ) : (
@@ -63,7 +68,6 @@ export function CollectionScreen({ actions, banner, empty, children, ...cover }:
 }
 
 function Cover({ title, summary, songIds, extra }: CoverProps) {
-  const { player } = useApp();
   const largeText = useLargeText();
   const phone = useLayout() === 'phone';
   const [roomy, setRoomy] = useState(!phone);
@@ -71,13 +75,13 @@ function Cover({ title, summary, songIds, extra }: CoverProps) {
     // A hidden screen has no width.
     if (layout.width > 0) setRoomy(layout.width >= ROOMY_WIDTH);
   };
-  const play = (shuffle: boolean) => player.playList(songIds, { shuffle });
+  const face = TITLE_FACES[Number(!roomy || largeText) + Number(isLongTitle(title))];
   return (
     <View style={styles.cover} onLayout={measure}>
       <View style={styles.identity}>
         {!largeText && <Mosaic songIds={songIds} size={roomy ? 120 : 96} />}
         <View style={styles.words}>
-          <Text variant={roomy && !largeText ? 'title' : 'heading'} level={1}>
+          <Text variant={face} level={1}>
             {title}
           </Text>
           <Text variant="detail" color="textSoft">
@@ -86,11 +90,39 @@ function Cover({ title, summary, songIds, extra }: CoverProps) {
           <View style={styles.extra}>{extra}</View>
         </View>
       </View>
-      <ButtonRow>
-        <Button kind="primary" icon={Play} label="Play All" onPress={() => play(false)} />
-        <Button icon={Shuffle} label="Shuffle" onPress={() => play(true)} />
-      </ButtonRow>
+      <PlayButtons songIds={songIds} />
     </View>
+  );
+}
+
+/** Leaves the title to the bar, so that a phone on its side still shows some songs. */
+function LowCover({ songIds, extra }: CoverProps) {
+  return (
+    <View style={styles.lowCover}>
+      <View style={styles.lowButtons}>
+        <PlayButtons songIds={songIds} />
+      </View>
+      {extra}
+    </View>
+  );
+}
+
+function PlayButtons({ songIds }: Pick<CoverProps, 'songIds'>) {
+  const { player } = useApp();
+  const offline = useOffline();
+  // Else a press would give up the queue for one in which nothing can play.
+  const disabled = useLibrary(
+    (library) => offline && songIds.every((songId) => needsDownload(library.song(songId))),
+  );
+  const playing = (shuffle: boolean) => ({
+    disabled,
+    onPress: () => player.playList(songIds, { shuffle }),
+  });
+  return (
+    <ButtonRow>
+      <Button kind="primary" icon={Play} label="Play All" {...playing(false)} />
+      <Button icon={Shuffle} label="Shuffle" {...playing(true)} />
+    </ButtonRow>
   );
 }
 
@@ -100,10 +132,7 @@ export function DownloadAllButton({ songIds }: { songIds: readonly string[] }) {
   const offline = useOffline();
   const busy = useStore(downloadAll.state, (state) => state.progress !== undefined);
   const wanted = useLibrary((library) =>
-    songIds.some((songId) => {
-      const song = library.song(songId);
-      return song?.source === 'catalog' && song.downloadState !== 'downloaded';
-    }),
+    songIds.some((songId) => needsDownload(library.song(songId))),
   );
   if (!wanted) return null;
   return (
@@ -119,8 +148,21 @@ export function DownloadAllButton({ songIds }: { songIds: readonly string[] }) {
 
 const styles = StyleSheet.create({
   cover: { gap: space.l, paddingHorizontal: space.margin, paddingBottom: space.m },
+  lowCover: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: space.s,
+    paddingHorizontal: space.margin,
+    paddingBottom: space.s,
+  },
+  lowButtons: { flexGrow: 1, maxWidth: '100%' },
   identity: { flexDirection: 'row', alignItems: 'center', gap: space.l },
   words: { flex: 1 },
   // A quiet button's padding hangs outside, so that its icon lines up with the title.
-  extra: { alignItems: 'flex-start', marginHorizontal: -space.m, marginBottom: -space.s },
+  extra: {
+    alignItems: 'flex-start',
+    minHeight: space.s,
+    marginHorizontal: -space.m,
+    marginBottom: -space.s,
+  },
 });

@@ -2,7 +2,7 @@ import ArrowLeft from 'lucide-react-native/icons/arrow-left';
 import { useEffect, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useLargeText, useLayout } from '../layout';
+import { useLargeText, useLayout, useLowWindow } from '../layout';
 import { useStack } from '../routes';
 import { size, space, themedStyles } from '../theme';
 import { FocusScope } from './FocusScope';
@@ -28,6 +28,7 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
   const stack = useStack();
   const layout = useLayout();
   const largeText = useLargeText();
+  const lowWindow = useLowWindow();
   const insets = useSafeAreaInsets();
   const [scrolled, setScrolled] = useState(false);
   const content = useNextTask(true, false) && children;
@@ -44,11 +45,18 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
 
   return (
     <FocusScope role="main" style={[styles.screen, safeArea]}>
-      <View style={[styles.bar, back && styles.barWithBack, (ruled ?? scrolled) && styles.ruled]}>
+      <View
+        style={[
+          styles.bar,
+          back && styles.barWithBack,
+          lowWindow && styles.lowBar,
+          (ruled ?? scrolled) && styles.ruled,
+        ]}
+      >
         {back && <IconButton icon={ArrowLeft} label="Back" onPress={() => stack.goBack()} />}
         <View style={styles.fill}>
           {!titleInContent && (
-            <Text variant={back ? small : large} level={1} numberOfLines={2}>
+            <Text variant={back || lowWindow ? small : large} level={1} numberOfLines={2}>
               {title}
             </Text>
           )}
@@ -91,6 +99,7 @@ const useStyles = themedStyles((colors) => ({
   },
   ruled: { borderColor: colors.hairline },
   barWithBack: { minHeight: size.skip, paddingLeft: space.s, paddingVertical: 0 },
+  lowBar: { minHeight: size.button, paddingVertical: space.xs },
   fill: { flex: 1 },
   content: { flexGrow: 1, paddingBottom: size.toastRoom },
 }));
