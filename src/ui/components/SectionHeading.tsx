@@ -10,13 +10,15 @@ interface Props {
   action?: ReactNode;
   /** Covers the rows that pass under it. */
   sticky?: boolean;
+  /** It comes right under the screen's title. */
+  first?: boolean;
 }
 
-export function SectionHeading({ title, action, sticky }: Props) {
+export function SectionHeading({ title, action, sticky, first }: Props) {
   const styles = useStyles();
   const largeText = useLargeText();
   return (
-    <View style={[styles.heading, sticky && styles.sticky]}>
+    <View style={[styles.heading, first && styles.first, sticky && styles.sticky]}>
       <View style={styles.ruled}>
         <Text
           variant={largeText ? 'label' : 'heading'}
@@ -34,6 +36,7 @@ export function SectionHeading({ title, action, sticky }: Props) {
 
 const useStyles = themedStyles((colors) => ({
   heading: { paddingHorizontal: space.margin, paddingTop: space.xl, paddingBottom: space.xs },
+  first: { paddingTop: space.m },
   sticky: { paddingTop: space.m, paddingBottom: 0, backgroundColor: colors.page },
   ruled: {
     flexDirection: 'row',

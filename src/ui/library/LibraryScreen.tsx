@@ -68,7 +68,7 @@ function PlayAgain() {
   if (songIds.length === 0) return null;
   return (
     <>
-      <SectionHeading title="Play again" />
+      <SectionHeading title="Play Again" />
       {songIds.map((songId, index) => (
         <SongRow key={songId} songId={songId} index={index} onPlay={playFrom} />
       ))}

@@ -7,7 +7,6 @@ import type { DeviceSoundId } from '../../storage/records';
 import { useApp } from '../app-context';
 import { Button } from '../components/Button';
 import { RadioMark } from '../components/Choice';
-import { Confirm } from '../components/Confirm';
 import { useDialogs } from '../components/DialogHost';
 import { ProgressBar } from '../components/ProgressBar';
 import { Row } from '../components/Row';
@@ -15,6 +14,7 @@ import { SectionHeading } from '../components/SectionHeading';
 import { Text } from '../components/Text';
 import { formatSize } from '../format';
 import { useOutputs } from '../player/use-player';
+import { ConfirmDeleteGrand } from './ConfirmDeleteGrand';
 import { underRow } from './under-row';
 
 export function DeviceSounds() {
@@ -45,7 +45,7 @@ export function DeviceSounds() {
 }
 
 function GrandPack({ pack }: { pack: GrandState }) {
-  const { grand, notices } = useApp();
+  const { grand } = useApp();
   const dialogs = useDialogs();
 
   function action() {
@@ -56,17 +56,9 @@ function GrandPack({ pack }: { pack: GrandState }) {
       const label = pack.sizeBytes ? `Download (${formatSize(pack.sizeBytes)})` : 'Download';
       return { label, icon: Download, onPress: () => void grand.download() };
     }
-    const question = (
-      <Confirm
-        title="Delete Concert Grand?"
-        text="The built-in sound takes its place. You can download it again at any time."
-        confirmLabel="Delete"
-        onConfirm={() => notices.report(grand.remove())}
-      />
-    );
     return {
       label: `Delete (${formatSize(pack.storedBytes)})`,
-      onPress: () => dialogs.open(question),
+      onPress: () => dialogs.open(<ConfirmDeleteGrand storedBytes={pack.storedBytes} />),
     };
   }
   // One button through every state, so that it keeps the keyboard's focus.

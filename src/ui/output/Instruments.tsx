@@ -41,14 +41,17 @@ export function Instruments() {
   );
   const tellsTransports = searchable.length > 0;
 
-  return GROUPS.map(({ transport, title, whenEmpty }) => {
+  const groups = GROUPS.filter(
+    ({ transport }) =>
+      tellsTransports === (transport !== 'midi') || all.some((one) => one.transport === transport),
+  );
+
+  return groups.map(({ transport, title, whenEmpty }, index) => {
     const instruments = all.filter((instrument) => instrument.transport === transport);
-    const expected = tellsTransports === (transport !== 'midi');
-    if (!expected && instruments.length === 0) return null;
     const wireless = searchable.find((one) => one === transport);
     return (
       <View key={transport}>
-        <SectionHeading title={title} />
+        <SectionHeading title={title} first={index === 0} />
         {instruments.map((instrument) => (
           <InstrumentRow key={instrument.id} instrument={instrument} />
         ))}

@@ -3,13 +3,12 @@ import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import Unplug from 'lucide-react-native/icons/unplug';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useCallback } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { wordingOf } from '../../runtime/failure';
 import { useApp } from '../app-context';
 import { Banner } from '../components/Banner';
 import { Screen } from '../components/Screen';
 import { useOutputs } from '../player/use-player';
-import { space } from '../theme';
 import { DeviceSounds } from './DeviceSounds';
 import { Instruments } from './Instruments';
 
@@ -46,12 +45,10 @@ export function OutputScreen() {
           action={PROBLEMS[problem].mendedInSettings ? openSettings : undefined}
         />
       ))}
-      <View role="radiogroup" aria-label="Output" style={styles.groups}>
+      <View role="radiogroup" aria-label="Output">
         <Instruments />
         <DeviceSounds />
       </View>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ groups: { marginTop: -space.m } });

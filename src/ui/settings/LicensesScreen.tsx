@@ -80,7 +80,7 @@ export function LicensesScreen() {
 function AppCredits() {
   return (
     <>
-      <SectionHeading title="Sound, fonts and icons" />
+      <SectionHeading title="Sound, Fonts and Icons" />
       {APP_CREDITS.map((credit) => (
         <CreditRow key={credit.title} credit={credit} />
       ))}

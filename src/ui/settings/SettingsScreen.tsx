@@ -23,16 +23,14 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
   const settings = useStore(state);
   return (
     <Screen title="Settings" scroll>
-      <SectionHeading title="Piano" />
+      <SectionHeading first title="Piano" />
       <View style={styles.setting}>
         <PianoVolume
           label="Default Piano Volume"
+          hint="How hard a new instrument strikes its keys. Each then keeps its own setting."
           pct={settings.defaultPianoVolumePct}
           onChange={(defaultPianoVolumePct) => update({ defaultPianoVolumePct })}
         />
-        <Text variant="detail" color="textSoft">
-          How hard a new instrument strikes its keys. Each then keeps its own setting.
-        </Text>
       </View>
       <SwitchRow
         title="Auto-reconnect"

@@ -3,12 +3,12 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../app-context';
 import { Button } from '../components/Button';
-import { Confirm } from '../components/Confirm';
 import { useDialogs } from '../components/DialogHost';
 import { Row } from '../components/Row';
 import { SectionHeading } from '../components/SectionHeading';
 import { formatSize } from '../format';
 import { useDownloads } from '../library/use-downloads';
+import { ConfirmDeleteGrand } from '../output/ConfirmDeleteGrand';
 import { useOpenSection } from '../routes';
 import { space } from '../theme';
 
@@ -25,7 +25,7 @@ export function StorageSettings() {
 }
 
 function SoundPack() {
-  const { grand, notices } = useApp();
+  const { grand } = useApp();
   const pack = useStore(grand.state);
   const dialogs = useDialogs();
   const openOutput = useOpenSection('Output');
@@ -38,21 +38,13 @@ function SoundPack() {
         : 'Not downloaded. Get it in Output';
     return <Row opens title={title} detail={detail} onPress={openOutput} />;
   }
-  const confirm = (
-    <Confirm
-      title="Delete Concert Grand?"
-      text={`This frees ${formatSize(pack.storedBytes)}. This device will use its built-in sound until you download it again.`}
-      confirmLabel="Delete"
-      onConfirm={() => notices.report(grand.remove())}
-    />
-  );
   return (
     <>
       <Row title={title} detail={formatSize(pack.storedBytes)} />
       <Button
         icon={Trash}
         label="Delete Concert Grand"
-        onPress={() => dialogs.open(confirm)}
+        onPress={() => dialogs.open(<ConfirmDeleteGrand storedBytes={pack.storedBytes} />)}
         style={styles.button}
       />
     </>
