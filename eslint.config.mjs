@@ -66,6 +66,7 @@ export default defineConfig(
       '@typescript-eslint/no-misused-promises': 'error',
     },
   },
+  LAYERS.flatMap((layer) => [0, 1, 2, 3].map((depth) => importRule(layer, depth))),
   { files: ['{src/ui,dev}/**/*.{ts,tsx}'], extends: [reactHooks.configs.flat.recommended] },
   {
     files: ['**/*.js', 'test/phone/**'],

@@ -12,7 +12,7 @@ import { pianoOf } from './piano';
 /** Keeps the listener under `name`, for a test to call. */
 const listenerAs = (holder, name) => (listener) => {
   holder[name] = listener;
-  return () => delete holder[name];
+  return () => (holder[name] = undefined);
 };
 
 /** A device with stand-ins for every port, on a simulated clock. The app on it is the real one. */
