@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View, type TextInput } from 'react-native';
-import type { ZodMiniType } from 'zod/mini';
+import { checkedName, problemWith, type NameRule } from '../../library/names';
 import { asFailure } from '../../runtime/failure';
 import { space } from '../theme';
 import { Button, ButtonRow } from './Button';
@@ -13,7 +13,7 @@ interface Props {
   title: string;
   fieldLabel: string;
   initialName?: string;
-  rules: ZodMiniType<string>;
+  rules: NameRule;
   saveLabel: string;
   /** If it rejects, the prompt stays open with the reason and all that was typed. */
   onSave(name: string): Promise<unknown>;
@@ -42,10 +42,12 @@ export function NamePrompt({
 
   function save() {
     if (step === 'saving') return;
-    const checked = rules.safeParse(name);
-    if (!checked.success) return refuse(checked.error.issues[0]!.message);
+    const fault = problemWith(rules, name);
+    if (fault) return refuse(fault);
     setStep('saving');
-    onSave(checked.data).then(close, (error) => refuse(asFailure(error, 'save-failed').message));
+    onSave(checkedName(rules, name)).then(close, (error) =>
+      refuse(asFailure(error, 'save-failed').message),
+    );
   }
 
   function keepEditing() {
