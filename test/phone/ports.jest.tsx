@@ -45,6 +45,14 @@ function listen() {
 describe('the file store', () => {
   for (const { name, run } of fileStoreContract) test(name, () => run(phoneFiles()));
 
+  test('forces the whole file to the disk before it gets its name', async () => {
+    const seen = [];
+    phone.sampler.syncFile = async (uri) =>
+      seen.push([new File(uri).size, new File(Paths.document, 'imports/a.mid').exists]);
+    await phoneFiles().write('imports/a.mid', bytes);
+    expect(seen).toEqual([[bytes.length, false]]);
+  });
+
   test('names a full disk, keeps the old file whole and leaves no half of the new', async () => {
     const files = phoneFiles();
     await files.write('imports/a.mid', bytes);

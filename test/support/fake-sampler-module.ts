@@ -74,6 +74,8 @@ export class FakeSamplerModule {
     this.unplugHeadphones();
   }
 
+  async syncFile() {}
+
   emit(name, event) {
     for (const entry of [...this.listeners]) if (entry.name === name) entry.listener(event);
   }

@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
+import { PianoSampler } from '../../../modules/sampler';
 import type { FileStore } from '../../storage/file-store';
 import { discard, diskFailure, scratchFile, writeNew } from './scratch';
 
@@ -16,6 +17,7 @@ export function phoneFiles(): FileStore {
         target.parentDirectory.create({ intermediates: true, idempotent: true });
         const draft = scratchFile();
         await writeNew(draft, async (append) => append(bytes));
+        await PianoSampler.syncFile(draft.uri);
         // The old file is removed first, and no read may come in between.
         draft.moveSync(target, { overwrite: true });
       } catch (error) {
