@@ -1,5 +1,5 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import type { Archive } from './archive';
 
 export const MUTOPIA_SITE = 'https://www.mutopiaproject.org';
@@ -76,8 +76,8 @@ const tidy = (text: string): string =>
     .trim()
     .normalize();
 
-const field = z.pipe(z.prefault(z.string(), ''), z.transform(tidy));
-const descriptionSchema = z.object({
+const field = v.pipe(v.optional(v.string(), ''), v.transform(tidy));
+const descriptionSchema = v.object({
   title: field,
   composer: field,
   opus: field,
@@ -90,16 +90,16 @@ const descriptionSchema = z.object({
   /** The typesetter. */
   maintainer: field,
 });
-const rdfSchema = z.object({ RDF: z.object({ Description: descriptionSchema }) });
+const rdfSchema = v.object({ RDF: v.object({ Description: descriptionSchema }) });
 
-export type Description = z.infer<typeof descriptionSchema>;
+export type Description = v.InferOutput<typeof descriptionSchema>;
 
 /** Undefined unless the bytes are a whole piece description in UTF-8. */
 export function readDescription(rdf: Uint8Array): Description | undefined {
   try {
     const text = new TextDecoder('utf-8', { fatal: true }).decode(rdf).trim();
     if (XMLValidator.validate(text) !== true) return undefined;
-    const description = rdfSchema.parse(xml.parse(text)).RDF.Description;
+    const description = v.parse(rdfSchema, xml.parse(text)).RDF.Description;
     return description.title && description.composer ? description : undefined;
   } catch {
     return undefined;

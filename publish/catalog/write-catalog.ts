@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import { existsSync } from 'node:fs';
 import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { INDEX_PATH } from '../../src/catalog/backend-path';
 import type { CatalogEntry } from '../../src/catalog/catalog';
 import { CatalogOrder } from '../../src/catalog/order';
@@ -29,7 +29,7 @@ async function publishedEntries(backendDir: string): Promise<Map<string, Catalog
   if (!existsSync(file)) return new Map();
   try {
     const json: unknown = JSON.parse(new TextDecoder().decode(await readFile(file)));
-    const entries = z.array(entrySchema).parse(json);
+    const entries = v.parse(v.array(entrySchema), json);
     return new Map(entries.map((entry) => [entry.catalogId, entry]));
   } catch (cause) {
     const advice = 'Restore it, or delete it to number every version from 1 again.';
@@ -40,7 +40,7 @@ async function publishedEntries(backendDir: string): Promise<Map<string, Catalog
 function entryOf({ midi, ...piece }: CatalogPiece, before?: CatalogEntry): CatalogEntry {
   const score = readScore(midi);
   const sha256 = createHash('sha256').update(midi).digest('hex');
-  const entry = entrySchema.safeParse({
+  const entry = v.safeParse(entrySchema, {
     ...piece,
     durationMs: Math.round(score.durationMs),
     fileUrl: `catalog/midi/${piece.catalogId}.mid`,
@@ -49,8 +49,8 @@ function entryOf({ midi, ...piece }: CatalogPiece, before?: CatalogEntry): Catal
     sha256,
     artwork: artworkOf(score),
   });
-  if (entry.success) return entry.data;
-  const fields = entry.error.issues.map((issue) => issue.path.join('.')).join(', ');
+  if (entry.success) return entry.output;
+  const fields = Object.keys(v.flatten(entry.issues).nested ?? {}).join(', ');
   throw new Error(`The app would refuse ${piece.catalogId} for its ${fields}.`);
 }
 

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { Clock } from '../runtime/clock';
 import { asFailure, Failure } from '../runtime/failure';
 import { inSlices } from '../runtime/pacer';
@@ -122,7 +123,7 @@ export function httpCatalogClient(baseUrl: string, clock: Clock): CatalogClient 
     getPiece: (piece, transfer) => getFile(piece.fileUrl, piece.sizeBytes, transfer),
     getSoundPackListing: (version) =>
       get(`sounds/grand-v${version}.json`, {}, async (reply) =>
-        soundPackListingSchema.parse(await readJson(reply, clock)),
+        v.parse(soundPackListingSchema, await readJson(reply, clock)),
       ),
     getSoundPack: (listing, transfer) =>
       getFile(`sounds/grand-v${listing.version}.pack`, listing.sizeBytes, transfer),

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { Clock } from '../runtime/clock';
 import { Failure } from '../runtime/failure';
 import { inSlices } from '../runtime/pacer';
@@ -11,8 +12,8 @@ export async function readIndex(body: unknown, clock: Clock): Promise<CatalogEnt
   const order = new CatalogOrder<CatalogEntry>();
   const catalogIds = new Set<string>();
   await inSlices(clock, body, (record) => {
-    const entry = entrySchema.safeParse(record).data;
-    if (!entry || catalogIds.has(entry.catalogId)) return;
+    const { success, output: entry } = v.safeParse(entrySchema, record);
+    if (!success || catalogIds.has(entry.catalogId)) return;
     catalogIds.add(entry.catalogId);
     order.add(entry);
   });

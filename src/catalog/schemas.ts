@@ -1,39 +1,40 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { MAX_FILE_BYTES } from '../music/read-score';
 import { BACKEND_PATH } from './backend-path';
 
 const MAX_PACK_BYTES = 200 * 1024 * 1024;
 
-const text = z.string().check(z.trim(), z.minLength(1), z.maxLength(1000));
-const count = z.int().check(z.nonnegative());
-const sha256 = z.string().check(z.toLowerCase(), z.regex(/^[0-9a-f]{64}$/));
+const text = v.pipe(v.string(), v.trim(), v.minLength(1), v.maxLength(1000));
+export const whole = v.pipe(v.number(), v.safeInteger());
+const count = v.pipe(whole, v.minValue(0));
+const sha256 = v.pipe(v.string(), v.toLowerCase(), v.regex(/^[0-9a-f]{64}$/));
 /** The room for a download is set aside before it starts. */
-const sizeUpTo = (maxBytes: number) => z.int().check(z.positive(), z.lte(maxBytes));
+const sizeUpTo = (maxBytes: number) => v.pipe(whole, v.minValue(1), v.maxValue(maxBytes));
 /** A piece plays without it, so a bad value costs only the value. */
-const extra = <Schema extends z.ZodMiniType>(schema: Schema) =>
-  z.catch(z.optional(schema), undefined);
+const extra = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.fallback(v.optional(schema), undefined);
 
-export const entrySchema = z.object({
+export const entrySchema = v.object({
   // It becomes the name of a file.
-  catalogId: z.string().check(z.regex(/^[a-z0-9][\w.-]{0,119}$/i)),
+  catalogId: v.pipe(v.string(), v.regex(/^[a-z0-9][\w.-]{0,119}$/i)),
   title: text,
   composer: text,
   genre: text,
   durationMs: count,
-  fileUrl: z.string().check(z.maxLength(1000), z.regex(BACKEND_PATH)),
+  fileUrl: v.pipe(v.string(), v.maxLength(1000), v.regex(BACKEND_PATH)),
   sizeBytes: sizeUpTo(MAX_FILE_BYTES),
   license: text,
   version: count,
-  sha256: z.optional(sha256),
+  sha256: v.optional(sha256),
   attribution: extra(text),
   // The Licenses screen opens it.
-  sourceUrl: extra(text.check(z.regex(/^https?:\/\/\S+$/))),
-  artwork: extra(z.string().check(z.maxLength(1000))),
+  sourceUrl: extra(v.pipe(text, v.regex(/^https?:\/\/\S+$/))),
+  artwork: extra(v.pipe(v.string(), v.maxLength(1000))),
   workId: extra(text),
-  movement: extra(z.int().check(z.positive())),
+  movement: extra(v.pipe(whole, v.minValue(1))),
 });
 
-export const soundPackListingSchema = z.object({
+export const soundPackListingSchema = v.object({
   version: count,
   sizeBytes: sizeUpTo(MAX_PACK_BYTES),
   decodedBytes: count,

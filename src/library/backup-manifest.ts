@@ -1,5 +1,5 @@
-import * as z from 'zod/mini';
-import { entrySchema } from '../catalog/schemas';
+import * as v from 'valibot';
+import { entrySchema, whole } from '../catalog/schemas';
 import { ADJUSTMENT_LIMITS } from '../music/arrangement';
 import { CHANNEL_COUNT } from '../music/message';
 import {
@@ -34,55 +34,58 @@ export interface Manifest {
   readonly instruments: OutputDevice[];
 }
 
-const text = z.string().check(z.minLength(1));
-const id = text.check(z.maxLength(256));
-const date = z.iso.datetime();
-const amount = z.number().check(z.nonnegative());
-const within = ({ min, max }: Omit<Limits, 'step'>) => z.int().check(z.gte(min), z.lte(max));
-const entry = entrySchema.shape;
+const text = v.pipe(v.string(), v.minLength(1));
+const id = v.pipe(text, v.maxLength(256));
+/** In UTC, as dates are compared as text. */
+const date = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.*Z$/));
+const amount = v.pipe(v.number(), v.finite(), v.minValue(0));
+const within = ({ min, max }: Omit<Limits, 'step'>) =>
+  v.pipe(whole, v.minValue(min), v.maxValue(max));
+const entry = entrySchema.entries;
 
 const songFields = {
   title: text,
-  composer: z.optional(text),
+  composer: v.optional(text),
   durationMs: amount,
   fileSizeBytes: amount,
   artwork: entry.artwork,
-  lastPlayedAt: z.optional(date),
+  lastPlayedAt: v.optional(date),
 };
 
-const profile = z
-  .object({
-    kind: z.enum(Object.keys(STARTING_POINTS) as InstrumentKind[]),
+const profile = v.pipe(
+  v.object({
+    kind: v.picklist(Object.keys(STARTING_POINTS) as InstrumentKind[]),
     channel: within(PROFILE_LIMITS.channel),
     softest: within(PROFILE_LIMITS.softest),
     loudest: within(PROFILE_LIMITS.loudest),
-    pedal: z.enum(['half', 'on-off']),
+    pedal: v.picklist(['half', 'on-off']),
     delayMs: within(PROFILE_LIMITS.delayMs),
     lowestKey: within(PROFILE_LIMITS.lowestKey),
     highestKey: within(PROFILE_LIMITS.highestKey),
     repeatGapMs: within(PROFILE_LIMITS.repeatGapMs),
     keysAtOnce: within(PROFILE_LIMITS.keysAtOnce),
     longestHoldMs: within(PROFILE_LIMITS.longestHoldMs),
-  })
-  .check(z.refine((it) => it.softest <= it.loudest));
+  }),
+  v.check((it) => it.softest <= it.loudest),
+);
 
 // Ids and paths are worked out again, never taken from the backup.
-const RECORDS: { [Kind in keyof Manifest]: z.ZodMiniType<Manifest[Kind][number]> } = {
-  imports: z.pipe(
-    z.object({
+const RECORDS: { [Kind in keyof Manifest]: v.GenericSchema<unknown, Manifest[Kind][number]> } = {
+  imports: v.pipe(
+    v.object({
       ...songFields,
-      sha256: z.nonoptional(entry.sha256),
-      fileName: z.optional(text),
-      folder: z.optional(text.check(z.regex(/^[^/]+(\/[^/]+)*$/))),
+      sha256: v.nonOptional(entry.sha256),
+      fileName: v.optional(text),
+      folder: v.optional(v.pipe(text, v.regex(/^[^/]+(\/[^/]+)*$/))),
       importedAt: date,
     }),
-    z.transform((fields) => importedSong(fields)),
+    v.transform((fields) => importedSong(fields)),
   ),
-  pieces: z.pipe(
-    z.object({
+  pieces: v.pipe(
+    v.object({
       ...songFields,
       catalogId: entry.catalogId,
-      sha256: z.string(),
+      sha256: v.string(),
       genre: entry.genre,
       license: entry.license,
       attribution: entry.attribution,
@@ -90,7 +93,7 @@ const RECORDS: { [Kind in keyof Manifest]: z.ZodMiniType<Manifest[Kind][number]>
       workId: entry.workId,
       movement: entry.movement,
     }),
-    z.transform((fields): Song => {
+    v.transform((fields): Song => {
       return {
         ...fields,
         id: catalogSongId(fields.catalogId),
@@ -99,34 +102,34 @@ const RECORDS: { [Kind in keyof Manifest]: z.ZodMiniType<Manifest[Kind][number]>
       };
     }),
   ),
-  playlists: z.object({
+  playlists: v.object({
     id,
     name: playlistName,
-    songIds: z.array(z.string()),
+    songIds: v.array(v.string()),
     createdAt: date,
     updatedAt: date,
   }),
-  favorites: z.object({ id, addedAt: date }),
-  adjustments: z.object({
+  favorites: v.object({ id, addedAt: date }),
+  adjustments: v.object({
     id,
     tempoPct: within(ADJUSTMENT_LIMITS.tempoPct),
     transpose: within(ADJUSTMENT_LIMITS.transpose),
-    mutedParts: z.array(z.int()),
+    mutedParts: v.array(whole),
   }),
-  instruments: z.object({
+  instruments: v.object({
     id: text,
-    name: z.string(),
-    transport: z.enum(['bluetooth', 'usb', 'network', 'midi']),
+    name: v.string(),
+    transport: v.picklist(['bluetooth', 'usb', 'network', 'midi']),
     lastConnectedAt: date,
     pianoVolumePct: within(PIANO_VOLUME_LIMITS),
     profile,
-    channelsUsed: z.array(within({ min: 0, max: CHANNEL_COUNT - 1 })),
+    channelsUsed: v.array(within({ min: 0, max: CHANNEL_COUNT - 1 })),
   }),
 };
 
 const KINDS = Object.keys(RECORDS) as (keyof Manifest)[];
-const heading = z.object({ backupVersion: z.int() });
-const line = z.tuple([z.enum(KINDS), z.unknown()]);
+const heading = v.object({ backupVersion: whole });
+const line = v.strictTuple([v.picklist(KINDS), v.unknown()]);
 
 export function* manifestLines(manifest: Manifest): Generator<Uint8Array> {
   yield jsonLine({ backupVersion: VERSION });
@@ -142,7 +145,7 @@ export async function readManifest(
 ): Promise<{ manifest: Manifest; damaged: boolean }> {
   if (file.sizeBytes > MAX_MANIFEST_BYTES) throw new Failure('backup-damaged');
   const lines = linesOf(await file.read(0, file.sizeBytes));
-  const { backupVersion } = heading.parse(JSON.parse(lines.next().value as string));
+  const { backupVersion } = v.parse(heading, JSON.parse(lines.next().value as string));
   if (backupVersion > VERSION) throw new Failure('backup-too-new');
 
   const found = new Map(KINDS.map((kind) => [kind, new Map<string, unknown>()]));
@@ -151,8 +154,8 @@ export async function readManifest(
     await pace();
     if (json === '') continue;
     try {
-      const [kind, fields] = line.parse(JSON.parse(json));
-      const record = RECORDS[kind].parse(fields);
+      const [kind, fields] = v.parse(line, JSON.parse(json));
+      const record = v.parse(RECORDS[kind], fields);
       found.get(kind)!.set(record.id, record);
     } catch {
       damaged = true;

@@ -1,12 +1,13 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 import { Failure } from '../runtime/failure';
 
 function nameOfAtMost(limit: number) {
-  return z.string().check(
-    z.trim(),
-    z.minLength(1, 'Enter a name'),
+  return v.pipe(
+    v.string(),
+    v.trim(),
+    v.minLength(1, 'Enter a name'),
     // Counted in characters, as an emoji takes two of a string's units.
-    z.refine((name) => [...name].length <= limit, `Use at most ${limit} characters`),
+    v.check((name) => [...name].length <= limit, `Use at most ${limit} characters`),
   );
 }
 
@@ -18,11 +19,11 @@ export type NameRule = typeof songTitle;
 
 /** What to tell someone who typed this, if it will not do. */
 export const problemWith = (rule: NameRule, typed: string): string | undefined =>
-  rule.safeParse(typed).error?.issues[0]!.message;
+  v.safeParse(rule, typed).issues?.[0].message;
 
 /** The name as it is to be stored. */
 export function checkedName(rule: NameRule, typed: string): string {
-  const { data } = rule.safeParse(typed);
-  if (data === undefined) throw new Failure('invalid-name');
-  return data;
+  const checked = v.safeParse(rule, typed);
+  if (!checked.success) throw new Failure('invalid-name');
+  return checked.output;
 }
