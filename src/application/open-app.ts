@@ -106,6 +106,10 @@ function openPlayback(ports: Ports, areas: Areas, closers: Closer[]) {
   const sleepTimer = createSleepTimer(player, clock);
 
   function recordPlay(songId: string): void {
+    const { positionMs, piece } = player.state.getState();
+    const pastTheOpening = piece && positionMs > piece.arrangement.firstStrikeMs;
+    // Going on after a relaunch is not another play.
+    if (pastTheOpening && library.history.plays()[0]?.songId === songId) return;
     const { link, deviceSound } = outputs.state.getState();
     const outputKind = link.status === 'none' ? deviceSound : link.instrument.transport;
     notices.report(library.history.record(songId, outputKind));

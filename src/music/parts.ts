@@ -54,8 +54,8 @@ export function describeParts(
 function labelOf(trackName: string): string {
   if (!isCleanText(trackName) || isPlaceholder(trackName)) return '';
   const label = trackName.replace(/^(\\new)?:|:(\\new)?$/g, '');
-  if (/^(rh|right|upper|up)$/i.test(label)) return 'Right hand';
-  return /^(lh|left|lower|down)$/i.test(label) ? 'Left hand' : label;
+  if (/^(rh|right|upper[a-d]?|up)$/i.test(label)) return 'Right hand';
+  return /^(lh|left|lower[a-d]?|down)$/i.test(label) ? 'Left hand' : label;
 }
 
 function numberNamesakes(parts: Part[]): Part[] {

@@ -23,6 +23,7 @@ test('ending the app releases the keys; a relaunch restores everything, paused',
   app.player.play();
   await device.wait(400);
   expect(device.piano.struck()).toEqual(['C4', 'C4', 'C4', 'D4', 'D4']);
+  expect(app.library.history.plays()).toHaveLength(1);
 });
 
 test('a database that will not open is reported, and can be tried again', async () => {
