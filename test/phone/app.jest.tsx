@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
-import { Linking, Platform } from 'react-native';
+import { Linking, Modal, Platform } from 'react-native';
 import { melody, midiFile, note, trackName } from '../support/midi-file';
 import { pianoOf } from '../support/piano';
 import { Listener, TABLET } from './support/listener';
@@ -31,6 +31,18 @@ async function connectPiano() {
   await listener.wait(2000);
   return { adapter, piano: pianoOf(phone.midi.sent, phone.clock) };
 }
+
+test('a song is shared out, on iOS only once its menu has gone', async () => {
+  await listener.launch();
+  phone.otherApps.toPick = [{ name: 'Waltz.mid', bytes: midiFile(note('C4')) }];
+  await listener.tapThrough('Library', 'Import', /^My MIDI/, 'Actions for Waltz', 'Share');
+  if (Platform.OS === 'ios') {
+    expect(phone.otherApps.received).toEqual([]);
+    await listener.settle(screen.UNSAFE_getByType(Modal).props.onDismiss);
+  }
+  expect(phone.otherApps.received).toMatchObject([{ name: 'Waltz.mid' }]);
+  expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
 
 describe('files from other apps', () => {
   test('acceptance check 2: share an import', async () => {

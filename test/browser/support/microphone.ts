@@ -39,7 +39,8 @@ export async function placeMicrophone(page) {
   const posts = [];
   await page.exposeFunction('onSound', (left) => void posts.push(left));
   await page.addInitScript(install, RECORDER);
-  const hearsSound = () => posts.at(-1)?.length === 0;
+  // The device and the virtual piano each have a recorder, and their sounds can overlap.
+  const hearsSound = () => posts.filter((post) => post.length === 0).length * 2 > posts.length;
   return {
     hearsSound,
     /** The next sound to begin, from silence to silence. */
