@@ -68,11 +68,13 @@ function* forPiano(
 
   const { notes, pedalMoves } = yield* pairNotes(score, cast);
   fitToRange(notes, transpose, profile);
+  yield;
   shareKeys(notes, SHORTEST_NOTE_MS * pace);
   yield;
   if (hasMechanism(profile.kind)) {
     limitHolds(notes, profile.longestHoldMs * pace);
     leaveRepeatGaps(notes, profile.repeatGapMs * pace);
+    yield;
     limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * pace);
   }
   yield;
@@ -84,7 +86,8 @@ function* forPiano(
     kind: profile.pedal,
     endMs: score.durationMs,
   });
-  const events = interleave(keys, yield* thinPedals(pedals, keys.timesMs, pace));
+  const thinned = yield* thinPedals(pedals, keys.timesMs, pace);
+  const events = interleave(keys, thinned);
   yield;
   return { events, notes, channels: [channel], controlsAt: indexControls(events.messages) };
 }

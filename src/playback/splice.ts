@@ -4,6 +4,9 @@ import { liftOf, type NoteLedger } from './note-ledger';
 
 export type Music = Pick<Arrangement, 'timesMs' | 'messages' | 'durationMs' | 'controlsAt'>;
 
+/** A key that these do not mention is lifted now, rather than hours of music searched for it. */
+const EVENTS_SEARCHED = 10_000;
+
 export interface Place {
   readonly music: Music;
   /** The next event to play. */
@@ -30,7 +33,8 @@ export function splice(down: NoteLedger, from: Place, to: Place): Message[] {
 function neverLifted(noteOffs: Message[], { music: { messages }, index }: Place): Message[] {
   const unseen = new Set(noteOffs);
   const struckFirst: Message[] = [];
-  for (let at = index; at < messages.length && unseen.size > 0; at++) {
+  const end = Math.min(messages.length, index + EVENTS_SEARCHED);
+  for (let at = index; at < end && unseen.size > 0; at++) {
     const message = messages[at]!;
     if (isNoteOff(message)) unseen.delete(liftOf(message));
     else if (isStrike(message) && unseen.delete(liftOf(message))) struckFirst.push(liftOf(message));

@@ -10,6 +10,7 @@ import type { Song } from '../../storage/records';
 import { useApp, useLibrary, useOffline, useSong } from '../app-context';
 import { formatDuration, formatTitle, spokenDuration } from '../format';
 import { useLargeText } from '../layout';
+import { needsDownload } from '../needs-download';
 import { radius, size, space, themedStyles } from '../theme';
 import { Artwork } from './Artwork';
 import { useDialogs } from './DialogHost';
@@ -82,7 +83,7 @@ const DrawnSong = memo(function DrawnSong(props: DrawnProps) {
   if (!song) return <View style={styles.unread} />;
 
   const downloaded = song.source === 'catalog' && song.downloadState === 'downloaded';
-  const outOfReach = offline && song.source === 'catalog' && !downloaded;
+  const outOfReach = offline && needsDownload(song);
   const trouble = outOfReach ? undefined : troubleOf(song);
   const note = trouble ?? props.note;
   const time =
