@@ -87,7 +87,7 @@ function* forPiano(
     endMs: score.durationMs,
   });
   const thinned = yield* thinPedals(pedals, keys.timesMs, pace);
-  const events = interleave(keys, thinned);
+  const events = yield* interleave(keys, thinned);
   yield;
   return { events, notes, channels: [channel], controlsAt: indexControls(events.messages) };
 }

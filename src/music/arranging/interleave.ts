@@ -7,8 +7,9 @@ import {
   SOSTENUTO_PEDAL,
   valueOf,
 } from '../message';
+import { inSteps, type Steps } from './steps';
 
-export function interleave(keys: Events, pedals: Events): Events {
+export function* interleave(keys: Events, pedals: Events): Steps<Events> {
   const { timesMs: keyTimesMs, messages: keyMessages } = keys;
   const keyCount = keyMessages.length;
   const pedalCount = pedals.messages.length;
@@ -17,20 +18,23 @@ export function interleave(keys: Events, pedals: Events): Events {
   const timesMs = new Float64Array(keyCount + pedalCount);
   const messages = new Uint32Array(keyCount + pedalCount);
   let key = 0;
-  for (let pedal = 0; pedal < pedalCount; pedal++) {
-    const pedalMs = pedals.timesMs[pedal]!;
-    const pedalMessage = pedals.messages[pedal]!;
-    for (; key < keyCount; key++) {
-      const keyMs = keyTimesMs[key]!;
-      if (keyMs > pedalMs) break;
-      const keyMessage = keyMessages[key]!;
-      if (keyMs === pedalMs && goesFirst(pedalMessage, keyMessage)) break;
-      timesMs[key + pedal] = keyMs;
-      messages[key + pedal] = keyMessage;
+  function place(from: number, to: number): void {
+    for (let pedal = from; pedal < to; pedal++) {
+      const pedalMs = pedals.timesMs[pedal]!;
+      const pedalMessage = pedals.messages[pedal]!;
+      for (; key < keyCount; key++) {
+        const keyMs = keyTimesMs[key]!;
+        if (keyMs > pedalMs) break;
+        const keyMessage = keyMessages[key]!;
+        if (keyMs === pedalMs && goesFirst(pedalMessage, keyMessage)) break;
+        timesMs[key + pedal] = keyMs;
+        messages[key + pedal] = keyMessage;
+      }
+      timesMs[key + pedal] = pedalMs;
+      messages[key + pedal] = pedalMessage;
     }
-    timesMs[key + pedal] = pedalMs;
-    messages[key + pedal] = pedalMessage;
   }
+  yield* inSteps(pedalCount, place, keyCount);
   timesMs.set(keyTimesMs.subarray(key), key + pedalCount);
   messages.set(keyMessages.subarray(key), key + pedalCount);
   return { timesMs, messages };

@@ -47,7 +47,7 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, pace: numbe
   let key = 0;
   let keyMs = keyCount > 0 ? keyTimesMs[0]! : never;
 
-  yield* inSteps(count, (from, to) => {
+  function thin(from: number, to: number): void {
     for (let index = from; index < to; index++) {
       const timeMs = timesMs[index]!;
 
@@ -96,7 +96,8 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, pace: numbe
         pedal.waiting = undefined;
       }
     }
-  });
+  }
+  yield* inSteps(count, thin, keyCount);
 
   // Each pedal's last move is its release, which is never dropped.
   for (const pedal of line) thinned.add(lastMs, pedal.waiting!);
