@@ -32,6 +32,14 @@ async function connectPiano() {
   return { adapter, piano: pianoOf(phone.midi.sent, phone.clock) };
 }
 
+test('after a launch on a full disk, Try Again gives a library that saves', async () => {
+  jest.spyOn(phone.database, 'execAsync').mockRejectedValueOnce(new Error('disk is full'));
+  await listener.launch();
+  phone.otherApps.toPick = [fileOf('Waltz.mid')];
+  await listener.tapThrough('Try Again', 'Library', 'Import');
+  expectShown('Imported Waltz');
+});
+
 test('a song is shared out, on iOS only once its menu has gone', async () => {
   await listener.launch();
   phone.otherApps.toPick = [{ name: 'Waltz.mid', bytes: midiFile(note('C4')) }];

@@ -3,6 +3,7 @@ import { Platform } from 'react-native';
 import { phoneDocuments } from '../../src/platform/phone/documents';
 import { phoneFiles } from '../../src/platform/phone/files';
 import { clearScratch } from '../../src/platform/phone/scratch';
+import { phoneStorage } from '../../src/platform/phone/storage';
 import { documentsContract } from '../contracts/documents';
 import { fileStoreContract } from '../contracts/file-store';
 import { filesUnder, putFile } from './support/other-apps';
@@ -41,6 +42,10 @@ function listen() {
     return arrived;
   };
 }
+
+test('a stored file that has been emptied can still be hashed', async () => {
+  expect(await phoneStorage().sha256(new Uint8Array())).toMatch(/^e3b0c442/);
+});
 
 describe('the file store', () => {
   for (const { name, run } of fileStoreContract) test(name, () => run(phoneFiles()));

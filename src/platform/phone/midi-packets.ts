@@ -1,6 +1,7 @@
 import type { PacketQueue, TimedPacket } from '../../instruments/rtp/udp-port';
 import { bytesOf, type Message } from '../../music/message';
 import type { TimedQueue } from '../../playback/output';
+import { forNative } from './native-bytes';
 
 const HEADER_LENGTH = 10;
 
@@ -16,7 +17,7 @@ export function packPackets(packets: readonly TimedPacket[]): Uint8Array {
     packed.set(bytes, offset + HEADER_LENGTH);
     offset += HEADER_LENGTH + bytes.length;
   }
-  return packed;
+  return forNative(packed);
 }
 
 /** For the system's MIDI, which is sent one message at a time. */

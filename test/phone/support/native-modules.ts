@@ -16,13 +16,21 @@ export const nativeModules = {
 };
 
 /** expo-sqlite's native side, over a `sqliteDatabase`. */
-export const sqliteModule = (database) => ({
+export const sqliteModule = (database, openedPaths = new Set()) => ({
   defaultDatabaseDirectory: '/SQLite',
   ensureDatabasePathExistsAsync: async () => undefined,
   NativeDatabase: class {
+    constructor(path, { useNewConnection }) {
+      // Android shares a path's connection, and closes it when the earlier handle is collected.
+      this.isClosed = openedPaths.has(path) && !useNewConnection;
+      openedPaths.add(path);
+    }
     initAsync = async () => undefined;
     execAsync = database.execAsync;
-    prepareAsync = async (statement, source) => Object.assign(statement, { source });
+    async prepareAsync(statement, source) {
+      if (this.isClosed) throw new Error('java.lang.NullPointerException');
+      Object.assign(statement, { source });
+    }
   },
   NativeStatement: class {
     async runAsync(_database, params) {

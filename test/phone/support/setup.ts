@@ -4,13 +4,19 @@ jest.mock(
   'react-native-safe-area-context',
   () => require('react-native-safe-area-context/jest/mock').default,
 );
-// In a development build, expo-sqlite opens a socket to Expo's tools.
-jest.mock('expo/devtools', () => ({
-  getDevToolsPluginClientAsync: async () => ({ addMessageListener() {} }),
-}));
 
 // react-native-screens asks whether its views are there.
 require('react-native').UIManager.getViewManagerConfig = () => ({});
+
+/** Expo's Swift traps on the null pointer that Hermes gives an empty buffer. */
+function callNative(nativeFunction, module, args) {
+  if (args.some((arg) => ArrayBuffer.isView(arg) && arg.buffer.byteLength === 0)) {
+    throw new Error(`${nativeFunction.name} was handed a null pointer`);
+  }
+  return nativeFunction.apply(module, args);
+}
+const acrossBoundary = (member) =>
+  typeof member === 'function' ? new Proxy(member, { apply: callNative }) : member;
 
 // A package takes its native module once, and each test has a phone of its own.
 const core = require('expo-modules-core');
@@ -20,7 +26,7 @@ core.requireNativeModule = (name) =>
     ? new Proxy(
         {},
         {
-          get: (_, key) => nativeModules[name]?.[key],
+          get: (_, key) => acrossBoundary(nativeModules[name]?.[key]),
           set: (_, key, value) => Reflect.set(nativeModules[name], key, value),
         },
       )
