@@ -9,6 +9,16 @@ export function cancelled(): Error {
   return Object.assign(new Error('The download was cancelled'), { name: 'AbortError' });
 }
 
+/** Stops waiting for `work`, and leaves it running. */
+export function unlessCancelled<T>(work: Promise<T>, signal?: AbortSignal): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const giveUp = (): void => reject(cancelled());
+    if (signal?.aborted) giveUp();
+    signal?.addEventListener('abort', giveUp);
+    work.finally(() => signal?.removeEventListener('abort', giveUp)).then(resolve, reject);
+  });
+}
+
 export type IndexReply =
   | { readonly status: 'unchanged' }
   | { readonly status: 'changed'; readonly body: unknown; readonly etag?: string };

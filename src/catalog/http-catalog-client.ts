@@ -3,7 +3,13 @@ import type { Clock } from '../runtime/clock';
 import { asFailure, Failure } from '../runtime/failure';
 import { inSlices } from '../runtime/pacer';
 import { BACKEND_PATH, INDEX_PATH } from './backend-path';
-import { cancelled, type CatalogClient, type IndexReply, type Transfer } from './catalog-client';
+import {
+  cancelled,
+  unlessCancelled,
+  type CatalogClient,
+  type IndexReply,
+  type Transfer,
+} from './catalog-client';
 import { JsonReader } from './json-reader';
 import { soundPackListingSchema } from './schemas';
 
@@ -78,7 +84,7 @@ export function httpCatalogClient(baseUrl: string, clock: Clock): CatalogClient 
     let answered = false;
     signal?.addEventListener('abort', hangUp);
     try {
-      const response = await fetch(`${baseUrl.replace(/\/$/, '')}/${path}`, {
+      const request = fetch(`${baseUrl.replace(/\/$/, '')}/${path}`, {
         headers: etag ? { 'If-None-Match': etag } : {},
         // The app keeps its own copies, and a retry must not be handed the same damaged one.
         cache: 'no-store',
@@ -86,6 +92,9 @@ export function httpCatalogClient(baseUrl: string, clock: Clock): CatalogClient 
         redirect: 'error',
         signal: connection.signal,
       });
+      // On iOS, a connection that ends right after its headers can leave this or the first read
+      // waiting for ever, deaf to the signal.
+      const response = await unlessCancelled(request, connection.signal);
       answered = true;
       const { status, headers } = response;
       if (!response.ok && status !== NOT_MODIFIED) throw refusalOf(status);
@@ -97,7 +106,7 @@ export function httpCatalogClient(baseUrl: string, clock: Clock): CatalogClient 
         async nextChunk() {
           stopWaiting();
           stopWaiting = clock.after(SILENCE_LIMIT_MS, hangUp);
-          return (await body?.read())?.value;
+          return body && (await unlessCancelled(body.read(), connection.signal)).value;
         },
       });
     } catch (error) {

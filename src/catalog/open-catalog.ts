@@ -5,7 +5,7 @@ import { Failure, type FailureReason } from '../runtime/failure';
 import type { Sha256 } from '../storage/database';
 import type { FileStore } from '../storage/file-store';
 import type { Catalog, CatalogEntry, CatalogState, DownloadedPiece } from './catalog';
-import { cancelled, type CatalogClient, type Transfer } from './catalog-client';
+import { unlessCancelled, type CatalogClient, type Transfer } from './catalog-client';
 import { loadIndex, saveIndex } from './index-cache';
 import { readIndex } from './read-index';
 
@@ -23,16 +23,6 @@ export interface CatalogPorts {
 
 const failedAs = (reason: FailureReason, error: unknown): boolean =>
   error instanceof Failure && error.reason === reason;
-
-/** Stops waiting for work that others share, and leaves it running. */
-function unlessCancelled(work: Promise<void>, signal?: AbortSignal): Promise<void> {
-  return new Promise((resolve, reject) => {
-    const giveUp = (): void => reject(cancelled());
-    if (signal?.aborted) giveUp();
-    signal?.addEventListener('abort', giveUp);
-    work.finally(() => signal?.removeEventListener('abort', giveUp)).then(resolve, reject);
-  });
-}
 
 /** Resolves with the cached index, without waiting for the backend, and asks for a newer one. */
 export async function openCatalog(ports: CatalogPorts): Promise<Catalog> {

@@ -1,11 +1,13 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { httpCatalogClient } from '../../src/catalog/http-catalog-client';
 import { phoneDocuments } from '../../src/platform/phone/documents';
 import { phoneFiles } from '../../src/platform/phone/files';
 import { clearScratch } from '../../src/platform/phone/scratch';
 import { phoneStorage } from '../../src/platform/phone/storage';
 import { documentsContract } from '../contracts/documents';
 import { fileStoreContract } from '../contracts/file-store';
+import { nativeModules } from './support/native-modules';
 import { filesUnder, putFile } from './support/other-apps';
 import { TestPhone } from './support/phone';
 
@@ -45,6 +47,17 @@ function listen() {
 
 test('a stored file that has been emptied can still be hashed', async () => {
   expect(await phoneStorage().sha256(new Uint8Array())).toMatch(/^e3b0c442/);
+});
+
+only('ios', 'a connection that breaks right after its headers is given up after 15 s', async () => {
+  nativeModules.ExpoFetchModule.NativeRequest.prototype.start = async function () {
+    Object.assign(this.response, { bodyBytes: bytes, startStreaming: async () => null });
+    this.response.emit('readyForJSFinalization');
+  };
+  const failed = jest.fn();
+  httpCatalogClient('https://backend.test', phone.clock).getIndex().catch(failed);
+  await phone.clock.advance(15_000);
+  expect(failed).toHaveBeenCalledWith(expect.objectContaining({ reason: 'offline' }));
 });
 
 describe('the file store', () => {
