@@ -63,12 +63,15 @@ only('ios', 'a connection that breaks right after its headers is given up after 
 describe('the file store', () => {
   for (const { name, run } of fileStoreContract) test(name, () => run(phoneFiles()));
 
-  test('forces the whole file to the disk before it gets its name', async () => {
+  test('forces the whole file to the disk before it gets its name, and then the name', async () => {
     const seen = [];
     phone.sampler.syncFile = async (uri) =>
       seen.push([new File(uri).size, new File(Paths.document, 'imports/a.mid').exists]);
     await phoneFiles().write('imports/a.mid', bytes);
-    expect(seen).toEqual([[bytes.length, false]]);
+    expect(seen).toEqual([
+      [bytes.length, false],
+      [bytes.length, true],
+    ]);
   });
 
   test('names a full disk, keeps the old file whole and leaves no half of the new', async () => {

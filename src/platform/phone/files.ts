@@ -20,6 +20,8 @@ export function phoneFiles(): FileStore {
         await PianoSampler.syncFile(draft.uri);
         // The old file is removed first, and no read may come in between.
         draft.moveSync(target, { overwrite: true });
+        // Its new name must outlast a power cut too, since a record is about to rely on it.
+        await PianoSampler.syncFile(target.uri);
       } catch (error) {
         throw diskFailure(error, 'save-failed');
       }
