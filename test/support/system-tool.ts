@@ -9,7 +9,7 @@ export function systemTool(...names: string[]) {
   throw new Error(`This needs ${names.join(' or ')} on PATH.`);
 }
 
-export const chromiumPath = () =>
+const chromiumPath = () =>
   process.env.CHROMIUM_PATH ?? systemTool('chromium', 'chromium-browser', 'google-chrome');
 
 export const chromiumLaunchOptions = () => ({

@@ -37,4 +37,4 @@ export const test = base.extend({
     }),
 });
 
-export { expect, PIECES };
+export { expect };
