@@ -19,6 +19,8 @@ module.exports = function metroConfig(projectRoot) {
 
   const config = getDefaultConfig(projectRoot);
   config.resolver.assetExts.push('pack');
+  // On two cores, Metro by itself would use only one.
+  config.maxWorkers = Math.max(2, config.maxWorkers);
   // The addresses are written into the code, so a cached file must not outlive them.
   config.cacheVersion = ADDRESSES.map((name) => `${process.env[name]}`).join(' ');
   if (!forPhones) {

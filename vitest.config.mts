@@ -5,6 +5,7 @@ const NEEDS = ['corpus', 'native', 'nginx', 'builds'];
 
 export default defineConfig({
   test: {
+    maxWorkers: '100%',
     projects: [
       {
         test: {
