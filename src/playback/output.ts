@@ -58,4 +58,6 @@ export interface Output extends TimedQueue {
    * every start, seek and change of arrangement, so it is quick when there is nothing to do.
    */
   prepare(arrangement: Arrangement, fromIndex: number): Promise<void>;
+  /** The music is paused there. A chance to shorten the next `prepare`, without starting anything. */
+  anticipate?(arrangement: Arrangement, fromIndex: number): void;
 }

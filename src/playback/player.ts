@@ -196,11 +196,13 @@ export class Player {
   private refresh(): void {
     const { wanted, piece } = this.store.getState();
     const { route } = this;
-    if (!wanted || !piece || !route) return;
-    const turn = ++this.turn;
+    if (!piece || !route) return;
     const fromMs = this.positionMs() || openingMs(piece.arrangement);
+    const fromIndex = indexAt(piece.arrangement.timesMs, fromMs);
+    if (!wanted) return route.output.anticipate?.(piece.arrangement, fromIndex);
+    const turn = ++this.turn;
     route.output
-      .prepare(piece.arrangement, indexAt(piece.arrangement.timesMs, fromMs))
+      .prepare(piece.arrangement, fromIndex)
       .then(() => {
         if (turn !== this.turn) return;
         const rendition = renditionOf(piece, route, this.loudness);

@@ -19,7 +19,10 @@ export interface Sampler {
   output(sound: DeviceSoundId): Output;
   /** In place of `Output.prepare` when the music is not known in advance: loads every sample. */
   prepareAll(sound: DeviceSoundId): Promise<void>;
-  /** Opens the built-in sound ahead of the first Play, unless a sound has been asked for already. */
+  /**
+   * Opens the built-in sound ahead of the first Play, unless a sound has been asked for already, and
+   * loads the first samples of the music that waits on it.
+   */
   warmUp(): Promise<void>;
   /** The sound's files have changed, so the next `prepare` opens it afresh. */
   forget(sound: DeviceSoundId): void;
@@ -43,16 +46,33 @@ function openingSamples(bank: SampleBank, arrangement: Arrangement, fromIndex: n
   return samples.size > 0 ? [...samples] : [bank.best(MIDDLE_C, MEZZO_FORTE)];
 }
 
+type Needs = (bank: SampleBank) => number[];
+
+const load = async (bank: SampleBank, needs: Needs) =>
+  Promise.all(needs(bank).map((number) => bank.load(number)));
+
 export function createSampler(mixer: Mixer): Sampler {
   const outputs = { builtin: outputFor('builtin'), grand: outputFor('grand') };
   /** The latest request to open a sound. `sound` is cleared once its bank is of no more use. */
   let latest: { sound?: DeviceSoundId; readonly bank: Promise<SampleBank> } | undefined;
+  /** Of music that is paused on the built-in sound while that is not open. */
+  let waitingNeeds: Needs | undefined;
 
   function outputFor(sound: DeviceSoundId): VoiceQueue & Output {
     return Object.assign(new VoiceQueue(mixer), {
       prepare: (arrangement: Arrangement, fromIndex: number) =>
         prepare(sound, (bank) => openingSamples(bank, arrangement, fromIndex)),
+      anticipate(arrangement: Arrangement, fromIndex: number) {
+        if (sound === 'builtin') loadAhead((bank) => openingSamples(bank, arrangement, fromIndex));
+      },
     });
+  }
+
+  function loadAhead(needs: Needs): void {
+    const { bank } = outputs.builtin;
+    waitingNeeds = bank ? undefined : needs;
+    // Should it fail, Play tries again and reports it.
+    if (bank) load(bank, needs).catch(() => {});
   }
 
   async function switchTo(sound: DeviceSoundId, earlier?: Promise<unknown>): Promise<SampleBank> {
@@ -80,14 +100,11 @@ export function createSampler(mixer: Mixer): Sampler {
     }
   }
 
-  async function prepare(
-    sound: DeviceSoundId,
-    needs: (bank: SampleBank) => number[],
-  ): Promise<void> {
-    const load = (bank: SampleBank) => Promise.all(needs(bank).map((number) => bank.load(number)));
+  async function prepare(sound: DeviceSoundId, needs: Needs): Promise<void> {
+    waitingNeeds = undefined;
     try {
       // Started before any wait, while a browser still counts this as part of the tap.
-      await Promise.all([mixer.start(), open(sound).then(load)]);
+      await Promise.all([mixer.start(), open(sound).then((bank) => load(bank, needs))]);
       // A slow first load may have outlasted the mixer's patience.
       await mixer.start();
     } catch (error) {
@@ -100,6 +117,7 @@ export function createSampler(mixer: Mixer): Sampler {
     prepareAll: (sound) => prepare(sound, (bank) => [...bank.samples.keys()]),
     async warmUp() {
       if (!latest) await open('builtin');
+      if (waitingNeeds) loadAhead(waitingNeeds);
     },
     forget(sound) {
       if (latest?.sound === sound) latest.sound = undefined;

@@ -1,7 +1,7 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { createApp } from '../../src/application/create-app';
 import { TestDevice } from '../support/test-app';
-import { playingThreePieces, tune } from './three-pieces';
+import { playingThreePieces, tune, withThreePieces } from './three-pieces';
 
 afterEach(() => vi.unstubAllGlobals());
 
@@ -24,6 +24,22 @@ test('ending the app releases the keys; a relaunch restores everything, paused',
   await device.wait(400);
   expect(device.piano.struck()).toEqual(['C4', 'C4', 'C4', 'D4', 'D4']);
   expect(app.library.history.plays()).toHaveLength(1);
+});
+
+test('after a relaunch, Play on the built-in sound waits for no sample', async () => {
+  const device = await withThreePieces();
+  device.app.player.playList(device.catalogIds(), { startIndex: 0 });
+  await device.wait(1210);
+  device.signal('terminating');
+  await device.wait(100);
+
+  const app = await device.launch();
+  await device.wait(1000);
+  expect(device.nowPlaying().status).toBe('paused');
+  device.ports.mixer.loadMs = 500;
+  app.player.play();
+  await device.wait(10);
+  expect(device.nowPlaying().status).toBe('playing');
 });
 
 test('a database that will not open is reported, and can be tried again', async () => {

@@ -114,3 +114,23 @@ test('the sound asked for last is the one that plays, and the other cannot distu
   await sampler.warmUp();
   expect(mixer.sound).toBe('grand');
 });
+
+test('paused music has its opening loaded once the built-in sound is open, and opens no other', async () => {
+  const { clock, mixer, sampler, output } = samplerRig();
+  const loadedKeys = () => [...mixer.loaded].map((number) => mixer.pack.samples[number].key);
+  output.anticipate(arrangementOf(MUSIC), 3);
+  await clock.advance(10);
+  expect(mixer.sound).toBeUndefined();
+
+  await sampler.warmUp();
+  sampler.output('grand').anticipate(arrangementOf(MUSIC), 0);
+  await clock.advance(10);
+  expect([mixer.sound, loadedKeys()]).toEqual(['builtin', [36]]);
+
+  mixer.failsToLoad = true;
+  output.anticipate(arrangementOf(MUSIC), 4);
+  await clock.advance(10);
+  mixer.failsToLoad = false;
+  await output.prepare(arrangementOf(MUSIC), 4);
+  expect(loadedKeys()).toEqual([36, 84]);
+});
