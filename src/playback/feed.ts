@@ -7,7 +7,7 @@ import type { Rendition } from './rendition';
 import { splice } from './splice';
 
 /** The JavaScript thread can be held for nearly this long before a note suffers. */
-export const FEED_AHEAD_MS = 4000;
+const FEED_AHEAD_MS = 4000;
 /** Moves a position just past the events at that time. */
 const HAIR_MS = 1e-6;
 

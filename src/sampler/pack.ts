@@ -21,7 +21,7 @@ export const PACK_MAGIC = 0x4b50504d;
 export const PACK_FORMAT = 1;
 export const HEADER_BYTES = 12;
 export const ROW_BYTES = 32;
-export const MAX_SAMPLES = 1024;
+const MAX_SAMPLES = 1024;
 export const MAX_SAMPLE_FRAMES = 30 * SAMPLE_RATE;
 /** This much of a pack's beginning is always enough for `readPack`. */
 export const MAX_TABLE_BYTES = HEADER_BYTES + MAX_SAMPLES * ROW_BYTES;

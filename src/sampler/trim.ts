@@ -2,7 +2,7 @@ import { clamp } from '../runtime/clamp';
 import { Failure } from '../runtime/failure';
 import type { Sample } from './pack';
 
-export const FADE_IN_FRAMES = 32;
+const FADE_IN_FRAMES = 32;
 
 /** Left and right, where full scale is 1. */
 export type Stereo = readonly [Float32Array, Float32Array];

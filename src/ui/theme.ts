@@ -42,7 +42,7 @@ export const materials = {
   scrim: 'rgba(10, 8, 6, 0.62)',
 } as const;
 
-export const papers = { myMidi: '#443E37', otherGenres: '#1F4C55' } as const;
+const papers = { myMidi: '#443E37', otherGenres: '#1F4C55' } as const;
 
 const genrePapers = new Map([
   ['Baroque', '#27493C'],

@@ -3,7 +3,7 @@ import { CHANNEL_COUNT, DRUM_CHANNEL } from '../message';
 import type { Score } from '../score';
 
 export const PITCHED = 0;
-export const DRUMS = 1;
+const DRUMS = 1;
 export const MUTED = 2;
 
 /** Who plays. Sets of channels have a bit for each. */
