@@ -1,6 +1,7 @@
 import { parseMidi } from 'midi-file';
 import type { MidiControllerEvent, MidiEvent, MidiNoteOnEvent } from 'midi-file';
 import { clamp } from '../../src/runtime/clamp';
+import { USUAL_VELOCITY } from '../../src/music/touch';
 import { strikesOf, timelineOf, type Timed } from './timeline';
 import { writeMidiFile } from './write-midi-file';
 
@@ -12,8 +13,6 @@ const CHANNEL_VOLUME = 7;
 const UNMARKED_LEVEL = 90;
 /** What LilyPond adds for staccato, staccatissimo, an accent, both, and marcato up to 127. */
 const ARTICULATIONS = [0, 4, 6, 20, 24, 37];
-/** Near the average of recorded performances. */
-const USUAL_VELOCITY = 64;
 /** A piece with dynamics of its own that averages no more than this needs no taming. */
 const GENTLE_VELOCITY = 72;
 /** LilyPond lets a diminuendo run down to 0, but a key pressed that slowly makes no sound. */

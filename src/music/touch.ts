@@ -8,7 +8,7 @@ export interface Touch {
 }
 
 /** Near where recorded performances sit. */
-const USUAL_VELOCITY = 64;
+export const USUAL_VELOCITY = 64;
 
 /** Applies Piano Volume, then maps 1–127 evenly onto the instrument's range. 0 stays a note-off. */
 export function strikeVelocity(velocity: number, { volumePct, softest, loudest }: Touch): number {

@@ -1,4 +1,5 @@
 import { PianoSampler } from '../../../modules/sampler';
+import { clamp } from '../../runtime/clamp';
 import type { Clock } from '../../runtime/clock';
 
 /** Keeps a delay of days, or of for ever, within what native timers can count. */
@@ -23,7 +24,7 @@ export function phoneClock(): Clock {
   function tickBy(dueMs: number): void {
     if (dueMs >= tickAtMs) return;
     tickAtMs = dueMs;
-    PianoSampler.tickAfter(Math.min(LONGEST_TICK_MS, Math.max(0, Math.ceil(dueMs - nowMs()))));
+    PianoSampler.tickAfter(clamp(Math.ceil(dueMs - nowMs()), 0, LONGEST_TICK_MS));
   }
 
   function soonest(): Timer | undefined {
