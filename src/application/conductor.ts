@@ -6,7 +6,9 @@ import { Player } from '../playback/player';
 import { Queue, type QueueEntry } from '../playback/queue';
 import { sleep, type Clock } from '../runtime/clock';
 import { asFailure, Failure, type FailureReason } from '../runtime/failure';
+import { pacer } from '../runtime/pacer';
 import type { State } from '../runtime/state';
+import { atPace } from '../runtime/steps';
 import type { Database } from '../storage/database';
 import type { Settings } from '../storage/records';
 import type { Notices } from './app';
@@ -176,7 +178,7 @@ export class Conductor {
       library.fetch(songId, { signal, onProgress }),
       adjustments.get(songId),
     ]);
-    const score = await readScoreInSteps(bytes, () => sleep(clock, 0));
+    const score = await atPace(readScoreInSteps(bytes), pacer(clock, signal));
     if (signal.aborted) return;
     if (clock.nowMs() < startAtMs) {
       this.enter({ status: 'between-pieces' });

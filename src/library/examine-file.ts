@@ -3,6 +3,7 @@ import type { Score } from '../music/score';
 import { titleOf } from '../music/title';
 import { asFailure, Failure } from '../runtime/failure';
 import type { Pace } from '../runtime/pacer';
+import { atPace } from '../runtime/steps';
 import { claimedType } from './file-types';
 import type { IncomingFile } from './importer';
 import { LONGEST_TITLE } from './names';
@@ -22,12 +23,15 @@ async function contentOf(file: IncomingFile): Promise<Uint8Array> {
 }
 
 /** Decides whether a file can be imported, and stores nothing. Rejects with a `Failure`. */
-export async function examineFile(file: IncomingFile, pace?: Pace): Promise<ExaminedFile> {
+export async function examineFile(
+  file: IncomingFile,
+  pace: Pace = () => undefined,
+): Promise<ExaminedFile> {
   const type = claimedType(file);
   if (type !== 'midi' && type !== 'unlabelled') throw new Failure('not-midi');
   if (file.sizeBytes > MAX_FILE_BYTES) throw new Failure('file-too-large');
   const bytes = await contentOf(file);
-  const score = await readScoreInSteps(bytes, () => pace?.());
+  const score = await atPace(readScoreInSteps(bytes), pace);
   const title = [...titleOf(score, file.name)].slice(0, LONGEST_TITLE).join('').trim();
   return { bytes, score, title };
 }

@@ -1,3 +1,4 @@
+import { atOnce, type Steps } from '../runtime/steps';
 import type { Arrangement, SongAdjustments } from './arrangement';
 import { asWritten } from './arranging/as-written';
 import { castParts } from './arranging/cast';
@@ -14,7 +15,6 @@ import { mergePedals } from './arranging/pedal-lanes';
 import { dropPedalTwins } from './arranging/pedal-twins';
 import { leaveRepeatGaps } from './arranging/repeat-gap';
 import { shareKeys } from './arranging/shared-keys';
-import type { Steps } from './arranging/steps';
 import { thinPedals } from './arranging/thin-pedals';
 import { hasMechanism, type InstrumentProfile } from './profile';
 import type { Score } from './score';
@@ -27,11 +27,7 @@ export function arrange(
   profile: InstrumentProfile,
   adjustments: SongAdjustments,
 ): Arrangement {
-  const steps = arrangeInSteps(score, profile, adjustments);
-  for (;;) {
-    const step = steps.next();
-    if (step.done) return step.value;
-  }
+  return atOnce(arrangeInSteps(score, profile, adjustments));
 }
 
 export function* arrangeInSteps(
@@ -43,16 +39,15 @@ export function* arrangeInSteps(
     profile.kind === 'general-midi'
       ? yield* asWritten(score, castParts(score, adjustments.mutedParts), adjustments.transpose)
       : yield* forPiano(score, profile, adjustments);
-  yield;
   const durationMs = Math.max(score.durationMs, events.timesMs[events.timesMs.length - 1] ?? 0);
   return {
     ...events,
     durationMs,
     firstStrikeMs: notes.count > 0 ? notes.startsMs[0]! : durationMs,
-    meanVelocity: meanVelocityOf(notes),
+    meanVelocity: yield* meanVelocityOf(notes),
     channels,
     controlsAt,
-    notesBetween: indexNotes(notes),
+    notesBetween: yield* indexNotes(notes),
   };
 }
 
@@ -67,20 +62,16 @@ function* forPiano(
   const cast = castParts(score, mutedParts);
 
   const { notes, pedalMoves } = yield* pairNotes(score, cast);
-  fitToRange(notes, transpose, profile);
-  yield;
-  shareKeys(notes, SHORTEST_NOTE_MS * pace);
-  yield;
+  yield* fitToRange(notes, transpose, profile);
+  yield* shareKeys(notes, SHORTEST_NOTE_MS * pace);
   if (hasMechanism(profile.kind)) {
-    limitHolds(notes, profile.longestHoldMs * pace);
-    leaveRepeatGaps(notes, profile.repeatGapMs * pace);
-    yield;
-    limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * pace);
+    yield* limitHolds(notes, profile.longestHoldMs * pace);
+    yield* leaveRepeatGaps(notes, profile.repeatGapMs * pace);
+    yield* limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * pace);
   }
-  yield;
   const keys = yield* keyEvents(notes, channel);
 
-  const lanes = dropPedalTwins(pedalMoves, cast, score.durationMs);
+  const lanes = yield* dropPedalTwins(pedalMoves, cast, score.durationMs);
   const pedals = yield* mergePedals(lanes, {
     channel,
     kind: profile.pedal,
@@ -88,6 +79,5 @@ function* forPiano(
   });
   const thinned = yield* thinPedals(pedals, keys.timesMs, pace);
   const events = yield* interleave(keys, thinned);
-  yield;
-  return { events, notes, channels: [channel], controlsAt: indexControls(events.messages) };
+  return { events, notes, channels: [channel], controlsAt: yield* indexControls(events.messages) };
 }

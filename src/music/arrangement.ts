@@ -44,6 +44,8 @@ export interface Arrangement {
   readonly durationMs: number;
   /** Equal to `durationMs` when nothing is struck. */
   readonly firstStrikeMs: number;
+  /** Set while only the opening has been arranged. Nothing from here on may be sent. */
+  readonly unfinishedFromMs?: number;
   readonly meanVelocity: number;
   /** The channels that carry notes or pedals, counted from 0. */
   readonly channels: readonly number[];

@@ -142,7 +142,10 @@ export class Feed {
     const events: FedEvent[] = first.map((message) => ({ atMs: firstAtMs, message }));
     for (const message of first) this.fed.record(message);
 
-    this.fedUntilMs = Math.max(this.output.nowMs(), this.anchor.atMs) + FEED_AHEAD_MS;
+    this.fedUntilMs = Math.min(
+      Math.max(this.output.nowMs(), this.anchor.atMs) + FEED_AHEAD_MS,
+      this.timeOf(music.unfinishedFromMs ?? Infinity),
+    );
     for (; this.nextIndex < music.timesMs.length; this.nextIndex++) {
       const atMs = this.timeOf(music.timesMs[this.nextIndex]!);
       if (atMs >= this.fedUntilMs) break;

@@ -1,16 +1,18 @@
 import { createStore } from 'zustand/vanilla';
-import { arrange } from '../music/arrange';
+import { arrange, arrangeInSteps } from '../music/arrange';
+import { arrangeOpening, isLong } from '../music/arrange-opening';
 import { indexAt, type Arrangement, type SongAdjustments } from '../music/arrangement';
 import { CABLE_MS_PER_MESSAGE, type Message } from '../music/message';
 import { DEVICE_SOUND_PROFILE } from '../music/profile';
 import type { Score } from '../music/score';
 import { clamp } from '../runtime/clamp';
-import type { Cancel, Clock } from '../runtime/clock';
+import { sleep, type Cancel, type Clock } from '../runtime/clock';
+import { pacer } from '../runtime/pacer';
 import type { State } from '../runtime/state';
+import { atPace } from '../runtime/steps';
 import { Feed } from './feed';
 import { releaseOf } from './note-ledger';
 import { LONGEST_STALL_MS, type Output } from './output';
-import { arrangeBetweenNotes, isLong } from './rearrange';
 import {
   openingMs,
   renditionOf,
@@ -22,6 +24,8 @@ import {
 import type { Music } from './splice';
 
 const WAKE_EVERY_MS = 250;
+/** With less than this arranged ahead, the music waits for the rest before it starts. */
+const HEAD_START_MS = 5000;
 
 export interface Playback {
   /** The listener wants music. It sounds whenever there are also a piece and a route. */
@@ -37,7 +41,7 @@ export interface Playback {
 export interface PlayerEvents {
   /** The piece's end has been heard. The music is still wanted: load, `play` again, or stop. */
   onEnd(): void;
-  /** The output could not be made ready, and the player has paused. */
+  /** The music or its output could not be made ready, and the player has paused. */
   onError(error: unknown): void;
 }
 
@@ -61,7 +65,7 @@ export class Player {
   /** The run that Pause ended. It may turn out to have been playing into a dead link. */
   private pausedFeed?: Feed;
   private cancelWake?: Cancel;
-  private cancelArranging?: Cancel;
+  private arranging?: AbortController;
   /** Raised to void a preparation that is still under way. */
   private turn = 0;
 
@@ -85,21 +89,29 @@ export class Player {
 
   /** Falls silent and waits, at `positionMs`, for `load`. */
   unload(positionMs = 0): void {
-    this.cancelArranging?.();
+    this.arranging?.abort();
     this.restart({ piece: undefined, underway: false, positionMs });
   }
 
+  /** A long score is arranged between the notes, and starts or plays on meanwhile. */
   load(score: Score, adjustments: SongAdjustments): void {
-    this.cancelArranging?.();
-    const { piece, sounding } = this.store.getState();
+    this.arranging?.abort();
+    const { profile } = this;
     const take = (arrangement: Arrangement): void => {
       this.store.setState({ piece: { score, adjustments, arrangement } });
       this.refresh();
     };
-    const playsOnMeanwhile = sounding && piece?.score === score && isLong(score);
-    if (!playsOnMeanwhile) return take(arrange(score, this.profile, adjustments));
-    this.cancelArranging = arrangeBetweenNotes(this.clock, take, score, this.profile, adjustments);
-    take(piece.arrangement);
+    if (!isLong(score)) return take(arrange(score, profile, adjustments));
+
+    this.arranging = new AbortController();
+    const { signal } = this.arranging;
+    const { piece, sounding } = this.store.getState();
+    const playsOn = sounding && piece?.score === score;
+    take(playsOn ? piece.arrangement : arrangeOpening(score, profile, adjustments));
+    sleep(this.clock, 0)
+      .then(() => atPace(arrangeInSteps(score, profile, adjustments), pacer(this.clock, signal)))
+      .then((whole) => signal.aborted || take(whole))
+      .catch((error: unknown) => signal.aborted || this.fail(error));
   }
 
   play(): void {
@@ -194,13 +206,15 @@ export class Player {
 
   /** Starts the music, or brings what is fed up to date with the settings. */
   private refresh(): void {
-    const { wanted, piece } = this.store.getState();
+    const { wanted, sounding, piece } = this.store.getState();
     const { route } = this;
     if (!piece || !route) return;
     const fromMs = this.positionMs() || openingMs(piece.arrangement);
     const fromIndex = indexAt(piece.arrangement.timesMs, fromMs);
     if (!wanted) return route.output.anticipate?.(piece.arrangement, fromIndex);
     const turn = ++this.turn;
+    const { unfinishedFromMs = Infinity } = piece.arrangement;
+    if (!sounding && unfinishedFromMs - fromMs < HEAD_START_MS) return;
     route.output
       .prepare(piece.arrangement, fromIndex)
       .then(() => {
@@ -213,11 +227,12 @@ export class Player {
           this.store.setState({ sounding: true, underway: true, positionMs: fromMs });
         }
       })
-      .catch((error: unknown) => {
-        if (turn !== this.turn) return;
-        this.pause();
-        this.events.onError(error);
-      });
+      .catch((error: unknown) => turn === this.turn && this.fail(error));
+  }
+
+  private fail(error: unknown): void {
+    this.pause();
+    this.events.onError(error);
   }
 
   private run(output: Output, rendition: Rendition, fromMs: number): void {

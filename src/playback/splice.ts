@@ -2,7 +2,10 @@ import type { Arrangement } from '../music/arrangement';
 import { isNoteOff, isPedal, isStrike, valueOf, withValue, type Message } from '../music/message';
 import { liftOf, type NoteLedger } from './note-ledger';
 
-export type Music = Pick<Arrangement, 'timesMs' | 'messages' | 'durationMs' | 'controlsAt'>;
+export type Music = Pick<
+  Arrangement,
+  'timesMs' | 'messages' | 'durationMs' | 'unfinishedFromMs' | 'controlsAt'
+>;
 
 /** A key that these do not mention is lifted now, rather than hours of music searched for it. */
 const EVENTS_SEARCHED = 10_000;

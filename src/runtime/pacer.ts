@@ -8,10 +8,12 @@ const SLICE_MS = 8;
  */
 export type Pace = () => Promise<void> | undefined;
 
-export function pacer(clock: Clock): Pace {
+/** Once `signal` has aborted, the next pause rejects, and so ends the job. */
+export function pacer(clock: Clock, signal?: AbortSignal): Pace {
   let pauseAtMs = clock.nowMs() + SLICE_MS;
   async function pause(): Promise<void> {
     await sleep(clock, 0);
+    if (signal?.aborted) throw new Error('Abandoned');
     pauseAtMs = clock.nowMs() + SLICE_MS;
   }
   return () => (clock.nowMs() < pauseAtMs ? undefined : pause());

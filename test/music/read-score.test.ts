@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { MAX_FILE_BYTES, readScore, readScoreInSteps } from '../../src/music/read-score';
+import { atPace } from '../../src/runtime/steps';
 import { chunk, headerChunk, joinBytes } from '../support/midi-chunks';
 import {
   controller,
@@ -167,8 +168,8 @@ describe('extreme files', () => {
     const long = chunk('MTrk', repeated(NOTE, 30_000));
     const bytes = joinBytes([HEADER, long, long]);
     let pauses = 0;
-    const score = await readScoreInSteps(bytes, () => void pauses++);
-    expect(pauses).toBe(3);
+    const score = await atPace(readScoreInSteps(bytes), () => void pauses++);
+    expect(pauses).toBe(14);
     expect(score).toMatchObject({ noteOns: 60_000, durationMs: 3_000_000 });
   });
 });

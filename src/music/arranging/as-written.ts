@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import { EventWriter } from '../events';
 import {
   CHANNEL_COUNT,
@@ -16,7 +17,6 @@ import { withDefaults } from './channel-defaults';
 import { indexControls } from './control-index';
 import { keyMap } from './key-range';
 import { NO_NOTE, type Rendition, roomForNotes } from './notes';
-import { inSteps, type Steps } from './steps';
 
 /**
  * For General MIDI: the file's channel messages, less the muted parts' notes, with all but the
@@ -109,6 +109,6 @@ export function* asWritten(score: Score, { roles }: Cast, transpose: number): St
     liftPedals(channel, durationMs);
   }
   const written = events.finish();
-  const controlsAt = withDefaults(indexControls(written.messages), written.messages);
+  const controlsAt = yield* withDefaults(yield* indexControls(written.messages), written.messages);
   return { events: written, notes, channels, controlsAt };
 }

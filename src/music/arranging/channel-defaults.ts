@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import type { Arrangement } from '../arrangement';
 import {
   channelOf,
@@ -19,11 +20,11 @@ const BEND_CENTRE = 64;
  * An instrument keeps the programs, bends and fades of an earlier piece, or of a later part of
  * this one. This puts them back on each channel that plays, unless the file sees to them in time.
  */
-export function withDefaults(
+export function* withDefaults(
   controlsAt: Arrangement['controlsAt'],
   messages: Uint32Array,
-): Arrangement['controlsAt'] {
-  const neglected = firstStrikes(messages).flatMap((index) =>
+): Steps<Arrangement['controlsAt']> {
+  const neglected = (yield* firstStrikes(messages)).flatMap((index) =>
     notSetBy(controlsAt(index), defaultsOf(channelOf(messages[index]!))),
   );
   return (index) => {
@@ -54,15 +55,17 @@ function settingOf(message: Message): number {
 }
 
 /** The index of each channel's first strike. */
-function firstStrikes(messages: Uint32Array): number[] {
+function* firstStrikes(messages: Uint32Array): Steps<number[]> {
   const indexes: number[] = [];
   let seenChannels = 0;
-  for (let index = 0, count = messages.length; index < count; index++) {
-    const message = messages[index]!;
-    const channelBit = 1 << ((message >> 16) & 0x0f);
-    if (seenChannels & channelBit || message >> 20 !== 0x9 || (message & 0x7f) === 0) continue;
-    seenChannels |= channelBit;
-    indexes.push(index);
-  }
+  yield* inSteps(messages.length, (from, to) => {
+    for (let index = from; index < to; index++) {
+      const message = messages[index]!;
+      const channelBit = 1 << ((message >> 16) & 0x0f);
+      if (seenChannels & channelBit || message >> 20 !== 0x9 || (message & 0x7f) === 0) continue;
+      seenChannels |= channelBit;
+      indexes.push(index);
+    }
+  });
   return indexes;
 }

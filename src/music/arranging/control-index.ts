@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import { type Arrangement, indexAt } from '../arrangement';
 import {
   ALL_SOUND_OFF,
@@ -31,8 +32,8 @@ interface Setting {
 }
 
 /** Gives the last message before an index for each thing that an instrument remembers. */
-export function indexControls(messages: Uint32Array): Arrangement['controlsAt'] {
-  const settings = findSettings(messages);
+export function* indexControls(messages: Uint32Array): Steps<Arrangement['controlsAt']> {
+  const settings = yield* findSettings(messages);
 
   return (index) => {
     const controls: Message[] = [];
@@ -51,43 +52,45 @@ export function indexControls(messages: Uint32Array): Arrangement['controlsAt'] 
   };
 }
 
-function findSettings(messages: Uint32Array): Setting[] {
+function* findSettings(messages: Uint32Array): Steps<Setting[]> {
   const settings = new Map<number, Setting>();
   const chosen = new Int32Array(CHANNEL_COUNT).fill(NO_PARAMETER);
   // Changes to one setting come in runs, which spares most of the look-ups.
   let lastId = -1;
   let changes: number[] = [];
 
-  for (let index = 0, count = messages.length; index < count; index++) {
-    const message = messages[index]!;
-    if (message < 0xb00000) continue;
+  yield* inSteps(messages.length, (from, to) => {
+    for (let index = from; index < to; index++) {
+      const message = messages[index]!;
+      if (message < 0xb00000) continue;
 
-    let id = message & 0xff0000;
-    let parameter: Parameter | undefined = undefined;
-    if (message < 0xc00000) {
-      id = message & 0xffff00;
-      const channel = (message >> 16) & 0x0f;
-      const controller = (message >> 8) & 0x7f;
-      if (controller === DATA_ENTRY || controller === DATA_ENTRY_FINE) {
-        parameter = chosen[channel]!;
-        id += parameter * 0x1000000;
-      } else if (controller >= DATA_INCREMENT) {
-        if (isMomentary(controller)) continue;
-        chosen[channel] = choose(chosen[channel]!, controller, message & 0x7f);
+      let id = message & 0xff0000;
+      let parameter: Parameter | undefined = undefined;
+      if (message < 0xc00000) {
+        id = message & 0xffff00;
+        const channel = (message >> 16) & 0x0f;
+        const controller = (message >> 8) & 0x7f;
+        if (controller === DATA_ENTRY || controller === DATA_ENTRY_FINE) {
+          parameter = chosen[channel]!;
+          id += parameter * 0x1000000;
+        } else if (controller >= DATA_INCREMENT) {
+          if (isMomentary(controller)) continue;
+          chosen[channel] = choose(chosen[channel]!, controller, message & 0x7f);
+        }
       }
-    }
 
-    if (id !== lastId) {
-      let setting = settings.get(id);
-      if (!setting) {
-        if (parameter !== undefined && settings.size >= MOST_SETTINGS) continue;
-        settings.set(id, (setting = { parameter, changes: [] }));
+      if (id !== lastId) {
+        let setting = settings.get(id);
+        if (!setting) {
+          if (parameter !== undefined && settings.size >= MOST_SETTINGS) continue;
+          settings.set(id, (setting = { parameter, changes: [] }));
+        }
+        lastId = id;
+        changes = setting.changes;
       }
-      lastId = id;
-      changes = setting.changes;
+      changes.push(index);
     }
-    changes.push(index);
-  }
+  });
   return [...settings.values()];
 }
 

@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import type { Events } from '../events';
 import {
   isStrike,
@@ -7,7 +8,6 @@ import {
   SOSTENUTO_PEDAL,
   valueOf,
 } from '../message';
-import { inSteps, type Steps } from './steps';
 
 export function* interleave(keys: Events, pedals: Events): Steps<Events> {
   const { timesMs: keyTimesMs, messages: keyMessages } = keys;

@@ -1,7 +1,7 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import type { Events } from '../events';
 import { KEY_COUNT, noteOff, noteOn } from '../message';
 import type { Notes } from './notes';
-import { inSteps, type Steps } from './steps';
 
 /** Strikes and note-offs in sending order: at any one time, keys rise before others go down. */
 export function* keyEvents(notes: Notes, channel: number): Steps<Events> {

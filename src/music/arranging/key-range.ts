@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import { KEY_COUNT } from '../message';
 import type { InstrumentProfile } from '../profile';
 import type { Notes } from './notes';
@@ -14,7 +15,9 @@ export function keyMap(transpose: number, { lowestKey, highestKey }: KeyRange): 
   });
 }
 
-export function fitToRange({ count, keys }: Notes, transpose: number, range: KeyRange): void {
+export function fitToRange({ count, keys }: Notes, transpose: number, range: KeyRange): Steps {
   const landings = keyMap(transpose, range);
-  for (let note = 0; note < count; note++) keys[note] = landings[keys[note]!]!;
+  return inSteps(count, (from, to) => {
+    for (let note = from; note < to; note++) keys[note] = landings[keys[note]!]!;
+  });
 }

@@ -1,20 +1,30 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import { type Arrangement, indexAt, type Note } from '../arrangement';
 import type { Notes } from './notes';
 
 const BLOCK_NOTES = 128;
 
 /** Each block of notes remembers which earlier ones still sound, so no search goes further back. */
-export function indexNotes({ count, endsMs, keys, ...notes }: Notes): Arrangement['notesBetween'] {
+export function* indexNotes({
+  count,
+  endsMs,
+  keys,
+  ...notes
+}: Notes): Steps<Arrangement['notesBetween']> {
   const startsMs = notes.startsMs.subarray(0, count);
   const carriedInto: number[][] = [[]];
-  for (let first = BLOCK_NOTES; first < count; first += BLOCK_NOTES) {
-    const blockMs = startsMs[first]!;
-    const carried = carriedInto[carriedInto.length - 1]!.filter((note) => endsMs[note]! > blockMs);
-    for (let note = first - BLOCK_NOTES; note < first; note++) {
-      if (endsMs[note]! > blockMs) carried.push(note);
+  yield* inSteps(count, (_, to) => {
+    for (let first = carriedInto.length * BLOCK_NOTES; first < to; first += BLOCK_NOTES) {
+      const blockMs = startsMs[first]!;
+      const carried = carriedInto[carriedInto.length - 1]!.filter(
+        (note) => endsMs[note]! > blockMs,
+      );
+      for (let note = first - BLOCK_NOTES; note < first; note++) {
+        if (endsMs[note]! > blockMs) carried.push(note);
+      }
+      carriedInto.push(carried);
     }
-    carriedInto.push(carried);
-  }
+  });
 
   return (fromMs, toMs) => {
     const found: Note[] = [];

@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import type { Arrangement } from '../arrangement';
 import type { Events } from '../events';
 
@@ -35,25 +36,29 @@ export function roomForNotes(capacity: number): Notes {
 }
 
 /** A step drops notes by giving them a velocity of 0, and then calling this. */
-export function removeSilent(notes: Notes): void {
+export function* removeSilent(notes: Notes): Steps {
   const { count, startsMs, endsMs, keys, velocities } = notes;
   let kept = 0;
-  for (let note = 0; note < count; note++) {
-    const velocity = velocities[note]!;
-    if (velocity === 0) continue;
-    if (kept < note) {
-      startsMs[kept] = startsMs[note]!;
-      endsMs[kept] = endsMs[note]!;
-      keys[kept] = keys[note]!;
-      velocities[kept] = velocity;
+  yield* inSteps(count, (from, to) => {
+    for (let note = from; note < to; note++) {
+      const velocity = velocities[note]!;
+      if (velocity === 0) continue;
+      if (kept < note) {
+        startsMs[kept] = startsMs[note]!;
+        endsMs[kept] = endsMs[note]!;
+        keys[kept] = keys[note]!;
+        velocities[kept] = velocity;
+      }
+      kept++;
     }
-    kept++;
-  }
+  });
   notes.count = kept;
 }
 
-export function meanVelocityOf({ count, velocities }: Notes): number {
+export function* meanVelocityOf({ count, velocities }: Notes): Steps<number> {
   let sum = 0;
-  for (let note = 0; note < count; note++) sum += velocities[note]!;
+  yield* inSteps(count, (from, to) => {
+    for (let note = from; note < to; note++) sum += velocities[note]!;
+  });
   return count > 0 ? sum / count : 0;
 }

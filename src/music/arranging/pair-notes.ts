@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import { type Events, EventWriter } from '../events';
 import {
   CHANNEL_COUNT,
@@ -13,7 +14,6 @@ import {
 import type { Score } from '../score';
 import { type Cast, PITCHED } from './cast';
 import { NO_NOTE, type Notes, removeSilent, roomForNotes } from './notes';
-import { inSteps, type Steps } from './steps';
 
 /** How many of a key's open notes are searched for the one from a note-off's own track. */
 const SEARCH_DEPTH = 8;
@@ -87,7 +87,7 @@ export function* pairNotes(score: Score, cast: Cast): Steps<{ notes: Notes; peda
   });
 
   notes.count = count;
-  removeSilent(notes);
+  yield* removeSilent(notes);
   return { notes, pedalMoves: pedalMoves.finish() };
 }
 

@@ -1,3 +1,4 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import { type Events, EventWriter } from '../events';
 import {
   CHANNEL_COUNT,
@@ -8,7 +9,6 @@ import {
   SUSTAIN_PEDAL,
 } from '../message';
 import type { InstrumentProfile } from '../profile';
-import { inSteps, type Steps } from './steps';
 
 /** The sostenuto comes last, as it may have to wait for strikes that the others lead. */
 const PEDALS = [SUSTAIN_PEDAL, SOFT_PEDAL, SOSTENUTO_PEDAL];

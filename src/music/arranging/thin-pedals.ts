@@ -1,6 +1,6 @@
+import { inSteps, type Steps } from '../../runtime/steps';
 import { type Events, EventWriter } from '../events';
 import { CABLE_MS_PER_MESSAGE, type Message, PEDAL_DOWN_FROM } from '../message';
-import { inSteps, type Steps } from './steps';
 
 /** No pedal follows positions that come faster than this. */
 const POSITION_SPACING_MS = 4;

@@ -1,0 +1,27 @@
+import { arrange } from './arrange';
+import type { Arrangement, SongAdjustments } from './arrangement';
+import type { InstrumentProfile } from './profile';
+import type { Score } from './score';
+
+/** About 25 KB of a file: minutes of ordinary music. */
+export const OPENING_EVENTS = 8192;
+
+/** Whether arranging all of it would keep the listener waiting, or make a note late. */
+export const isLong = (score: Score): boolean => score.messages.length > 2 * OPENING_EVENTS;
+
+/** The start of a long score, to play while the whole is being arranged. */
+export function arrangeOpening(
+  score: Score,
+  profile: InstrumentProfile,
+  adjustments: SongAdjustments,
+): Arrangement {
+  const { durationMs } = score;
+  const cutMs = Math.min(score.timesMs[OPENING_EVENTS]!, durationMs);
+  const messages = score.messages.subarray(0, OPENING_EVENTS);
+  const cutScore = { ...score, messages, noteOns: OPENING_EVENTS, durationMs: cutMs };
+  const opening = arrange(cutScore, profile, adjustments);
+  // Without a strike, it is not known how much silence to skip.
+  return opening.firstStrikeMs < cutMs
+    ? { ...opening, durationMs, unfinishedFromMs: cutMs }
+    : { ...opening, durationMs, firstStrikeMs: durationMs, unfinishedFromMs: 0 };
+}
