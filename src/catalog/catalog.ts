@@ -17,6 +17,8 @@ export interface CatalogEntry {
   readonly artwork?: string;
   readonly workId?: string;
   readonly movement?: number;
+  /** For a file whose own tempo is wrong. `durationMs` is still that of the file. */
+  readonly suggestedTempoPct?: number;
 }
 
 export interface CatalogState {

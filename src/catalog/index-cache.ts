@@ -3,6 +3,7 @@ import { jsonLine, linesOf } from '../runtime/lines';
 import { inSlices } from '../runtime/pacer';
 import type { FileStore } from '../storage/file-store';
 import type { CatalogEntry } from './catalog';
+import { entrySchema } from './schemas';
 
 /**
  * A line of `Heading`, then a line for each page of entries. They were checked and sorted before
@@ -11,10 +12,13 @@ import type { CatalogEntry } from './catalog';
 const CACHE_PATH = 'catalog/index.jsonl';
 const FORMAT = 1;
 const ENTRIES_A_PAGE = 100;
+/** A version that knew other fields saved only those, so its ETag stands for more than it kept. */
+const KNOWN_FIELDS = Object.keys(entrySchema.entries).join();
 
 interface Heading {
   readonly format: number;
   readonly entryCount: number;
+  readonly fields?: string;
   readonly etag?: string;
 }
 
@@ -30,9 +34,13 @@ export async function loadIndex(files: FileStore, clock: Clock): Promise<CachedI
     if (!bytes) return undefined;
     const lines: unknown[] = [];
     await inSlices(clock, linesOf(bytes), (line) => lines.push(JSON.parse(line)));
-    const [{ format, entryCount, etag }, ...pages] = lines as [Heading, ...CatalogEntry[][]];
+    const [{ format, entryCount, fields, etag }, ...pages] = lines as [
+      Heading,
+      ...CatalogEntry[][],
+    ];
     const entries = pages.flat();
-    return format === FORMAT && entries.length === entryCount ? { entries, etag } : undefined;
+    if (format !== FORMAT || entries.length !== entryCount) return undefined;
+    return { entries, etag: fields === KNOWN_FIELDS ? etag : undefined };
   } catch {
     return undefined;
   }
@@ -40,7 +48,12 @@ export async function loadIndex(files: FileStore, clock: Clock): Promise<CachedI
 
 export async function saveIndex(files: FileStore, clock: Clock, index: CachedIndex): Promise<void> {
   const { entries, etag } = index;
-  const heading: Heading = { format: FORMAT, entryCount: entries.length, etag };
+  const heading: Heading = {
+    format: FORMAT,
+    entryCount: entries.length,
+    fields: KNOWN_FIELDS,
+    etag,
+  };
   const pages = Array.from({ length: Math.ceil(entries.length / ENTRIES_A_PAGE) }, (_, page) =>
     entries.slice(page * ENTRIES_A_PAGE, (page + 1) * ENTRIES_A_PAGE),
   );

@@ -1,13 +1,8 @@
 import * as v from 'valibot';
-import { entrySchema, whole } from '../catalog/schemas';
+import { entrySchema, whole, within } from '../catalog/schemas';
 import { ADJUSTMENT_LIMITS } from '../music/arrangement';
 import { CHANNEL_COUNT } from '../music/message';
-import {
-  PIANO_VOLUME_LIMITS,
-  PROFILE_LIMITS,
-  type InstrumentKind,
-  type Limits,
-} from '../music/profile';
+import { PIANO_VOLUME_LIMITS, PROFILE_LIMITS, type InstrumentKind } from '../music/profile';
 import { STARTING_POINTS } from '../music/starting-points';
 import { Failure } from '../runtime/failure';
 import { jsonLine, linesOf } from '../runtime/lines';
@@ -39,8 +34,6 @@ const id = v.pipe(text, v.maxLength(256));
 /** In UTC, as dates are compared as text. */
 const date = v.pipe(v.string(), v.isoTimestamp(), v.regex(/T.*Z$/));
 const amount = v.pipe(v.number(), v.finite(), v.minValue(0));
-const within = ({ min, max }: Omit<Limits, 'step'>) =>
-  v.pipe(whole, v.minValue(min), v.maxValue(max));
 const entry = entrySchema.entries;
 
 const songFields = {
@@ -92,6 +85,7 @@ const RECORDS: { [Kind in keyof Manifest]: v.GenericSchema<unknown, Manifest[Kin
       sourceUrl: entry.sourceUrl,
       workId: entry.workId,
       movement: entry.movement,
+      suggestedTempoPct: entry.suggestedTempoPct,
     }),
     v.transform((fields): Song => {
       return {

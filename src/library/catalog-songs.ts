@@ -26,6 +26,8 @@ export function songOfEntry(entry: CatalogEntry): Song {
     fileSizeBytes: sizeBytes,
     sha256,
     downloadState: 'none',
+    // Even when there is none, so that it replaces one that a record has from an older index.
+    suggestedTempoPct: entry.suggestedTempoPct,
   };
 }
 
@@ -68,7 +70,9 @@ export class CatalogSongs {
     if (!entry) return record;
     if (!record || !isDownloaded(record)) return { ...record, ...songOfEntry(entry) };
     const { title, composer, genre, workId, movement } = entry;
-    return { ...record, title, composer, genre, workId, movement };
+    // A new edition of another length may have another tempo, so its suggestion would not fit.
+    const { suggestedTempoPct } = entry.durationMs === record.durationMs ? entry : record;
+    return { ...record, title, composer, genre, workId, movement, suggestedTempoPct };
   }
 
   listed(): readonly ListedPiece[] {

@@ -13,7 +13,7 @@ export interface Part {
 
 /** How the listener wants one song played. */
 export interface SongAdjustments {
-  /** From 50 to 200. */
+  /** Of the file's own tempo, whatever the catalog suggests. */
   readonly tempoPct: number;
   /** In semitones, from -12 to 12. */
   readonly transpose: number;
@@ -22,8 +22,18 @@ export interface SongAdjustments {
 
 export const AS_WRITTEN: SongAdjustments = { tempoPct: 100, transpose: 0, mutedParts: [] };
 
+/** How a song plays until the listener adjusts it. */
+export function startingAdjustments(song?: {
+  readonly suggestedTempoPct?: number;
+}): SongAdjustments {
+  return song?.suggestedTempoPct ? { ...AS_WRITTEN, tempoPct: song.suggestedTempoPct } : AS_WRITTEN;
+}
+
+/** How many of the file's milliseconds pass in one that is heard. */
+export const paceOf = ({ tempoPct }: SongAdjustments): number => tempoPct / 100;
+
 export const ADJUSTMENT_LIMITS = {
-  tempoPct: { min: 50, max: 200, step: 5 },
+  tempoPct: { min: 50, max: 400, step: 5 },
   transpose: { min: -12, max: 12, step: 1 },
 } satisfies Record<Exclude<keyof SongAdjustments, 'mutedParts'>, Limits>;
 

@@ -38,6 +38,8 @@ export interface Song {
   /** Shared by the movements of one work, which `movement` numbers from 1. */
   readonly workId?: string;
   readonly movement?: number;
+  /** The catalog's, as a percentage of the file's own tempo. `durationMs` takes no account of it. */
+  readonly suggestedTempoPct?: number;
 }
 
 export interface SavedSong extends Song {

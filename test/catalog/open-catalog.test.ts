@@ -4,6 +4,7 @@ import { ManualClock } from '../../dev/simulation/manual-clock';
 import { openCatalog } from '../../src/catalog/open-catalog';
 import { readIndex } from '../../src/catalog/read-index';
 import { sleep } from '../../src/runtime/clock';
+import { jsonLine } from '../../src/runtime/lines';
 import { FakeCatalogClient, recordOf, SAMPLE_RECORD } from '../support/fake-catalog-client';
 import { MemoryFileStore, sha256 } from '../support/memory-file-store';
 import { seeded } from '../support/seeded';
@@ -54,6 +55,24 @@ describe('the index', () => {
     await catalog.refresh();
     expect(now().entries).toBe(entries);
     expect(now()).toMatchObject({ backend: 'online', refreshing: false });
+  });
+
+  test('that 1.0.0 cached is shown, and fetched again for the fields that 1.0.0 dropped', async () => {
+    const { suggestedTempoPct, ...kept } = client.addPiece('air', AIR, { suggestedTempoPct: 250 });
+    const { etag } = await client.getIndex();
+    const lines = [{ format: 1, entryCount: 1, etag }, [kept]];
+    await files.write('catalog/index.jsonl', Buffer.concat(lines.map(jsonLine)));
+    client.offline = true;
+    catalog = await launch();
+    expect(now().entries).toEqual([kept]);
+    client.offline = false;
+    await catalog.refresh();
+    expect(now().entries).toEqual([{ ...kept, suggestedTempoPct }]);
+  });
+
+  test.each([0, -100, 49, 401, 150.5, '150', null])('loses only a tempo of %j', async (pct) => {
+    const body = [recordOf('air', AIR, { suggestedTempoPct: pct })];
+    expect(await readIndex(body, clock)).toEqual([recordOf('air', AIR)]);
   });
 
   test('is fetched whole if the cached copy is cut short', async () => {
