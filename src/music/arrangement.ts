@@ -29,6 +29,11 @@ export function startingAdjustments(song?: {
   return song?.suggestedTempoPct ? { ...AS_WRITTEN, tempoPct: song.suggestedTempoPct } : AS_WRITTEN;
 }
 
+export const sameAdjustments = (a: SongAdjustments, b: SongAdjustments): boolean =>
+  a.tempoPct === b.tempoPct &&
+  a.transpose === b.transpose &&
+  a.mutedParts.join() === b.mutedParts.join();
+
 /** How many of the file's milliseconds pass in one that is heard. */
 export const paceOf = ({ tempoPct }: SongAdjustments): number => tempoPct / 100;
 
