@@ -4,7 +4,7 @@ import type { Output } from '../playback/output';
 import type { Player } from '../playback/player';
 import { every, type Cancel, type Clock } from '../runtime/clock';
 import { asFailure } from '../runtime/failure';
-import type { State } from '../runtime/state';
+import { derive, type State } from '../runtime/state';
 import { Line } from './line';
 import type { Destination, MidiPort } from './midi-port';
 import type { Remembered } from './remembered';
@@ -15,6 +15,8 @@ const RETRY_FOR_MS = 120_000;
 const LOOK_EVERY_MS = 30_000;
 /** How long Play waits at launch for the remembered piano before it uses the device sound. */
 const LAUNCH_WAIT_MS = 4000;
+/** Within the five seconds that iOS lets the app run on once it is idle and out of sight. */
+const REST_AFTER_MS = 3000;
 
 export type Link =
   /** The music plays on the device's own sound. */
@@ -36,19 +38,24 @@ export interface LinkPorts {
 interface Target {
   readonly instrument: Destination;
   dialling?: boolean;
+  /** Hung up by us, until the listener is back. */
+  resting?: boolean;
   /** Set while connected, which it may be before the music has moved to it. */
   output?: Output;
 }
 
-const isAway = ({ dialling, output }: Target): boolean => !dialling && !output;
+const isAway = ({ dialling, resting, output }: Target): boolean => !dialling && !resting && !output;
 
 /** Connecting to the listener's instrument, and every rule about getting it back. */
 export class InstrumentLink {
   private readonly store = createStore<Link>(() => ({ status: 'none' }));
   readonly state: State<Link> = this.store;
   private readonly line: Line;
+  /** Whether the app is in sight or playing. */
+  private readonly use: State<{ readonly inUse: boolean }>;
   private target?: Target;
   private timers: Cancel[] = [];
+  private cancelRest?: Cancel;
 
   constructor(private readonly ports: LinkPorts) {
     const { midi, clock, player } = ports;
@@ -58,6 +65,11 @@ export class InstrumentLink {
       if (now.destinations.some(isTarget) && !before.destinations.some(isTarget)) this.retry();
     });
     player.state.subscribe(() => this.takeUpIfIdle());
+    const { sight = createStore(() => ({ inSight: true })) } = midi;
+    this.use = derive([sight, player.state], () => ({
+      inUse: sight.getState().inSight || player.state.getState().wanted,
+    }));
+    this.use.subscribe(({ inUse }) => (inUse ? this.wake() : this.restIfUnused()));
   }
 
   /** Connects to the most recently used instrument if it is present. */
@@ -145,7 +157,10 @@ export class InstrumentLink {
         clock.after(RETRY_FOR_MS, () => this.giveUp(link.instrument)),
       );
     } else if (this.target && (link.status === 'none' || link.status === 'lost')) {
-      this.timers.push(every(clock, LOOK_EVERY_MS, () => this.retry()));
+      // Looking runs a radio, which a phone in a pocket must be spared.
+      this.timers.push(
+        every(clock, LOOK_EVERY_MS, () => this.use.getState().inUse && this.retry()),
+      );
     }
     this.store.setState(link, true);
   }
@@ -163,6 +178,36 @@ export class InstrumentLink {
       target.dialling = false;
     }
     this.takeUpIfIdle();
+    this.restIfUnused();
+  }
+
+  /**
+   * The app itself keeps a network session alive, which it cannot do asleep. So it says goodbye,
+   * rather than leave the instrument waiting and later play into a session that is dead.
+   */
+  private restIfUnused(): void {
+    const { target } = this;
+    if (this.use.getState().inUse || target?.instrument.transport !== 'network') return;
+    this.cancelRest?.();
+    this.cancelRest = this.ports.clock.after(REST_AFTER_MS, () => {
+      if (this.target !== target || !target.output) return;
+      target.output = undefined;
+      target.resting = true;
+      if (this.isIn('connected'))
+        this.enter({ status: 'connecting', instrument: target.instrument });
+      this.line.close();
+    });
+  }
+
+  private wake(): void {
+    const { target } = this;
+    this.cancelRest?.();
+    if (!target?.resting) return this.retry();
+    target.resting = false;
+    // Our own hanging up was no drop, so this does not ask whether auto-reconnect is on.
+    this.dial(target).catch(() => {
+      if (this.target === target && this.isIn('connecting')) this.waitFor(target.instrument);
+    });
   }
 
   private retry(): void {
@@ -177,14 +222,17 @@ export class InstrumentLink {
   }
 
   private dropped(target: Target, silentForMs: number): void {
-    const { instrument } = target;
     target.output = undefined;
     if (this.isIn('connected')) {
       this.ports.player.loseRoute(silentForMs);
-      if (this.ports.autoReconnect()) this.enter({ status: 'reconnecting', instrument });
-      else this.giveUp(instrument);
+      this.waitFor(target.instrument);
     }
     this.line.close();
+  }
+
+  private waitFor(instrument: Destination): void {
+    if (this.ports.autoReconnect()) this.enter({ status: 'reconnecting', instrument });
+    else this.giveUp(instrument);
   }
 
   private giveUp(instrument: Destination): void {

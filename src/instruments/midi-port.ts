@@ -26,6 +26,8 @@ export interface Discovery {
   readonly problems: readonly MidiProblem[];
 }
 
+export type Sight = State<{ readonly inSight: boolean }>;
+
 export interface Connection {
   readonly queue: TimedQueue;
   /** Ends the link at once, so the caller lets a release drain first. Safe after a drop. */
@@ -46,6 +48,8 @@ export interface MidiPort {
   /** The transports whose destinations are listed only while `search` runs. None in a browser. */
   readonly searchable: readonly WirelessTransport[];
   readonly discovery: State<Discovery>;
+  /** On a phone, which has a battery to spare, and stops an idle app that is out of sight. */
+  readonly sight?: Sight;
   /** Starts listing what is plugged in. May ask for permission. Safe to repeat; never rejects. */
   open(): Promise<void>;
   /** Asks for permission, then adds what it finds to `discovery` until cancelled. */

@@ -1,7 +1,7 @@
 import { describe, test } from 'vitest';
 import { midiPortContract } from '../contracts/midi-port';
 import { timedQueueContract } from '../contracts/timed-queue';
-import { phoneWith, SYSTEMS } from './phone';
+import { EVERY_WAY, phoneWith, SYSTEMS } from './phone';
 
 describe.each(SYSTEMS)("the phone's MIDI port on %s", (os) => {
   test.each(midiPortContract)('$name', async ({ run }) => {
@@ -11,12 +11,12 @@ describe.each(SYSTEMS)("the phone's MIDI port on %s", (os) => {
   });
 });
 
-describe.each(['usb', 'network'])("an Android phone's timed queue over %s", (transport) => {
+describe.each(EVERY_WAY)('the timed queue on %s over %s', (os, transport) => {
   const isFirst = ({ message }, index, all) =>
     all.findIndex((e) => e.message === message) === index;
 
   test.each(timedQueueContract)('$name', async ({ run }) => {
-    const phone = await phoneWith('android', transport);
+    const phone = await phoneWith(os, transport);
     const { queue } = await phone.connect(phone.destination);
     // RTP-MIDI says each note-off several times.
     const sent = () => phone.native.sent.filter(transport === 'network' ? isFirst : Boolean);

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { createStore } from 'zustand/vanilla';
 import { ManualClock } from '../../dev/simulation/manual-clock';
 import { StallingClock } from '../../dev/simulation/stalling-clock';
 import { InstrumentLink } from '../../src/instruments/instrument-link';
@@ -24,7 +25,8 @@ export class Phone {
   /** What Android has granted, and how the listener answers its prompt. */
   permission = { isGranted: true, answer: true, askedCount: 0 };
   drops = [];
-  #foregroundListeners = [];
+  autoReconnect = true;
+  #sight = createStore(() => ({ inSight: true }));
 
   constructor(os) {
     this.native = new FakeMidiModule(os, this.clock);
@@ -33,7 +35,7 @@ export class Phone {
       os,
       native: this.native,
       clock: this.jsClock,
-      onForeground: (listener) => this.#foregroundListeners.push(listener),
+      sight: this.#sight,
       isAllowed: async (_, { ask }) => {
         const { permission } = this;
         if (ask && !permission.isGranted) {
@@ -49,8 +51,10 @@ export class Phone {
   listed = () => this.midi.discovery.getState().destinations;
   problems = () => this.midi.discovery.getState().problems;
 
+  lock = () => this.#sight.setState({ inSight: false });
+
   async comeToForeground() {
-    for (const listener of this.#foregroundListeners) listener();
+    this.#sight.setState({ inSight: true });
     await this.wait(0);
   }
 
@@ -78,7 +82,8 @@ export class Phone {
       onEnd: () => player.pause(),
       onError: (error) => Promise.reject(error),
     });
-    const link = new InstrumentLink({ midi, clock, player, remembered, autoReconnect: () => true });
+    const autoReconnect = () => this.autoReconnect;
+    const link = new InstrumentLink({ midi, clock, player, remembered, autoReconnect });
     keepRouted(player, link, remembered, () => undefined);
     const setVolume = (pianoVolumePct) => remembered.update(destination.id, { pianoVolumePct });
     Object.assign(this, { player, setVolume, status: () => link.state.getState().status });

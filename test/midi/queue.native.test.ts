@@ -123,7 +123,44 @@ describe.each([...SANITIZERS, 'JNI'])('the C queue on its own thread, checked fo
     expect(sent().filter(({ atMs }, index, all) => atMs <= all[index - 1]?.atMs)).toEqual([]);
   });
 
-  if (check !== 'JNI') return;
+  test('UDP goes out from an even port and its neighbour, and answers become events', async () => {
+    const { call, feed } = start();
+    const peer = await loopbackPair();
+    const fromPorts = [];
+    peer.forEach((socket, index) =>
+      socket.on('message', (bytes, { port, address }) => {
+        fromPorts[index] = port;
+        socket.send(bytes, port, address);
+      }),
+    );
+    call('openUdp', peer[0].address().port);
+    call('sendDatagram', 0, [0xff, 1]);
+    feed([0, C_ON]);
+    const events = () => call('events');
+    await eventually(events).toContain('midiDatagram{link=2, socket=0, bytes=[255, 1]}');
+    await eventually(events).toContain('midiDatagram{link=2, socket=1, bytes=[144, 60, 80]}');
+    expect([fromPorts[0] % 2, fromPorts[1] - fromPorts[0]]).toEqual([0, 1]);
+  });
+
+  test('a long datagram is cut short, and an empty one does not end the listening', async () => {
+    const { call } = start();
+    const [control] = await loopbackPair();
+    control.on('message', (_, { port, address }) => {
+      for (const length of [0, 1400]) control.send(Buffer.alloc(length, 7), port, address);
+    });
+    call('openUdp', control.address().port);
+    call('sendDatagram', 0, [0xff]);
+    await eventually(() => call('events')).toContain(`bytes=[${Array(64).fill(7).join(', ')}]`);
+  });
+
+  if (check !== 'JNI') {
+    return test('UDP is not opened to what is no IP address, or only the start of one', () => {
+      const { call } = start();
+      // Linux has the family in the first byte, and Apple's systems in the second.
+      const addresses = [[2], [2, 0, 19, 140], [16, 2, 19, 140], Array(200).fill(0xee)];
+      expect(addresses.filter((bytes) => call('isRefusedAddress', 0, bytes) !== '1')).toEqual([]);
+    });
+  }
   test('an uncaught exception sends the failsafe before the process ends', () => {
     const { call, feed } = start();
     feed([0, C_ON], [60_000, E_ON]);
@@ -142,24 +179,5 @@ describe.each([...SANITIZERS, 'JNI'])('the C queue on its own thread, checked fo
       C_OFF.toString(16),
       'ff02',
     ]);
-  });
-
-  test('UDP goes out from an even port and its neighbour, and answers become events', async () => {
-    const { call, feed } = start();
-    const peer = await loopbackPair();
-    const fromPorts = [];
-    peer.forEach((socket, index) =>
-      socket.on('message', (bytes, { port, address }) => {
-        fromPorts[index] = port;
-        socket.send(bytes, port, address);
-      }),
-    );
-    call('openUdp', peer[0].address().port);
-    call('sendDatagram', 0, [0xff, 1]);
-    feed([0, C_ON]);
-    const events = () => call('events');
-    await eventually(events).toContain('midiDatagram{link=2, socket=0, bytes=[255, 1]}');
-    await eventually(events).toContain('midiDatagram{link=2, socket=1, bytes=[144, 60, 80]}');
-    expect([fromPorts[0] % 2, fromPorts[1] - fromPorts[0]]).toEqual([0, 1]);
   });
 });

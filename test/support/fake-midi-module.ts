@@ -6,7 +6,7 @@ const DRIVERS = {
   android: { usb: 'usb', bluetooth: 'bluetooth' },
 };
 const MISSING_ON = {
-  ios: ['sendDatagram', 'setFarewell', 'needsNetworkPermission'],
+  ios: ['needsNetworkPermission'],
   android: ['showBluetoothPicker'],
 };
 
@@ -38,7 +38,7 @@ export class FakeMidiModule {
   }
 
   /**
-   * Of `traits`, `peer` answers an Android phone's datagrams, and `resistsActivation` makes an
+   * Of `traits`, `peer` answers the phone's datagrams, and `resistsActivation` makes an
    * adapter one that iOS connects only through its own picker.
    */
   add(transport, name, traits = {}) {
@@ -188,7 +188,7 @@ export class FakeMidiModule {
     const instrument = this.instruments.find((each) => each.isOn && isWanted(each));
     this.emit(instrument ? 'midiLinkUp' : 'midiLinkDown', { link: number });
     if (!instrument) return;
-    const isUdp = this.os === 'android' && instrument.transport === 'network';
+    const isUdp = instrument.transport === 'network';
     const schedule = new FakePacketSchedule(isUdp, this.clock.nowMs());
     this.link = { number, instrument, isUdp, schedule };
   }

@@ -11,13 +11,8 @@ import type { MidiPhone } from './midi-phone';
 import type { WirelessSearch } from './midi-search';
 
 const LOOK_FOR_MS = { bluetooth: 2000, network: 4000 };
-/** About how long a radio link has been dead by the time the system says so. */
-const UNNOTICED_MS = {
-  ios: { bluetooth: 2000, network: 5000 },
-  android: { bluetooth: 5000, network: 5000 },
-};
-/** How long a network instrument has been gone by the time its name is withdrawn. */
-const WITHDRAWN_MS = 2000;
+/** About how long a Bluetooth link has been dead by the time the system says so. */
+const UNNOTICED_MS = { ios: 2000, android: 5000 };
 
 export interface Dialling {
   readonly phone: MidiPhone;
@@ -32,8 +27,7 @@ export interface Dialling {
 export async function dial(dialling: Dialling): Promise<TimedQueue> {
   const { phone, link, destination } = dialling;
   const { transport } = destination;
-  const isWireless = transport === 'bluetooth' || transport === 'network';
-  link.on('midiLinkDown', () => link.lose(isWireless ? UNNOTICED_MS[phone.os][transport] : 0));
+  link.on('midiLinkDown', () => link.lose(transport === 'bluetooth' ? UNNOTICED_MS[phone.os] : 0));
 
   const port = portOf(dialling);
   if (port && phone.os === 'android' && transport === 'bluetooth') {
@@ -41,7 +35,9 @@ export async function dial(dialling: Dialling): Promise<TimedQueue> {
     if (await phone.isAllowed(transport, { ask: false })) return dialBluetooth(dialling);
   }
   if (port) return dialPort(dialling, port);
-  if (!isWireless) throw new Failure('instrument-unreachable');
+  if (transport !== 'bluetooth' && transport !== 'network') {
+    throw new Failure('instrument-unreachable');
+  }
 
   const search = dialling.searches[transport];
   const letGo = search.hold({ shown: false });
@@ -51,7 +47,7 @@ export async function dial(dialling: Dialling): Promise<TimedQueue> {
     if (transport === 'bluetooth') return await dialBluetooth(dialling);
     if (!isFound) throw new Failure('instrument-unreachable');
     await linkUp(link, () => phone.native.connectNetwork(link.number, addressOf(destination)));
-    return phone.os === 'ios' ? watchSystemSession(dialling) : await inviteOverUdp(dialling);
+    return await inviteOverUdp(dialling);
   } finally {
     letGo();
   }
@@ -118,20 +114,6 @@ function offerPicker(dialling: Dialling): void {
     phone.native.connectPort(link.number, port.handle);
   });
   link.atEnd(stopWaiting);
-}
-
-/** Core MIDI can go on listing a host that has left, so the end of its announcement counts too. */
-function watchSystemSession({ link, destination, searches: { network } }: Dialling): TimedQueue {
-  let wasFound = true;
-  link.atEnd(network.hold({ shown: false }));
-  link.atEnd(
-    network.state.subscribe(({ condition }) => {
-      const hasLeft = wasFound && condition === 'on' && !hasFound(network, destination);
-      wasFound = hasFound(network, destination);
-      if (hasLeft) link.lose(WITHDRAWN_MS);
-    }),
-  );
-  return messageQueue(link);
 }
 
 function inviteOverUdp({ phone, link }: Dialling): Promise<TimedQueue> {

@@ -1,5 +1,5 @@
 import type { PianoMidiModule } from '../../../modules/midi';
-import type { WirelessTransport } from '../../instruments/midi-port';
+import type { Sight, WirelessTransport } from '../../instruments/midi-port';
 import type { Clock } from '../../runtime/clock';
 
 /** All that the MIDI port needs from a phone. */
@@ -7,7 +7,7 @@ export interface MidiPhone {
   readonly os: 'ios' | 'android';
   readonly native: PianoMidiModule;
   readonly clock: Clock;
+  readonly sight: Sight;
   /** True also where the system does its own asking, and tells of a refusal through the search. */
   isAllowed(transport: WirelessTransport, options: { ask: boolean }): Promise<boolean>;
-  onForeground(listener: () => void): void;
 }

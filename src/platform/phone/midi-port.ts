@@ -55,6 +55,7 @@ export function createMidiPort(phone: MidiPhone): MidiPort {
   return {
     searchable: ['bluetooth', 'network'],
     discovery,
+    sight: phone.sight,
     open: relist,
 
     search(transport) {

@@ -40,8 +40,8 @@ export class WirelessSearch {
       this.store.setState({ condition: report.state, found });
     });
     // The listener may be back from the system's settings.
-    phone.onForeground(() => {
-      if (this.problem()) void this.start({ ask: false });
+    phone.sight.subscribe(({ inSight }) => {
+      if (inSight && this.problem()) void this.start({ ask: false });
     });
   }
 

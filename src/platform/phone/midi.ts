@@ -1,9 +1,9 @@
-import { PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { AppState, PermissionsAndroid, Platform, type Permission } from 'react-native';
+import { createStore } from 'zustand/vanilla';
 import { PianoMidi } from '../../../modules/midi';
 import type { MidiPort, WirelessTransport } from '../../instruments/midi-port';
 import type { Clock } from '../../runtime/clock';
 import { createMidiPort } from './midi-port';
-import { onForeground } from './system';
 
 const ANDROID_12 = 31;
 
@@ -33,11 +33,15 @@ async function isAllowed(
 }
 
 export function phoneMidi(clock: Clock): MidiPort {
+  const sight = createStore(() => ({ inSight: AppState.currentState !== 'background' }));
+  AppState.addEventListener('change', (state) =>
+    sight.setState({ inSight: state !== 'background' }),
+  );
   return createMidiPort({
     os: Platform.OS === 'ios' ? 'ios' : 'android',
     native: PianoMidi,
     clock,
     isAllowed,
-    onForeground,
+    sight,
   });
 }

@@ -14,6 +14,7 @@ export const CORE = 'modules/midi/ios/core';
 export const CORE_SOURCES = ['packet_list', 'packet_schedule', 'timed_queue'].map(
   (name) => `${CORE}/${name}.c`,
 );
+const UDP = 'modules/midi/ios/udp';
 const LINK_MODES = ['accepting', 'refusing', 'blocking'];
 
 type Bytes = Uint8Array | number[];
@@ -24,8 +25,8 @@ export const commandLine = (name: string, number = 0, first: Bytes = [], second:
   `${name} ${number} ${hexOf(first) || '-'} ${hexOf(second) || '-'}\n`;
 
 export function compileDriver(name: string, sanitizer?: string) {
-  const sources = [`test/midi/drivers/${name}_driver.c`, ...CORE_SOURCES];
-  return compileC({ name: `midi-${name}`, sources, includes: [CORE], sanitizer });
+  const sources = [`test/midi/drivers/${name}_driver.c`, `${UDP}/udp_pair.c`, ...CORE_SOURCES];
+  return compileC({ name: `midi-${name}`, sources, includes: [CORE, UDP], sanitizer });
 }
 
 /** Named pipes, unlike a child's own, let each call wait for its answer as a module's does. */

@@ -1,5 +1,6 @@
 // Serves the real queue, on its real thread, over the two named pipes that it is given.
 // QueueDriver.kt takes the same commands.
+#include <netinet/in.h>
 #include <pthread.h>
 #include <stdatomic.h>
 #include <time.h>
@@ -7,6 +8,7 @@
 
 #include "command.h"
 #include "timed_queue.h"
+#include "udp_pair.h"
 
 enum { ACCEPTING, REFUSING, BLOCKING };
 
@@ -16,6 +18,7 @@ static FILE *log_stream;
 static char *log_text;
 static size_t log_length;
 static struct timed_queue *queue;
+static struct udp_pair *udp;
 
 static double host_ms(void) {
   struct timespec now;
@@ -38,6 +41,34 @@ static bool record(void *context, const uint8_t *bytes, size_t length, int64_t h
   return true;
 }
 
+static bool send_data(void *context, const uint8_t *bytes, size_t length, int64_t host_ns) {
+  (void)host_ns;
+  return udp_pair_send(context, 1, bytes, length);
+}
+
+// In the words that Kotlin prints the event in.
+static void record_datagram(void *context, size_t index, const uint8_t *bytes, size_t length) {
+  (void)context;
+  pthread_mutex_lock(&log_lock);
+  fprintf(log_stream, "midiDatagram{link=2, socket=%zu, bytes=[", index);
+  for (size_t at = 0; at < length; at++) fprintf(log_stream, at ? ", %d" : "%d", bytes[at]);
+  fprintf(log_stream, "]};");
+  pthread_mutex_unlock(&log_lock);
+}
+
+static void disconnect(void) {
+  timed_queue_close(queue);
+  if (udp) udp_pair_close(udp);
+}
+
+static void open_udp(in_port_t control_port) {
+  struct sockaddr_in control = {
+      .sin_family = AF_INET, .sin_port = htons(control_port), .sin_addr = {htonl(INADDR_LOOPBACK)}};
+  disconnect();
+  udp = udp_pair_open((const uint8_t *)&control, sizeof control, NULL, record_datagram);
+  queue = timed_queue_open(true, udp, send_data, NULL);
+}
+
 static double apply(const struct command *command) {
   struct list first = command->first;
   struct list second = command->second;
@@ -53,7 +84,14 @@ static double apply(const struct command *command) {
   if (is(command, "cancel")) return timed_queue_cancel(queue);
   if (is(command, "release")) return timed_queue_release(queue, first.bytes, first.length);
   if (is(command, "stuckForMs")) return timed_queue_stuck_for_ms(queue);
-  if (is(command, "disconnect")) timed_queue_close(queue);
+  if (is(command, "sendDatagram")) {
+    return udp_pair_send(udp, (size_t)command->number, first.bytes, first.length);
+  }
+  if (is(command, "isRefusedAddress")) {
+    return !udp_pair_open(first.bytes, first.length, NULL, record_datagram);
+  }
+  if (is(command, "openUdp")) open_udp((in_port_t)command->number);
+  if (is(command, "disconnect")) disconnect();
   if (is(command, "mode")) link_mode = (int)command->number;
   return 0;
 }
@@ -64,7 +102,7 @@ int main(int count, char **arguments) {
   FILE *output = fopen(arguments[2], "w");
   log_stream = open_memstream(&log_text, &log_length);
   for (struct command command = {0}; read_command(&command, input); fflush(output)) {
-    if (!is(&command, "log")) {
+    if (!is(&command, "log") && !is(&command, "events")) {
       fprintf(output, "%.17g\n", apply(&command));
       continue;
     }
