@@ -13,6 +13,7 @@ import type { Database } from '../storage/database';
 import type { Settings } from '../storage/records';
 import type { Notices } from './app';
 import { stopsTheRest } from './download-all';
+import { NotesFirst } from './notes-first';
 
 /** What is happening to the current song while it does not sound. */
 export type Cue =
@@ -39,6 +40,7 @@ export class Conductor {
   readonly state: State<Cue> = this.store;
   readonly player: Player;
   readonly queue: Queue;
+  readonly notesFirst: NotesFirst;
   private loading?: AbortController;
   /** Since music last sounded or the listener last chose. */
   private failed = noFailures();
@@ -53,6 +55,10 @@ export class Conductor {
         this.halt(failure);
       },
     });
+    this.notesFirst = new NotesFirst(ports.clock, [this.player.state, this.state], () => {
+      const { wanted, sounding } = this.player.state.getState();
+      return wanted && !sounding && this.state.getState().status === 'ready';
+    });
     this.player.state.subscribe((now, before) => {
       const entry = this.queue.current();
       if (!entry || !now.underway || before.underway) return;
@@ -63,6 +69,7 @@ export class Conductor {
 
   play(): void {
     if (!this.queue.current()) return;
+    this.notesFirst.hold();
     this.failed = noFailures();
     const { status } = this.store.getState();
     // Whoever presses Play does not want to sit out the rest of the pause.
@@ -70,6 +77,12 @@ export class Conductor {
     if (status !== 'downloading') this.enter({ status: 'ready' });
     this.player.play();
     if (!this.loading && !this.player.state.getState().piece) this.load(0);
+  }
+
+  seek(positionMs: number): void {
+    if (!this.queue.current()) return;
+    this.notesFirst.hold();
+    this.player.seek(positionMs);
   }
 
   stop(): void {
@@ -80,6 +93,7 @@ export class Conductor {
 
   /** Falls silent, lets `move` change the queue, and takes up whichever song is then current. */
   change(move: () => void, { positionMs = 0, pauseMs = 0 } = {}): void {
+    this.notesFirst.hold();
     this.abandonLoad();
     this.player.unload(positionMs);
     this.enter({ status: 'ready' });
@@ -102,7 +116,7 @@ export class Conductor {
 
   previous(): void {
     const index = this.playableIndex(-1);
-    if (index === undefined) this.player.seek(0);
+    if (index === undefined) this.seek(0);
     else this.change(() => this.queue.goTo(index));
   }
 

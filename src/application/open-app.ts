@@ -140,7 +140,7 @@ function openPlayback(ports: Ports, areas: Areas, closers: Closer[]) {
   void link.launch();
 
   return {
-    player: playerControls,
+    player: { ...playerControls, state: conductor.notesFirst.delaying(playerControls.state) },
     queue: createQueueControls(conductor, link, library, notices),
     outputs,
     sleepTimer,

@@ -56,15 +56,13 @@ export function createPlayerControls(
     pause: () => player.pause(),
     toggle: () => (player.state.getState().wanted ? player.pause() : play(conductor, link)),
     stop: () => conductor.stop(),
-    seek(positionMs) {
-      if (queue.current()) player.seek(positionMs);
-    },
+    seek: (positionMs) => conductor.seek(positionMs),
     next() {
       conductor.next();
       link.takeUp();
     },
     previous() {
-      if (player.playedMs() > RESTART_AFTER_MS) player.seek(0);
+      if (player.playedMs() > RESTART_AFTER_MS) conductor.seek(0);
       else conductor.previous();
       link.takeUp();
     },

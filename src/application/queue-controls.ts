@@ -52,7 +52,7 @@ export function createQueueControls(
   }
 
   return {
-    state: queue.state,
+    state: conductor.notesFirst.delaying(queue.state),
     playAt: (index) => startPiece(conductor, link, () => queue.goTo(index)),
     playNext(songId) {
       grow(() => queue.insert(songId, queue.state.getState().currentIndex + 1));

@@ -21,7 +21,7 @@ export function keepQueueSaved(
   clock: Clock,
   notices: Notices,
 ): void {
-  const { queue, player } = conductor;
+  const { queue, player, notesFirst } = conductor;
   const cursorFits = list?.keys.some((key) => key === cursor?.currentKey);
   conductor.change(() => queue.restore(queueOf(list, cursor)), {
     positionMs: cursorFits ? cursor?.positionMs : 0,
@@ -44,12 +44,12 @@ export function keepQueueSaved(
   // Nobody asked for this write, and on a full disk a toast every few seconds would help no one.
   const saveCursor = (): void => void writeCursor().catch(() => undefined);
 
-  queue.state.subscribe((now, before) => {
+  notesFirst.delaying(queue.state).subscribe((now, before) => {
     if (now.entries !== before.entries) notices.report(saveList());
     saveCursor();
   });
   let stopSaving: Cancel | undefined;
-  player.state.subscribe(({ sounding }) => {
+  notesFirst.delaying(player.state).subscribe(({ sounding }) => {
     stopSaving?.();
     if (sounding) stopSaving = every(clock, SAVE_POSITION_EVERY_MS, saveCursor);
     saveCursor();

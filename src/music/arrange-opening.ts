@@ -3,11 +3,11 @@ import type { Arrangement, SongAdjustments } from './arrangement';
 import type { InstrumentProfile } from './profile';
 import type { Score } from './score';
 
-/** About 25 KB of a file: minutes of ordinary music. */
-export const OPENING_EVENTS = 8192;
+/** About 12 KB of a file: a minute or two of ordinary music. */
+export const OPENING_EVENTS = 4096;
 
 /** Whether arranging all of it would keep the listener waiting, or make a note late. */
-export const isLong = (score: Score): boolean => score.messages.length > 2 * OPENING_EVENTS;
+export const isLong = (score: Score): boolean => score.messages.length > 4 * OPENING_EVENTS;
 
 /** The start of a long score, to play while the whole is being arranged. */
 export function arrangeOpening(

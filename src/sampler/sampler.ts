@@ -20,8 +20,8 @@ export interface Sampler {
   /** In place of `Output.prepare` when the music is not known in advance: loads every sample. */
   prepareAll(sound: DeviceSoundId): Promise<void>;
   /**
-   * Opens the built-in sound ahead of the first Play, unless a sound has been asked for already, and
-   * loads the first samples of the music that waits on it.
+   * Opens a sound ahead of the first Play. From then on, music that is paused has its sound opened
+   * and its first samples loaded.
    */
   warmUp(): Promise<void>;
   /** The sound's files have changed, so the next `prepare` opens it afresh. */
@@ -48,31 +48,30 @@ function openingSamples(bank: SampleBank, arrangement: Arrangement, fromIndex: n
 
 type Needs = (bank: SampleBank) => number[];
 
-const load = async (bank: SampleBank, needs: Needs) =>
-  Promise.all(needs(bank).map((number) => bank.load(number)));
-
 export function createSampler(mixer: Mixer): Sampler {
   const outputs = { builtin: outputFor('builtin'), grand: outputFor('grand') };
   /** The latest request to open a sound. `sound` is cleared once its bank is of no more use. */
   let latest: { sound?: DeviceSoundId; readonly bank: Promise<SampleBank> } | undefined;
-  /** Of music that is paused on the built-in sound while that is not open. */
-  let waitingNeeds: Needs | undefined;
+  /** What `warmUp` is to load. Cleared when it has, or when music has been asked for. */
+  let waiting: [DeviceSoundId, Needs] | undefined = ['builtin', () => []];
 
   function outputFor(sound: DeviceSoundId): VoiceQueue & Output {
     return Object.assign(new VoiceQueue(mixer), {
       prepare: (arrangement: Arrangement, fromIndex: number) =>
         prepare(sound, (bank) => openingSamples(bank, arrangement, fromIndex)),
       anticipate(arrangement: Arrangement, fromIndex: number) {
-        if (sound === 'builtin') loadAhead((bank) => openingSamples(bank, arrangement, fromIndex));
+        const needs: Needs = (bank) => openingSamples(bank, arrangement, fromIndex);
+        if (waiting) waiting = [sound, needs];
+        // Should it fail, Play tries again and reports it.
+        else load(sound, needs).catch(() => {});
       },
     });
   }
 
-  function loadAhead(needs: Needs): void {
-    const { bank } = outputs.builtin;
-    waitingNeeds = bank ? undefined : needs;
-    // Should it fail, Play tries again and reports it.
-    if (bank) load(bank, needs).catch(() => {});
+  async function load(sound: DeviceSoundId, needs: Needs): Promise<void> {
+    waiting = undefined;
+    const bank = await open(sound);
+    await Promise.all(needs(bank).map((number) => bank.load(number)));
   }
 
   async function switchTo(sound: DeviceSoundId, earlier?: Promise<unknown>): Promise<SampleBank> {
@@ -101,10 +100,9 @@ export function createSampler(mixer: Mixer): Sampler {
   }
 
   async function prepare(sound: DeviceSoundId, needs: Needs): Promise<void> {
-    waitingNeeds = undefined;
     try {
       // Started before any wait, while a browser still counts this as part of the tap.
-      await Promise.all([mixer.start(), open(sound).then((bank) => load(bank, needs))]);
+      await Promise.all([mixer.start(), load(sound, needs)]);
       // A slow first load may have outlasted the mixer's patience.
       await mixer.start();
     } catch (error) {
@@ -116,8 +114,7 @@ export function createSampler(mixer: Mixer): Sampler {
     output: (sound) => outputs[sound],
     prepareAll: (sound) => prepare(sound, (bank) => [...bank.samples.keys()]),
     async warmUp() {
-      if (!latest) await open('builtin');
-      if (waitingNeeds) loadAhead(waitingNeeds);
+      if (waiting) await load(...waiting);
     },
     forget(sound) {
       if (latest?.sound === sound) latest.sound = undefined;

@@ -115,7 +115,7 @@ test('the sound asked for last is the one that plays, and the other cannot distu
   expect(mixer.sound).toBe('grand');
 });
 
-test('paused music has its opening loaded once the built-in sound is open, and opens no other', async () => {
+test('paused music has its opening loaded from the warm-up on, in the sound that it is to play on', async () => {
   const { clock, mixer, sampler, output } = samplerRig();
   const loadedKeys = () => [...mixer.loaded].map((number) => mixer.pack.samples[number].key);
   output.anticipate(arrangementOf(MUSIC), 3);
@@ -123,8 +123,6 @@ test('paused music has its opening loaded once the built-in sound is open, and o
   expect(mixer.sound).toBeUndefined();
 
   await sampler.warmUp();
-  sampler.output('grand').anticipate(arrangementOf(MUSIC), 0);
-  await clock.advance(10);
   expect([mixer.sound, loadedKeys()]).toEqual(['builtin', [36]]);
 
   mixer.failsToLoad = true;
@@ -133,4 +131,9 @@ test('paused music has its opening loaded once the built-in sound is open, and o
   mixer.failsToLoad = false;
   await output.prepare(arrangementOf(MUSIC), 4);
   expect(loadedKeys()).toEqual([36, 84]);
+
+  await mixer.installGrand(tinyPack({ velocities: [64] }));
+  sampler.output('grand').anticipate(arrangementOf(MUSIC), 3);
+  await clock.advance(10);
+  expect([mixer.sound, loadedKeys()]).toEqual(['grand', [36]]);
 });
