@@ -23,13 +23,13 @@ export interface PlayerState {
   readonly durationMs: number;
   /** The position when this state was set, as it is on every seek. `positionMs()` has it live. */
   readonly positionMs: number;
-  /** What the output really plays, once the song is loaded. */
+  /** What the output really plays, once the song is loaded. Its times are those of the file. */
   readonly arrangement?: Arrangement;
   readonly parts: readonly Part[];
   readonly adjustments: SongAdjustments;
 }
 
-/** Every command is safe at any moment. Times are those of the file, whatever the tempo. */
+/** Every command is safe at any moment. Times are as heard, at the song's tempo. */
 export interface PlayerControls {
   readonly state: State<PlayerState>;
   /** What is heard now. Cheap enough to read on every frame. */

@@ -1,6 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Library } from '../library/library';
-import { AS_WRITTEN, type SongAdjustments } from '../music/arrangement';
+import type { SongAdjustments } from '../music/arrangement';
 import { readScoreInSteps } from '../music/read-score';
 import { Player } from '../playback/player';
 import { Queue, type QueueEntry } from '../playback/queue';
@@ -9,7 +9,6 @@ import { asFailure, Failure, type FailureReason } from '../runtime/failure';
 import { pacer } from '../runtime/pacer';
 import type { State } from '../runtime/state';
 import { atPace } from '../runtime/steps';
-import type { Database } from '../storage/database';
 import type { Settings } from '../storage/records';
 import type { Notices } from './app';
 import { stopsTheRest } from './download-all';
@@ -23,8 +22,7 @@ export type Cue =
 
 export interface ConductorPorts {
   readonly clock: Clock;
-  readonly library: Pick<Library, 'song' | 'fetch'>;
-  readonly adjustments: Database['adjustments'];
+  readonly library: Pick<Library, 'song' | 'fetch' | 'adjustments'>;
   readonly settings: State<Settings>;
   readonly notices: Notices;
   isOffline(): boolean;
@@ -135,7 +133,7 @@ export class Conductor {
     if (!piece || !entry) return;
     const adjustments = { ...piece.adjustments, ...change };
     this.player.adjust(adjustments);
-    this.ports.notices.report(this.ports.adjustments.put([{ ...adjustments, id: entry.songId }]));
+    this.ports.notices.report(this.ports.library.adjustments.set(entry.songId, adjustments));
   }
 
   private pieceEnded(): void {
@@ -182,16 +180,13 @@ export class Conductor {
   }
 
   private async fetchAndLoad(songId: string, pauseMs: number, signal: AbortSignal): Promise<void> {
-    const { library, adjustments, clock } = this.ports;
+    const { library, clock } = this.ports;
     const startAtMs = clock.nowMs() + pauseMs;
     const onProgress = (fraction: number): void => {
       if (!signal.aborted) this.enter({ status: 'downloading', pct: Math.floor(fraction * 100) });
     };
     if (library.song(songId)?.source === 'catalog' && !this.isOnDevice(songId)) onProgress(0);
-    const [bytes, saved] = await Promise.all([
-      library.fetch(songId, { signal, onProgress }),
-      adjustments.get(songId),
-    ]);
+    const bytes = await library.fetch(songId, { signal, onProgress });
     const score = await atPace(readScoreInSteps(bytes), pacer(clock, signal));
     if (signal.aborted) return;
     if (clock.nowMs() < startAtMs) {
@@ -201,7 +196,7 @@ export class Conductor {
     }
     this.loading = undefined;
     if (this.store.getState().status !== 'stopped') this.enter({ status: 'ready' });
-    this.player.load(score, saved ?? AS_WRITTEN);
+    this.player.load(score, library.adjustments.of(songId));
     const { firstStrikeMs, durationMs } = this.player.state.getState().piece!.arrangement;
     if (firstStrikeMs === durationMs && score.parts.every((part) => part.kind === 'drums')) {
       this.player.unload();

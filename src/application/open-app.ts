@@ -93,7 +93,6 @@ function openPlayback(ports: Ports, areas: Areas, closers: Closer[]) {
     clock,
     library,
     notices,
-    adjustments: database.adjustments,
     settings: settings.state,
     isOffline: () => catalog.state.getState().backend === 'offline',
     onStart: recordPlay,

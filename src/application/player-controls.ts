@@ -1,6 +1,6 @@
 import type { InstrumentLink } from '../instruments/instrument-link';
 import type { Library } from '../library/library';
-import { AS_WRITTEN, type Part } from '../music/arrangement';
+import { AS_WRITTEN, speedOf, type Part } from '../music/arrangement';
 import type { Playback } from '../playback/player';
 import { derive, type State } from '../runtime/state';
 import type { OutputsState, PlayerControls, PlayerState } from './app';
@@ -35,34 +35,37 @@ export function createPlayerControls(
     const { piece } = playback;
     const songId = queue.current()?.songId;
     const song = songId === undefined ? undefined : library.song(songId);
+    const adjustments = piece?.adjustments ?? (song ? library.adjustments.of(song.id) : AS_WRITTEN);
+    const speed = speedOf(adjustments);
     return {
       ...statusOf(playback, songId ? conductor.state.getState() : undefined, outputs.getState()),
       wantsToPlay: playback.wanted,
       songId,
-      durationMs: piece?.arrangement.durationMs ?? song?.durationMs ?? 0,
-      positionMs: playback.positionMs,
+      durationMs: (piece?.arrangement.durationMs ?? song?.durationMs ?? 0) / speed,
+      positionMs: playback.positionMs / speed,
       arrangement: piece?.arrangement,
       parts: piece?.score.parts ?? NO_PARTS,
-      adjustments: piece?.adjustments ?? AS_WRITTEN,
+      adjustments,
     };
   });
+  const speedNow = (): number => speedOf(state.getState().adjustments);
 
   return {
     state,
-    positionMs: () => player.positionMs(),
+    positionMs: () => player.positionMs() / speedNow(),
     // A queue that is asked the time commits whatever has fallen due.
     keepTime: () => void player.positionMs(),
     play: () => play(conductor, link),
     pause: () => player.pause(),
     toggle: () => (player.state.getState().wanted ? player.pause() : play(conductor, link)),
     stop: () => conductor.stop(),
-    seek: (positionMs) => conductor.seek(positionMs),
+    seek: (positionMs) => conductor.seek(positionMs * speedNow()),
     next() {
       conductor.next();
       link.takeUp();
     },
     previous() {
-      if (player.playedMs() > RESTART_AFTER_MS) conductor.seek(0);
+      if (player.playedMs() / speedNow() > RESTART_AFTER_MS) conductor.seek(0);
       else conductor.previous();
       link.takeUp();
     },

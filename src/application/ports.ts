@@ -12,8 +12,6 @@ export interface NowPlayingInfo {
   readonly composer?: string;
   readonly durationMs: number;
   readonly positionMs: number;
-  /** How fast the position moves while playing: 1 at the written tempo. */
-  readonly rate: number;
   /**
    * `waiting` covers a download, the pause between pieces and reconnecting: the position stands
    * still, but the app must be kept running in the background, as it must while `playing`.

@@ -1,4 +1,5 @@
 import type { OutputDevice } from '../storage/records';
+import type { Adjustments } from './adjustments';
 import type { Manifest } from './backup-manifest';
 import { withoutDownload } from './catalog-songs';
 import type { Favorites } from './favorites';
@@ -23,6 +24,7 @@ export interface BackedUp extends ListContext {
   readonly imports: ImportedSongs;
   readonly playlists: Playlists;
   readonly favorites: Favorites;
+  readonly adjustments: Adjustments;
   readonly instruments: RememberedInstruments;
 }
 
@@ -50,14 +52,8 @@ export async function manifestOf(library: BackedUp): Promise<Manifest> {
  * that name them, so a restore that was cut off can simply be run again.
  */
 export async function restore(library: BackedUp, manifest: Manifest): Promise<Restored> {
-  const { database, songs } = library;
   await library.saved.add(manifest.pieces);
-  await library.inTurn(async () => {
-    const adjusted = new Set((await database.adjustments.all()).map(({ id }) => id));
-    await database.adjustments.put(
-      manifest.adjustments.filter(({ id }) => !adjusted.has(id) && songs.get(id)),
-    );
-  });
+  await library.adjustments.merge(manifest.adjustments);
   return {
     playlists: await library.playlists.merge(manifest.playlists),
     favorites: await library.favorites.merge(manifest.favorites),

@@ -146,10 +146,9 @@ export class ImportedSongs {
 
   /** Never rejects: the song is out of sight, and its mark stays until every step has succeeded. */
   private async finishDelete({ id, fileUri }: Song): Promise<void> {
-    const { database, files, saved } = this.context;
+    const { files, saved } = this.context;
     const steps = await Promise.allSettled([
       ...this.lists.map((list) => list.forget(id)),
-      database.adjustments.remove([id]),
       files.remove(fileUri!),
     ]);
     if (steps.some(({ status }) => status === 'rejected')) return;

@@ -1,4 +1,5 @@
 import type { Transfer } from '../catalog/catalog-client';
+import type { SongAdjustments } from '../music/arrangement';
 import type { State } from '../runtime/state';
 import type { Play, Playlist, Settings, Song } from '../storage/records';
 
@@ -61,6 +62,13 @@ export interface Library {
   deleteSong(songId: string): Promise<void>;
   clearDownloads(): Promise<void>;
 
+  readonly adjustments: {
+    /** The listener's, or else the song's starting ones, which may be a new object each time. */
+    of(songId: string): SongAdjustments;
+    /** How long the song lasts at that tempo. */
+    heardMs(songId: string): number;
+    set(songId: string, adjustments: SongAdjustments): Promise<void>;
+  };
   readonly favorites: {
     /** Newest first. */
     songIds(): readonly string[];

@@ -6,6 +6,7 @@ import type { Clock } from '../runtime/clock';
 import { pacer } from '../runtime/pacer';
 import type { Database, Sha256 } from '../storage/database';
 import type { FileStore } from '../storage/file-store';
+import { openAdjustments } from './adjustments';
 import type { RememberedInstruments } from './backup';
 import { CatalogSongs } from './catalog-songs';
 import { createExports } from './create-exports';
@@ -71,8 +72,9 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
     openPlaylists(context),
     openFavorites(context),
     openHistory(context),
+    openAdjustments(context),
   ]);
-  const [playlists, favorites, history] = lists;
+  const [playlists, favorites, history, adjustments] = lists;
   const imports = new ImportedSongs(context, lists);
   const downloads = createDownloads(context, catalog);
   await imports.finishCutOffDeletes();
@@ -120,12 +122,13 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
     renameSong: (songId, title) => imports.rename(songId, title),
     deleteSong: (songId) => imports.delete(songId),
     clearDownloads: downloads.clear,
+    adjustments,
     favorites,
     playlists,
     history,
   };
 
-  const backedUp = { ...context, imports, playlists, favorites, instruments };
+  const backedUp = { ...context, imports, playlists, favorites, adjustments, instruments };
   const importer = createImporter(backedUp, sha256, clock);
   return {
     library,

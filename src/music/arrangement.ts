@@ -35,7 +35,7 @@ export const sameAdjustments = (a: SongAdjustments, b: SongAdjustments): boolean
   a.mutedParts.join() === b.mutedParts.join();
 
 /** How many of the file's milliseconds pass in one that is heard. */
-export const paceOf = ({ tempoPct }: SongAdjustments): number => tempoPct / 100;
+export const speedOf = ({ tempoPct }: SongAdjustments): number => tempoPct / 100;
 
 export const ADJUSTMENT_LIMITS = {
   tempoPct: { min: 50, max: 400, step: 5 },

@@ -8,7 +8,6 @@ const PIECE = {
   composer: 'Beethoven',
   durationMs: 9e4,
   positionMs: 0,
-  rate: 1,
 };
 
 export const mediaControlsContract = [

@@ -50,7 +50,7 @@ test('merging keeps every later change, and brings back what has gone', async ()
   await library.playlists.add(morning, newer);
   await library.playlists.rename(morning, 'Noon');
   await library.renameSong(air, 'Aria');
-  await database.adjustments.put([{ id: air, tempoPct: 120, transpose: 0, mutedParts: [] }]);
+  await library.adjustments.set(air, { tempoPct: 120, transpose: 0, mutedParts: [] });
   await library.deleteSong(twoStep);
 
   await install.import(backup);

@@ -107,7 +107,7 @@ export const launched = () => new Install().launch();
 export async function livedIn(install = new Install()) {
   install.backend.addPiece('study', tune(900), { title: 'Study in C', composer: 'A. Tester' });
   install.backend.addPiece('waltz', tune(901), { title: 'Waltz', composer: 'A. Tester' });
-  const { library, database, instruments } = await install.launch();
+  const { library, instruments } = await install.launch();
   const [air] = await install.importTitles('Air');
   const zip = zipOf({ 'Rags/Slow/Étude 🎹.mid': tune(1), 'Rags/b.mid': tune(2, 'Two-Step') });
   const [etude, twoStep] = (await install.import(zip)).imported.map(({ id }) => id);
@@ -117,7 +117,7 @@ export async function livedIn(install = new Install()) {
   await library.playlists.create('Morning', [twoStep, air]);
   for (const id of [air, 'catalog-waltz', etude]) await library.favorites.set(id, true);
   for (const id of [air, 'catalog-study', air]) await library.history.record(id, 'usb');
-  await database.adjustments.put([{ id: air, tempoPct: 80, transpose: -2, mutedParts: [1] }]);
+  await library.adjustments.set(air, { tempoPct: 80, transpose: -2, mutedParts: [1] });
   await instruments.merge([PIANO]);
   return Object.assign(install, { air, etude, twoStep });
 }

@@ -24,7 +24,6 @@ async function phoneThatIs(activity) {
       title: 'Rag',
       durationMs: 9e4,
       positionMs: 0,
-      rate: 1.5,
       activity: next,
     });
     return phone.wait(thenWaitMs);
@@ -36,7 +35,7 @@ async function phoneThatIs(activity) {
 describe('the engine', () => {
   test('runs through a two-minute wait, in which the position stands still', async () => {
     const { native, become } = await phoneThatIs('playing');
-    expect(native).toMatchObject({ engineRunning: true, nowPlaying: { rate: 1.5 } });
+    expect(native).toMatchObject({ engineRunning: true, nowPlaying: { rate: 1 } });
     await become('waiting', 120_000);
     expect(native).toMatchObject({ engineRunning: true, nowPlaying: { rate: 0, paused: false } });
   });

@@ -40,6 +40,11 @@ describe('the keyboard', () => {
 });
 
 describe('a stretch of paper', () => {
+  test('is two seconds of what is heard, at any tempo', () => {
+    const music = asWritten(note('C4', { atMs: 3000 }), note('G4', { atMs: 9000, forMs: 600 }));
+    expect(slotsIn(music, 1, 3)).toEqual([{ key: 67, startMs: 3000, endMs: 3200 }]);
+  });
+
   test('has the notes that are held through it, and none that no piano has', () => {
     const music = asWritten(
       note('C3', { forMs: 9000 }),

@@ -44,7 +44,7 @@ export function mediaSessionControls(session: MediaSession): MediaControls {
         info && {
           duration: info.durationMs / 1000,
           position: Math.min(info.positionMs, info.durationMs) / 1000,
-          playbackRate: info.activity === 'waiting' ? STANDSTILL_RATE : info.rate,
+          playbackRate: info.activity === 'waiting' ? STANDSTILL_RATE : 1,
         },
       );
     },

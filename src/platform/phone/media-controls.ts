@@ -29,7 +29,7 @@ export function phoneMediaControls(engine: PhoneEngine): MediaControls {
         return;
       }
       const { title, composer = '', durationMs, positionMs, activity } = info;
-      const rate = activity === 'playing' ? info.rate : 0;
+      const rate = activity === 'playing' ? 1 : 0;
       const paused = activity === 'paused';
       // Before the engine starts, as Android's service must open with its notification.
       void engine.inTurn(() =>

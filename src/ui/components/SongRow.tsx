@@ -78,6 +78,7 @@ const DrawnSong = memo(function DrawnSong(props: DrawnProps) {
   const largeText = useLargeText();
   const offline = useOffline();
   const song = useSong(songId);
+  const heardMs = useLibrary((library) => library.adjustments.heardMs(songId));
   const favorite = useLibrary((library) => library.favorites.has(songId));
   const current = useStore(useApp().player.state, (now) => props.current ?? now.songId === songId);
   if (!song) return <View style={styles.unread} />;
@@ -86,12 +87,11 @@ const DrawnSong = memo(function DrawnSong(props: DrawnProps) {
   const outOfReach = offline && needsDownload(song);
   const trouble = outOfReach ? undefined : troubleOf(song);
   const note = trouble ?? props.note;
-  const time =
-    song.downloadState === 'downloading' ? 'Downloading…' : formatDuration(song.durationMs);
+  const time = song.downloadState === 'downloading' ? 'Downloading…' : formatDuration(heardMs);
   const spoken = [
     song.title,
     song.composer,
-    spokenDuration(song.durationMs),
+    spokenDuration(heardMs),
     downloaded && 'downloaded',
     favorite && 'favorite',
     current && 'current song',

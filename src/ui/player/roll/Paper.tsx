@@ -16,6 +16,7 @@ interface Stretch {
 
 interface Props {
   arrangement: Arrangement;
+  speed: number;
   positionMs: SharedValue<number>;
   /** The stretch that is passing over the bar, and its slots that are sounding. */
   stretch: number;
@@ -43,7 +44,7 @@ function boxOf(slot: Note, { stretch, width, length }: Stretch) {
 }
 
 /** The punched slots, which run down to the bottom edge of their container. */
-export function Paper({ arrangement, positionMs, stretch, sounding, width, height }: Props) {
+export function Paper({ arrangement, speed, positionMs, stretch, sounding, width, height }: Props) {
   const size = { width, length: Math.ceil(height / STRETCHES_IN_VIEW) };
   return (
     <>
@@ -52,6 +53,7 @@ export function Paper({ arrangement, positionMs, stretch, sounding, width, heigh
           key={stretch + ahead}
           stretch={stretch + ahead}
           arrangement={arrangement}
+          speed={speed}
           positionMs={positionMs}
           {...size}
         />
@@ -81,10 +83,11 @@ function Moving(props: MovingProps & { children: ReactNode }) {
 
 const PunchedStretch = memo(function PunchedStretch({
   arrangement,
+  speed,
   ...moving
-}: MovingProps & Pick<Props, 'arrangement'>) {
+}: MovingProps & Pick<Props, 'arrangement' | 'speed'>) {
   const tenths = (value: number) => Math.round(value * 10) / 10;
-  const lines = slotsIn(arrangement, moving.stretch).map((slot) => {
+  const lines = slotsIn(arrangement, moving.stretch, speed).map((slot) => {
     const { centre, across, top, bottom } = boxOf(slot, moving);
     // Round caps make up the rest of the length. Not every renderer caps a line of no length.
     const length = Math.max(0.1, bottom - top - across);

@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { speedOf } from '../../../music/arrangement';
 import { materials, palettes, radius } from '../../theme';
 import { usePlayer } from '../use-player';
 import { laneLeft, PIANO_KEYS } from './key-layout';
@@ -22,14 +23,21 @@ const OCTAVE_STARTS = PIANO_KEYS.filter((key) => key % 12 === 0);
 /** What the instrument really plays: six seconds of paper running down to a brass bar and the keys. */
 export function Roll({ paperColor, width, height, seen }: Props) {
   const arrangement = usePlayer((now) => now.arrangement);
-  const roll = useRoll(arrangement, seen);
+  const speed = usePlayer((now) => speedOf(now.adjustments));
+  const roll = useRoll(arrangement, speed, seen);
   const paperHeight = height - BAR_HEIGHT - GAP_UNDER_BAR - keyboardHeight(width);
   return (
     <View accessible role="img" aria-label="Piano roll and keyboard" style={styles.roll}>
       <View style={[styles.paper, { height: paperHeight, backgroundColor: paperColor }]}>
         <OctaveRules width={width} />
         {arrangement && (
-          <Paper arrangement={arrangement} width={width} height={paperHeight} {...roll} />
+          <Paper
+            arrangement={arrangement}
+            speed={speed}
+            width={width}
+            height={paperHeight}
+            {...roll}
+          />
         )}
       </View>
       <View style={styles.bar} />

@@ -14,10 +14,10 @@ const REACH_MS = 500;
 
 export const stretchAt = (positionMs: number): number => Math.floor(positionMs / STRETCH_MS);
 
-/** The notes to draw in one stretch. The work is bounded however dense the music is. */
-export function slotsIn(arrangement: Arrangement, stretch: number): Note[] {
-  const fromMs = stretch * STRETCH_MS - REACH_MS;
-  const toMs = (stretch + 1) * STRETCH_MS;
+/** The notes to draw in one stretch, timed as heard. The work is bounded however dense the music is. */
+export function slotsIn(arrangement: Arrangement, stretch: number, speed = 1): Note[] {
+  const fromMs = (stretch * STRETCH_MS - REACH_MS) * speed;
+  const toMs = (stretch + 1) * STRETCH_MS * speed;
   const notes =
     sampleIfCrowded(arrangement, fromMs, toMs) ?? arrangement.notesBetween(fromMs, toMs);
   const stride = Math.ceil(notes.length / MOST_SLOTS_A_STRETCH);
@@ -25,8 +25,8 @@ export function slotsIn(arrangement: Arrangement, stretch: number): Note[] {
     .filter((note, index) => index % stride === 0 && isOnPiano(note.key))
     .map(({ key, startMs, endMs }) => ({
       key,
-      startMs,
-      endMs: Math.max(endMs, startMs + SHORTEST_SLOT_MS),
+      startMs: startMs / speed,
+      endMs: Math.max(endMs / speed, startMs / speed + SHORTEST_SLOT_MS),
     }));
 }
 

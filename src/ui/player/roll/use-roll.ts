@@ -16,7 +16,7 @@ function nextFrame(task: () => void) {
  * Follows the music for as long as the roll is `seen`. A frame only sets `positionMs`, which moves
  * the paper without React; the rest changes when a key does, or another stretch reaches the bar.
  */
-export function useRoll(arrangement: Arrangement | undefined, seen: boolean) {
+export function useRoll(arrangement: Arrangement | undefined, speed: number, seen: boolean) {
   const { player } = useApp();
   const positionMs = useSharedValue(0);
   const [atBar, setAtBar] = useState({ stretch: 0, sounding: SILENT });
@@ -28,13 +28,13 @@ export function useRoll(arrangement: Arrangement | undefined, seen: boolean) {
     return followPosition(player, nextFrame, (nowMs, playing) => {
       positionMs.set(nowMs);
       const stretch = stretchAt(nowMs);
-      if (stretch !== shown.stretch) slots = slotsIn(arrangement, stretch);
+      if (stretch !== shown.stretch) slots = slotsIn(arrangement, stretch, speed);
       const sounding = soundingAt(playing ? slots : SILENT, nowMs, shown.sounding);
       if (stretch === shown.stretch && sounding === shown.sounding) return;
       shown = { stretch, sounding };
       setAtBar(shown);
     });
-  }, [player, arrangement, seen, positionMs]);
+  }, [player, arrangement, speed, seen, positionMs]);
 
   return { positionMs, stretch: atBar.stretch, sounding: arrangement ? atBar.sounding : SILENT };
 }
