@@ -9,6 +9,7 @@ import { labelsOf } from './movements';
 import { MUTOPIA_SITE, type Composer } from './mutopia';
 import type { ArchivePiece, Movement } from './read-piece';
 import { genreOf } from './repertoire';
+import { suggestedTempoPctOf } from './tempo';
 import { MOST_MOVEMENTS, printTitle, readTitle, type Title } from './title';
 import type { CatalogPiece } from './write-catalog';
 
@@ -98,7 +99,7 @@ export function programmeOf(pieces: readonly ArchivePiece[], composer: Composer)
   const places = placesInWorks(items);
   return items.map((item) => {
     const { piece, movement } = item;
-    return {
+    const named = {
       catalogId: catalogIdOf(item),
       title: titles.get(item)!,
       composer: COMPOSER_NAMES.get(piece.composer) ?? composer.name,
@@ -109,5 +110,6 @@ export function programmeOf(pieces: readonly ArchivePiece[], composer: Composer)
       midi: movement.midi,
       ...places.get(item),
     };
+    return { ...named, suggestedTempoPct: suggestedTempoPctOf(named) };
   });
 }

@@ -3,13 +3,21 @@ import { readFileSync } from 'node:fs';
 import { expect, onTestFinished, test } from 'vitest';
 import { startBackend } from '../../dev/backend';
 import { ManualClock } from '../../dev/simulation/manual-clock';
+import { trace } from '../../dev/trace/trace';
 import { buildCatalog } from '../../publish/catalog/build-catalog';
+import { MISSING_TEMPOS, WRONG_TEMPOS } from '../../publish/catalog/known-tempos';
 import { midiFilesIn } from '../../publish/catalog/movements';
+import { isNamedBy, motionOf } from '../../publish/catalog/tempo';
 import { httpCatalogClient } from '../../src/catalog/http-catalog-client';
 import { openCatalog } from '../../src/catalog/open-catalog';
-import { plainText } from '../../src/catalog/order';
+import { plainText, surnameOf } from '../../src/catalog/order';
+import { AS_WRITTEN, startingAdjustments } from '../../src/music/arrangement';
+import { DEFAULT_PROFILE } from '../../src/music/profile';
+import { readScore } from '../../src/music/read-score';
+import { soundedStrikes } from '../playback/solenoid-piano';
 import { MemoryFileStore, sha256 } from '../support/memory-file-store';
 import { outsideData } from '../support/outside-data';
+import { pianoOf } from '../support/piano';
 import { serveArchive } from './archive';
 import { allButDynamics, velocitiesOf } from './measure';
 import { contentsOf, scratch } from '../support/scratch';
@@ -78,6 +86,38 @@ test("every entry has an archive file's pitches and times, and a pianist's touch
     expect(Math.abs(mean - 64), entry.title).toBeLessThan(25);
     expect(Math.max(...velocities), entry.title).toBeLessThanOrEqual(100);
   }
+});
+
+test('each known tempo names one entry that needs it', () => {
+  for (const [surname, pieces] of [MISSING_TEMPOS, WRONG_TEMPOS].flatMap(Object.entries)) {
+    for (const [words, tempos] of Object.entries(pieces)) {
+      const named = entries
+        .filter((entry) => surnameOf(entry.composer) === surname && isNamedBy(entry.title, words))
+        .filter((entry) => motionOf(midiOf(entry)).tempo === (tempos[0] ?? 60));
+      expect.soft(named, `${surname}, ${words}`).toHaveLength(1);
+    }
+  }
+});
+
+test('a model solenoid piano keeps up with every suggested tempo', async () => {
+  const profile = { ...DEFAULT_PROFILE, softest: 25, repeatGapMs: 60, keysAtOnce: 16 };
+  async function sounded(entry, adjustments) {
+    const options = { profile, volumePct: 40, adjustments, actions: [] };
+    const log = await trace(readScore(midiOf(entry)), options);
+    expect(pianoOf(log).held(), entry.title).toEqual([]);
+    return soundedStrikes(log).flat().length;
+  }
+  const suggested = entries.filter((entry) => entry.suggestedTempoPct);
+  const totals = { asWritten: 0, asSuggested: 0 };
+  for (const entry of suggested) {
+    const asWritten = await sounded(entry, AS_WRITTEN);
+    const asSuggested = await sounded(entry, startingAdjustments(entry));
+    expect.soft(asSuggested / asWritten, entry.title).toBeGreaterThan(0.99);
+    totals.asWritten += asWritten;
+    totals.asSuggested += asSuggested;
+  }
+  console.log(suggested.length, 'suggested tempos, strikes that sound:', totals);
+  expect(suggested.length).toBeGreaterThan(200);
 });
 
 test('the app takes every entry, in the same order, and each passes its hash check', async () => {
