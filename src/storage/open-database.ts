@@ -1,6 +1,7 @@
 import pLimit from 'p-limit';
 import { createRxDatabase, type RxCollection, type RxJsonSchema } from 'rxdb';
 import type { Database, DatabasePorts, Table } from './database';
+import { withoutOldVersions } from './without-old-versions';
 import { writeFailure } from './write-failure';
 
 /** More would hold a browser's main thread long enough to delay a note. */
@@ -71,7 +72,7 @@ function tableOf(collection: RxCollection<StoredRow>): Table<Row> & { drain(): P
 export async function openDatabase({ storage, sha256 }: DatabasePorts): Promise<Database> {
   const database = await createRxDatabase({
     name: 'library',
-    storage,
+    storage: withoutOldVersions(storage),
     multiInstance: false,
     eventReduce: false,
     // A launch that failed half-way may still hold the database when it is tried again.

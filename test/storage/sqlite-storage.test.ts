@@ -2,6 +2,7 @@ import { spawnSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { queryObjects } from 'node:v8';
 import { buildSync } from 'esbuild';
 import fc from 'fast-check';
 import { fillWithDefaultSettings, normalizeMangoQuery, now, prepareQuery } from 'rxdb';
@@ -171,6 +172,14 @@ test('calls take effect in their order, replace whole rows, and land before it c
   await database.close();
   expect([await between, await last]).toEqual([undefined, { id: 'cursor', positionMs: 3 }]);
   expect(await (await databaseOn(sql)).cursor.all()).toEqual([await last]);
+});
+
+test('rows that have been replaced are not kept in memory', async () => {
+  class SongIds extends Array {}
+  const { queue } = await databaseOn(sqliteDatabase());
+  for (const songId of 'abcdefgh') await queue.put([{ id: 'queue', songIds: SongIds.of(songId) }]);
+  expect([...(await queue.get('queue')).songIds]).toEqual(['h']);
+  await expect.poll(() => queryObjects(SongIds)).toBe(1);
 });
 
 test('a file that is no database is refused and left as it is', async () => {
