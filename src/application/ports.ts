@@ -55,6 +55,8 @@ export interface System {
    * clock does. Watching costs wake-ups.
    */
   readonly watchForSleep?: (onWoke: () => void) => Cancel;
+  /** Keeps the screen from locking itself, until cancelled. For one caller at a time. */
+  readonly stayAwake?: () => Cancel;
   /** Starts the app afresh, where only that gives a database that would not open another try. */
   readonly restart?: () => void;
   /** Opens the app's page in the system's settings, where there is one. */

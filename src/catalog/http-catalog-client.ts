@@ -8,6 +8,7 @@ import {
   unlessCancelled,
   type CatalogClient,
   type IndexReply,
+  type SoundPackListing,
   type Transfer,
 } from './catalog-client';
 import { JsonReader } from './json-reader';
@@ -17,7 +18,10 @@ const SILENCE_LIMIT_MS = 15_000;
 /** Room for about 100,000 records. */
 const MAX_JSON_BYTES = 64 * 1024 * 1024;
 const DECODED_AT_ONCE_BYTES = 64 * 1024;
+const PARTIAL_CONTENT = 206;
 const NOT_MODIFIED = 304;
+
+type RequestHeaders = Readonly<Record<string, string>>;
 
 interface Reply {
   readonly status: number;
@@ -51,29 +55,51 @@ async function readJson(reply: Reply, clock: Clock): Promise<unknown> {
   return json.finish();
 }
 
-/** Progress goes by the size that the index states: Content-Length counts compressed bytes. */
-async function readFile(reply: Reply, sizeBytes: number, transfer?: Transfer): Promise<Uint8Array> {
+/** A file, of the size that its record states, and how much of it has come. */
+interface Arrival {
+  readonly bytes: Uint8Array;
+  receivedBytes: number;
+}
+
+const awaited = (sizeBytes: number): Arrival => ({
+  bytes: new Uint8Array(sizeBytes),
+  receivedBytes: 0,
+});
+
+/** Progress goes by the stated size: Content-Length counts compressed bytes. */
+async function readFile(reply: Reply, file: Arrival, transfer?: Transfer): Promise<Uint8Array> {
   if (reply.isWebPage) throw new Failure('download-damaged');
-  const bytes = new Uint8Array(sizeBytes);
-  let receivedBytes = 0;
+  const { bytes } = file;
+  // A server may ignore a range, and send the whole.
+  if (reply.status !== PARTIAL_CONTENT) file.receivedBytes = 0;
   let reportedPct = 0;
   for (let chunk = await reply.nextChunk(); chunk; chunk = await reply.nextChunk()) {
-    if (receivedBytes + chunk.length > sizeBytes) throw new Failure('download-damaged');
-    bytes.set(chunk, receivedBytes);
-    receivedBytes += chunk.length;
-    const pct = Math.floor((100 * receivedBytes) / sizeBytes);
-    if (pct > reportedPct) transfer?.onProgress?.(receivedBytes / sizeBytes);
+    if (file.receivedBytes + chunk.length > bytes.length) {
+      file.receivedBytes = 0;
+      throw new Failure('download-damaged');
+    }
+    bytes.set(chunk, file.receivedBytes);
+    file.receivedBytes += chunk.length;
+    const pct = Math.floor((100 * file.receivedBytes) / bytes.length);
+    if (pct > reportedPct) transfer?.onProgress?.(file.receivedBytes / bytes.length);
     reportedPct = pct;
   }
-  if (receivedBytes < sizeBytes) throw new Failure('download-damaged');
+  if (file.receivedBytes < bytes.length) throw new Failure('download-damaged');
   return bytes;
 }
 
 /** `baseUrl` is the address that `catalog/` and `sounds/` lie under. */
-export function httpCatalogClient(baseUrl: string, clock: Clock): CatalogClient {
+export function httpCatalogClient(
+  baseUrl: string,
+  clock: Clock,
+  commonHeaders: RequestHeaders = {},
+): CatalogClient {
+  /** What a failed download of the sound pack got, for the next one to go on from. */
+  let cutOff: { readonly sha256: string; readonly pack: Arrival } | undefined;
+
   async function get<Result>(
     path: string,
-    { etag, signal }: { readonly etag?: string; readonly signal?: AbortSignal },
+    { asking, signal }: { readonly asking?: RequestHeaders; readonly signal?: AbortSignal },
     read: (reply: Reply) => Promise<Result>,
   ): Promise<Result> {
     if (!BACKEND_PATH.test(path)) throw new Failure('piece-unavailable');
@@ -85,7 +111,7 @@ export function httpCatalogClient(baseUrl: string, clock: Clock): CatalogClient 
     signal?.addEventListener('abort', hangUp);
     try {
       const request = fetch(`${baseUrl.replace(/\/$/, '')}/${path}`, {
-        headers: etag ? { 'If-None-Match': etag } : {},
+        headers: { ...commonHeaders, ...asking },
         // The app keeps its own copies, and a retry must not be handed the same damaged one.
         cache: 'no-store',
         credentials: 'omit',
@@ -120,21 +146,45 @@ export function httpCatalogClient(baseUrl: string, clock: Clock): CatalogClient 
     }
   }
 
-  const getFile = (path: string, sizeBytes: number, transfer?: Transfer): Promise<Uint8Array> =>
-    get(path, { signal: transfer?.signal }, (reply) => readFile(reply, sizeBytes, transfer));
+  function getRest(path: string, file: Arrival, transfer?: Transfer): Promise<Uint8Array> {
+    const asking = file.receivedBytes > 0 ? { Range: `bytes=${file.receivedBytes}-` } : undefined;
+    return get(path, { asking, signal: transfer?.signal }, (reply) =>
+      readFile(reply, file, transfer),
+    );
+  }
+
+  /** Goes on at once from a cut, for as long as each try gets further. The caller checks the hash. */
+  async function getSoundPack(
+    { version, sizeBytes, sha256 }: SoundPackListing,
+    transfer?: Transfer,
+  ): Promise<Uint8Array> {
+    const pack = cutOff?.sha256 === sha256 ? cutOff.pack : awaited(sizeBytes);
+    cutOff = undefined;
+    while (pack.receivedBytes < pack.bytes.length) {
+      const fromByte = pack.receivedBytes;
+      await getRest(`sounds/grand-v${version}.pack`, pack, transfer).catch((error: unknown) => {
+        if (!(error instanceof Failure) || error.reason === 'piece-unavailable') throw error;
+        if (pack.receivedBytes > fromByte) return;
+        if (pack.receivedBytes > 0) cutOff = { sha256, pack };
+        throw error;
+      });
+    }
+    return pack.bytes;
+  }
 
   return {
-    getIndex: (etag) =>
-      get(INDEX_PATH, { etag }, async (reply): Promise<IndexReply> => {
+    getIndex(etag) {
+      const asking = etag ? { 'If-None-Match': etag } : undefined;
+      return get(INDEX_PATH, { asking }, async (reply): Promise<IndexReply> => {
         if (reply.status === NOT_MODIFIED) return { status: 'unchanged' };
         return { status: 'changed', body: await readJson(reply, clock), etag: reply.etag };
-      }),
-    getPiece: (piece, transfer) => getFile(piece.fileUrl, piece.sizeBytes, transfer),
+      });
+    },
+    getPiece: (piece, transfer) => getRest(piece.fileUrl, awaited(piece.sizeBytes), transfer),
     getSoundPackListing: (version) =>
       get(`sounds/grand-v${version}.json`, {}, async (reply) =>
         v.parse(soundPackListingSchema, await readJson(reply, clock)),
       ),
-    getSoundPack: (listing, transfer) =>
-      getFile(`sounds/grand-v${listing.version}.pack`, listing.sizeBytes, transfer),
+    getSoundPack,
   };
 }

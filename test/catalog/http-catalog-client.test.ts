@@ -1,6 +1,6 @@
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/node';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test, vi } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
 import { httpCatalogClient } from '../../src/catalog/http-catalog-client';
 import { openCatalog } from '../../src/catalog/open-catalog';
@@ -151,6 +151,69 @@ test('the sound pack is fetched by its listing, which must be sound', async () =
   expect(await client.getSoundPack(await client.getSoundPackListing(2))).toEqual(BYTES);
   listing.sizeBytes = 2 ** 40;
   expect(await outcomeOf(client.getSoundPackListing(2))).toBe('download-damaged');
+});
+
+describe('a sound pack that is cut off', () => {
+  const listing = { version: 2, sizeBytes: 400, decodedBytes: 900, sha256: PIECE.sha256 };
+  const unreachable = () => HttpResponse.error();
+
+  /** Sends the bytes up to `end`, and once they have been taken, breaks unless that was all. */
+  const upTo =
+    (end, { ignoresRange = false } = {}) =>
+    (from, taken) => {
+      const part = BYTES.slice(ignoresRange ? 0 : from, end);
+      const start = async (stream) => {
+        stream.enqueue(part);
+        await taken;
+        if (end === undefined) stream.close();
+        else stream.error(new TypeError('terminated'));
+      };
+      const status = from > 0 && !ignoresRange ? 206 : 200;
+      return new HttpResponse(new ReadableStream({ start }), { status });
+    };
+
+  /** Answers each request with the next of `replies`. */
+  function serve(...replies) {
+    const askedFrom = [];
+    let onTaken;
+    answer('sounds/grand-v2.pack', ({ request }) => {
+      const from = Number(/^bytes=(\d+)-$/.exec(request.headers.get('Range'))?.[1] ?? 0);
+      askedFrom.push(from);
+      return replies.shift()(from, new Promise((resolve) => (onTaken = resolve)));
+    });
+    const download = (of = listing) => client.getSoundPack(of, { onProgress: () => onTaken() });
+    return { askedFrom, download };
+  }
+
+  test('goes on at once from where it stopped', async () => {
+    const { askedFrom, download } = serve(upTo(100), upTo(250), upTo(400));
+    expect([await download(), askedFrom]).toEqual([BYTES, [0, 100, 250]]);
+  });
+
+  test.each([
+    ['goes on at the next try', listing, 100],
+    ['starts again if it has changed by then', { ...listing, sha256: '0'.repeat(64) }, 0],
+  ])('along with the network %s', async (_, later, from) => {
+    const { askedFrom, download } = serve(upTo(100), unreachable, upTo(undefined));
+    expect(await outcomeOf(download())).toBe('offline');
+    expect([await download(later), askedFrom]).toEqual([BYTES, [0, 100, from]]);
+  });
+
+  test('comes whole from a server that ignores ranges', async () => {
+    const { download } = serve(upTo(100), upTo(undefined, { ignoresRange: true }));
+    expect(await download()).toEqual(BYTES);
+  });
+
+  test('at the same place each time is given up', async () => {
+    const { askedFrom, download } = serve(...Array(9).fill(upTo(100, { ignoresRange: true })));
+    expect([await outcomeOf(download()), askedFrom]).toEqual(['download-damaged', [0, 100]]);
+  });
+
+  test('starts again at the next try if the server refuses the range', async () => {
+    const { askedFrom, download } = serve(upTo(100), status(416), upTo(undefined));
+    expect(await outcomeOf(download())).toBe('piece-unavailable');
+    expect([await download(), askedFrom]).toEqual([BYTES, [0, 100, 0]]);
+  });
 });
 
 test('behind a sign-in page, a download says that the catalog is out of reach', async () => {

@@ -3,8 +3,10 @@ import { Platform } from 'react-native';
 import { httpCatalogClient } from '../../src/catalog/http-catalog-client';
 import { phoneDocuments } from '../../src/platform/phone/documents';
 import { phoneFiles } from '../../src/platform/phone/files';
+import { phonePorts } from '../../src/platform/phone/ports';
 import { clearScratch } from '../../src/platform/phone/scratch';
 import { phoneStorage } from '../../src/platform/phone/storage';
+import { phoneSystem } from '../../src/platform/phone/system';
 import { documentsContract } from '../contracts/documents';
 import { fileStoreContract } from '../contracts/file-store';
 import { nativeModules } from './support/native-modules';
@@ -58,6 +60,26 @@ only('ios', 'a connection that breaks right after its headers is given up after 
   httpCatalogClient('https://backend.test', phone.clock).getIndex().catch(failed);
   await phone.clock.advance(15_000);
   expect(failed).toHaveBeenCalledWith(expect.objectContaining({ reason: 'offline' }));
+});
+
+test("downloads stay out of the system's HTTP cache", async () => {
+  const start = jest.spyOn(nativeModules.ExpoFetchModule.NativeRequest.prototype, 'start');
+  process.env.EXPO_PUBLIC_BACKEND_URL = 'https://backend.test';
+  const index = phonePorts().catalogClient.getIndex();
+  await phone.clock.advance(100);
+  await index;
+  expect(start.mock.lastCall[1].headers).toContainEqual(['Cache-Control', 'no-store']);
+});
+
+test('the screen is kept on until it is let go, also once the system has made it anew', async () => {
+  const letSleep = phoneSystem().stayAwake();
+  expect(phone.window.staysOn).toBe(true);
+  phone.window = { staysOn: false };
+  phone.bringToFront();
+  expect(phone.window.staysOn).toBe(true);
+  letSleep();
+  phone.bringToFront();
+  expect(phone.window.staysOn).toBe(false);
 });
 
 describe('the file store', () => {

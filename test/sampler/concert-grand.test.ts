@@ -86,8 +86,7 @@ test.each([
     const listing = { version: 1, sizeBytes, decodedBytes, sha256: await sha256(PACK) };
     const backend = setupServer(
       http.get(`${url}.json`, () => HttpResponse.json(listing)),
-      http.get(`${url}.pack`, reply, { once: true }),
-      http.get(`${url}.pack`, () => new HttpResponse(PACK.slice())),
+      http.get(`${url}.pack`, reply),
     );
     backend.listen({ onUnhandledRequest: 'error' });
     onTestFinished(() => backend.close());
@@ -98,6 +97,7 @@ test.each([
     await grand.download();
     expect(state().message).toContain(message);
     expect(files.contents.size).toBe(0);
+    backend.use(http.get(`${url}.pack`, () => new HttpResponse(PACK.slice())));
     await grand.download();
     expect(state().state).toBe('installed');
   },

@@ -24,6 +24,9 @@ const NO_BACKEND: CatalogClient = {
   getSoundPack: offline,
 };
 
+/** Expo's `fetch` ignores its `cache` option, and goes through the system's HTTP cache. */
+const UNCACHED = { 'Cache-Control': 'no-store' };
+
 export function phonePorts(): Ports {
   clearScratch();
   const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL;
@@ -34,7 +37,7 @@ export function phonePorts(): Ports {
     ...phoneStorage(),
     clock,
     files,
-    catalogClient: backendUrl ? httpCatalogClient(backendUrl, clock) : NO_BACKEND,
+    catalogClient: backendUrl ? httpCatalogClient(backendUrl, clock, UNCACHED) : NO_BACKEND,
     analyticsUrl: process.env.EXPO_PUBLIC_ANALYTICS_URL,
     midi: phoneMidi(clock),
     mixer: phoneMixer(engine, files, phonePacks()),

@@ -6,6 +6,7 @@ export const nativeModules = {
   PianoMidi: undefined,
   PianoSampler: undefined,
   ExpoDocumentPicker: undefined,
+  ExpoKeepAwake: undefined,
   ExpoSharing: undefined,
   ExpoSQLite: undefined,
   ExpoFetchModule: undefined,
@@ -40,6 +41,18 @@ export const sqliteModule = (database, openedPaths = new Set()) => ({
     getAllAsync = async () => this.rows.slice(1).map(Object.values);
     getColumnNamesAsync = async () => Object.keys(this.rows[0] ?? {});
     finalizeAsync = async () => undefined;
+  },
+});
+
+/** expo-keep-awake's native side as on Android, where each `window` of the app has its own flag. */
+export const keepAwakeModule = (phone, tags = new Set()) => ({
+  async activate(tag) {
+    phone.window.staysOn ||= tags.size === 0;
+    tags.add(tag);
+  },
+  async deactivate(tag) {
+    phone.window.staysOn &&= !(tags.size === 1 && tags.has(tag));
+    tags.delete(tag);
   },
 });
 

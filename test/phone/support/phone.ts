@@ -8,7 +8,7 @@ import { tinyPack } from '../../support/fake-mixer';
 import { FakeSamplerModule } from '../../support/fake-sampler-module';
 import { sqliteDatabase } from '../../support/sqlite-database';
 import { JsTimers } from './js-timers';
-import { fetchModule, nativeModules, sqliteModule } from './native-modules';
+import { fetchModule, keepAwakeModule, nativeModules, sqliteModule } from './native-modules';
 import { OtherApps } from './other-apps';
 
 /** Returns a function that calls all who listen to `source`. */
@@ -41,6 +41,7 @@ export class TestPhone {
   /** What the listener answers when Android asks for a permission. */
   grantsPermissions = true;
   permissionsAsked = [];
+  window = { staysOn: false };
 
   constructor() {
     eraseDisk();
@@ -69,6 +70,7 @@ export class TestPhone {
       PianoMidi: this.midi,
       ExpoSharing: this.otherApps.sharingModule,
       ExpoDocumentPicker: this.otherApps.pickerModule,
+      ExpoKeepAwake: keepAwakeModule(this),
       ExpoSQLite: sqliteModule(this.database),
       ExpoFetchModule: fetchModule(this.backend, this.clock),
     });
