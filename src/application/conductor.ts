@@ -199,8 +199,10 @@ export class Conductor {
     this.player.load(score, library.adjustments.of(songId));
     const { firstStrikeMs, durationMs } = this.player.state.getState().piece!.arrangement;
     if (firstStrikeMs === durationMs && score.parts.every((part) => part.kind === 'drums')) {
-      this.player.unload();
-      throw new Failure('only-drums');
+      // While paused it is no failure yet: an instrument that has drums may be there by Play.
+      const { wanted, positionMs } = this.player.state.getState();
+      this.player.unload(positionMs);
+      if (wanted) throw new Failure('only-drums');
     }
   }
 

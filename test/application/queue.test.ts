@@ -1,4 +1,6 @@
 import { expect, test } from 'vitest';
+import { PIANO } from '../../dev/simulation/rig';
+import { STARTING_POINTS } from '../../src/music/starting-points';
 import { melody, midiFile } from '../support/midi-file';
 import { playingThreePieces, tune, withThreePieces } from './three-pieces';
 
@@ -140,6 +142,19 @@ test('a file of nothing but drums says why the piano is silent', async () => {
   device.app.player.playList(device.app.library.myMidiWithin('title', ''), { startIndex: 0 });
   await device.wait(100);
   expect(device.nowPlaying().statusLine).toMatch(/only drums/);
+});
+
+test('drums that were paused on a General MIDI instrument go on there after a relaunch', async () => {
+  const device = await playingThreePieces();
+  device.app.outputs.setProfile(PIANO.id, STARTING_POINTS['general-midi'].profile);
+  await device.share('Beat.mid', midiFile(melody('C2 D2 E2', { channel: 9 })));
+  device.app.player.playList(device.app.library.myMidiWithin('title', ''), { startIndex: 0 });
+  await device.wait(800);
+  await device.launch();
+  expect(device.nowPlaying().status).toBe('paused');
+  device.app.player.play();
+  await device.wait(1000);
+  expect(device.piano.struck().slice(-3)).toEqual(['C2', 'D2', 'E2']);
 });
 
 test('deleting the song that plays skips to the next first', async () => {
