@@ -4,17 +4,18 @@ import type { InstrumentProfile } from './profile';
 import type { Score } from './score';
 
 /** About 12 KB of a file: a minute or two of ordinary music. */
-export const OPENING_EVENTS = 4096;
+const OPENING_EVENTS = 4096;
 
 /** Whether arranging all of it would keep the listener waiting, or make a note late. */
-export const isLong = (score: Score): boolean => score.messages.length > 4 * OPENING_EVENTS;
+export const isLong = (score: Score): boolean => score.messages.length > 2 * OPENING_EVENTS;
 
-/** The start of a long score, to play while the whole is being arranged. */
+/** All of a short score. Of a long one, enough to play while the whole is being arranged. */
 export function arrangeOpening(
   score: Score,
   profile: InstrumentProfile,
   adjustments: SongAdjustments,
 ): Arrangement {
+  if (!isLong(score)) return arrange(score, profile, adjustments);
   const { durationMs } = score;
   const cutMs = Math.min(score.timesMs[OPENING_EVENTS]!, durationMs);
   const messages = score.messages.subarray(0, OPENING_EVENTS);

@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { arrange, arrangeInSteps } from '../music/arrange';
+import { arrangeInSteps } from '../music/arrange';
 import { arrangeOpening, isLong } from '../music/arrange-opening';
 import { indexAt, type Arrangement, type SongAdjustments } from '../music/arrangement';
 import { CABLE_MS_PER_MESSAGE, type Message } from '../music/message';
@@ -96,20 +96,21 @@ export class Player {
   /** A long score is arranged between the notes, and starts or plays on meanwhile. */
   load(score: Score, adjustments: SongAdjustments): void {
     this.arranging?.abort();
-    const { profile } = this;
+    this.arranging = new AbortController();
+    const { signal } = this.arranging;
+    const { clock, profile } = this;
     const take = (arrangement: Arrangement): void => {
       this.store.setState({ piece: { score, adjustments, arrangement } });
       this.refresh();
     };
-    if (!isLong(score)) return take(arrange(score, profile, adjustments));
-
-    this.arranging = new AbortController();
-    const { signal } = this.arranging;
     const { piece, sounding } = this.store.getState();
-    const playsOn = sounding && piece?.score === score;
-    take(playsOn ? piece.arrangement : arrangeOpening(score, profile, adjustments));
-    sleep(this.clock, 0)
-      .then(() => atPace(arrangeInSteps(score, profile, adjustments), pacer(this.clock, signal)))
+    if (piece?.score !== score || !isLong(score)) take(arrangeOpening(score, profile, adjustments));
+    else if (sounding) take(piece.arrangement);
+    // It may be meant for another instrument, so it stays only for the roll to show.
+    else take({ ...piece.arrangement, unfinishedFromMs: 0, channels: [] });
+    if (!isLong(score)) return;
+    sleep(clock, 0)
+      .then(() => atPace(arrangeInSteps(score, profile, adjustments), pacer(clock, signal)))
       .then((whole) => signal.aborted || take(whole))
       .catch((error: unknown) => signal.aborted || this.fail(error));
   }
@@ -238,10 +239,10 @@ export class Player {
   private run(output: Output, rendition: Rendition, fromMs: number): void {
     const waitMs = Math.max(output.leadMs, this.drainedAtMs - this.clock.nowMs());
     this.feed = new Feed(output, rendition, fromMs, output.nowMs() + waitMs);
-    this.sleep(this.feed);
+    this.keepFeeding(this.feed);
   }
 
-  private sleep(feed: Feed): void {
+  private keepFeeding(feed: Feed): void {
     const sleptAtMs = this.clock.nowMs();
     const tailMs = this.profile.delayMs + (feed.output.ringOutMs ?? 0);
     const untilEndIsHeardMs = (): number => feed.untilEndMs() + tailMs;
@@ -250,7 +251,7 @@ export class Player {
       if (feed.hasRunDry()) return this.restart({});
       if (untilEndIsHeardMs() <= 0) return this.finish();
       feed.topUp();
-      this.sleep(feed);
+      this.keepFeeding(feed);
     });
   }
 

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
 import { arrange } from '../../src/music/arrange';
-import { arrangeOpening, OPENING_EVENTS } from '../../src/music/arrange-opening';
+import { arrangeOpening, isLong } from '../../src/music/arrange-opening';
 import { AS_WRITTEN, indexAt } from '../../src/music/arrangement';
 import { readScore } from '../../src/music/read-score';
 import { STARTING_POINTS } from '../../src/music/starting-points';
@@ -46,7 +46,7 @@ test('a long file begins the same whether its opening or all of it is arranged',
   const longFiles = Object.keys(expectations)
     .filter((file) => expectations[file].verdict === 'play')
     .map((file) => ({ file, score: readScore(readFileSync(path.join(corpus, file))) }))
-    .filter(({ score }) => score.messages.length > OPENING_EVENTS);
+    .filter(({ score }) => isLong(score));
   expect(longFiles.length).toBeGreaterThan(3);
   for (const { file, score } of longFiles) {
     for (const { label, profile } of Object.values(STARTING_POINTS)) {

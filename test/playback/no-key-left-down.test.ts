@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { PIANO } from '../../dev/simulation/rig';
 import { perform } from '../../dev/trace/trace';
+import { arrange } from '../../src/music/arrange';
+import { AS_WRITTEN } from '../../src/music/arrangement';
 import { isStrike, keyOf } from '../../src/music/message';
 import { keyName } from '../../src/music/key-names';
 import { LOOK_AHEAD_MS } from '../../src/playback/output';
@@ -29,6 +31,13 @@ const music = fc
     neverReleased.map((args) => keyDown(...args)),
   ]);
 
+/** Makes a piece long, with an opening of eight seconds. */
+const FILLER = Array.from({ length: 8200 }, (_, at) => controller(91, 0, { atMs: 2 * at }));
+const lengths = fc.oneof(
+  { weight: 12, arbitrary: fc.constant({ filler: [], arrangingMs: 0 }) },
+  { weight: 1, arbitrary: fc.record({ filler: fc.constant(FILLER), arrangingMs: int(0, 12_000) }) },
+);
+
 const instrumentKind = fc.constantFrom('player-piano', 'digital-piano', 'general-midi');
 const limits = {
   repeatGapMs: int(0, 500),
@@ -45,13 +54,13 @@ const harmless = [
   is('play'),
   is('volume', { amount: int(10, 150) }),
   is('stall', { amount: int(0, 6000) }),
-  is('adjust', some({ tempoPct: int(50, 200) })),
+  is('adjust', some({ tempoPct: int(50, 400) })),
   is('profile', some(limits)),
 ];
 const settings = [
   is(
     'adjust',
-    some({ tempoPct: int(50, 200), transpose: int(-12, 12), mutedParts: fc.subarray([0, 1, 2]) }),
+    some({ tempoPct: int(50, 400), transpose: int(-12, 12), mutedParts: fc.subarray([0, 1, 2]) }),
   ),
   is(
     'profile',
@@ -85,8 +94,8 @@ function act(rig, command) {
 }
 
 test('whatever the music, commands and settings, no key or pedal is left down', async () => {
-  const property = async (kind, events, steps) => {
-    const rig = await playingOn({ kind }, events);
+  const property = async (kind, events, { filler, arrangingMs }, steps) => {
+    const rig = await playingOn({ kind, arrangingMs }, events, filler);
     const { clock, piano, player, link, instrument } = rig;
     for (const [waitMs, command] of steps) {
       act(rig, command);
@@ -103,7 +112,7 @@ test('whatever the music, commands and settings, no key or pedal is left down', 
     expect(times).toEqual([...times].sort((a, b) => a - b));
   };
   await fc.assert(
-    fc.asyncProperty(instrumentKind, music, commands(anything), property),
+    fc.asyncProperty(instrumentKind, music, lengths, commands(anything), property),
     seeded(200),
   );
 });
@@ -129,22 +138,28 @@ test('a change of setting in mid-chord leaves no key down that the music does no
 });
 
 test('no note is lost or repeated across pauses, stalls and changes of volume or tempo', async () => {
-  const property = async (kind, events, steps) => {
+  const property = async (kind, events, { filler, arrangingMs }, steps) => {
     // The last note comes after the last command, so that Play never finds the piece over.
-    const rig = await playingOn({ kind }, events, note('C2', { atMs: 90_000 }));
-    const { messages } = rig.player.state.getState().piece.arrangement;
+    const rig = await playingOn(
+      { kind, arrangingMs },
+      events,
+      filler,
+      note('C2', { atMs: 180_000 }),
+    );
+    const { score } = rig.player.state.getState().piece;
+    const { messages } = arrange(score, rig.remembered.get(PIANO.id).profile, AS_WRITTEN);
     for (const [waitMs, command] of steps) {
       await rig.clock.advance(waitMs);
       act(rig, command);
     }
     rig.player.play();
-    await rig.clock.advance(40_000);
+    await rig.clock.advance(50_000);
     const written = [...messages].filter(isStrike).map((message) => keyName(keyOf(message)));
     const beforeTheLast = (keys) => keys.filter((key) => key !== 'C2');
     expect(beforeTheLast(rig.piano.struck())).toEqual(beforeTheLast(written));
   };
   await fc.assert(
-    fc.asyncProperty(instrumentKind, music, commands(harmless), property),
+    fc.asyncProperty(instrumentKind, music, lengths, commands(harmless), property),
     seeded(200),
   );
 });
