@@ -21,6 +21,7 @@ import { openRemembered } from './saved-instruments';
 import { keepQueueSaved, readLastRun } from './saved-queue';
 import { openSettings } from './settings';
 import { createSleepTimer } from './sleep-timer';
+import { stayAwakeWhileBusy } from './stay-awake';
 
 type Closer = () => unknown;
 type Areas = Awaited<ReturnType<typeof openAreas>>;
@@ -38,6 +39,7 @@ export async function openApp(ports: Ports): Promise<App> {
     const files = createFileControls({ ...ports, ...areas });
     const downloadAll = createDownloadAll(library, notices);
     closers.push(ports.documents.onIncoming(files.receive), downloadAll.cancel);
+    stayAwakeWhileBusy(ports.system, { grand: areas.deviceSound.grand, downloadAll, files });
     return {
       ...controls,
       library: { ...library, deleteSong },
