@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, test, vi } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
 import { RecordingInstrument } from '../../dev/simulation/recording-instrument';
 import { PIANO } from '../../dev/simulation/rig';
+import { noteOff, noteOn } from '../../src/music/message';
 import { webMidi } from '../../src/platform/browser/web-midi';
 import { midiPortContract } from '../contracts/midi-port';
 import { fakeWebMidi } from '../support/fake-web-midi';
@@ -31,6 +32,36 @@ describe('Web MIDI', () => {
   test.each(midiPortContract)('$name', ({ run }) => {
     const host = fakeWebMidi('Disklavier', () => clock.nowMs());
     return run(subjectOf(webMidi(clock, host), host.setPlugged, host.sent));
+  });
+
+  async function openQueue() {
+    const host = fakeWebMidi('Disklavier', () => clock.nowMs());
+    const midi = webMidi(clock, host);
+    await midi.open();
+    const { queue } = await midi.connect(midi.discovery.getState().destinations[0], {});
+    const enqueue = (events) => queue.enqueue({ events, fedUntilMs: 4000, failsafe: [] });
+    return { queue, enqueue, sent: host.sent };
+  }
+
+  test.each([0, 50, 51])(
+    'a release %i ms on is stamped ahead, and after a strike at 50',
+    async (ms) => {
+      const { queue, enqueue, sent } = await openQueue();
+      enqueue([{ atMs: 50, message: noteOn(0, 60, 64) }]);
+      await clock.advance(ms);
+      queue.cancel();
+      queue.release([noteOff(0, 60)]);
+      expect(sent[0].atMs).toBe(50);
+      expect(sent[1].atMs).toBeGreaterThan(Math.max(50, ms));
+      expect(sent[1].atMs).toBeLessThan(55);
+    },
+  );
+
+  test('a flood of messages delays none by over 20 ms, and not the music after it', async () => {
+    const { enqueue, sent } = await openQueue();
+    const flood = Array(2000).fill({ atMs: 50, message: noteOff(0, 60) });
+    enqueue([...flood, { atMs: 80, message: noteOn(0, 60, 64) }]);
+    expect(sent.slice(-2).map(({ atMs }) => atMs)).toEqual([70, 80]);
   });
 
   test('an instrument that is unplugged as it opens is not connected', async () => {

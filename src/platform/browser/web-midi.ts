@@ -2,8 +2,28 @@ import { createStore } from 'zustand/vanilla';
 import type { Discovery, MidiPort } from '../../instruments/midi-port';
 import { bytesOf, type Message } from '../../music/message';
 import { createTimedQueue } from '../../playback/timed-queue';
+import { clamp } from '../../runtime/clamp';
 import type { Clock } from '../../runtime/clock';
 import { Failure } from '../../runtime/failure';
+
+const STAMP_SPACING_MS = 0.1;
+/** So that a flood of messages does not push the music ever later. */
+const MOST_SPREAD_MS = 20;
+/** Time for a message to reach the browser's MIDI thread. */
+const SOONEST_MS = 3;
+
+/**
+ * Chromium gives each message a timer of its own (`DispatchSendMidiData`, but on macOS). Two with
+ * one stamp may fire in either order, and one that is already due skips the timers. A note-off could
+ * so pass its strike, unless every stamp lies ahead and apart from the last.
+ */
+function orderlyStamps(clock: Clock): (atMs: number) => number {
+  let lastMs = -Infinity;
+  return (atMs) => {
+    const dueMs = Math.max(atMs, clock.nowMs() + SOONEST_MS);
+    return (lastMs = clamp(lastMs + STAMP_SPACING_MS, dueMs, dueMs + MOST_SPREAD_MS));
+  };
+}
 
 /** `host` is the browser's `navigator`, which in Safari has no MIDI. */
 export function webMidi(
@@ -64,11 +84,12 @@ export function webMidi(
       if (output.state !== 'connected') throw new Failure('instrument-unreachable');
       const mine = { output, onDrop };
       link = mine;
+      const stampFor = orderlyStamps(clock);
       const send = (message: Message, atMs: number): void => {
         if (link !== mine) return;
         try {
           if (closing) output.send(bytesOf(message));
-          output.send(bytesOf(message), atMs);
+          output.send(bytesOf(message), stampFor(atMs));
         } catch {
           drop();
         }
