@@ -84,7 +84,8 @@ export class SampleBank {
     await Promise.allSettled(this.loading.values());
   }
 
-  private makeRoom(): void {
+  /** Lets idle samples go while too much is in memory, and says whether that was enough. */
+  makeRoom(): boolean {
     const nowFrame = this.mixer.nowFrame();
     const longestIdleFirst = [...this.neededUntil].sort((a, b) => a[1] - b[1]);
     let frames = longestIdleFirst.reduce(
@@ -92,10 +93,11 @@ export class SampleBank {
       0,
     );
     for (const [number, untilFrame] of longestIdleFirst) {
-      if (frames <= KEPT_FRAMES || untilFrame > nowFrame) return;
+      if (frames <= KEPT_FRAMES || untilFrame > nowFrame) break;
       frames -= this.samples[number]!.frameCount;
       this.neededUntil.delete(number);
       this.mixer.unload([number]);
     }
+    return frames <= KEPT_FRAMES;
   }
 }

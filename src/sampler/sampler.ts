@@ -60,7 +60,9 @@ export function createSampler(mixer: Mixer): Sampler {
       prepare: (arrangement: Arrangement, fromIndex: number) =>
         prepare(sound, (bank) => openingSamples(bank, arrangement, fromIndex)),
       anticipate(arrangement: Arrangement, fromIndex: number) {
-        const needs: Needs = (bank) => openingSamples(bank, arrangement, fromIndex);
+        // A resting mixer's clock stands still, so what is loaded now may never come to be idle.
+        const needs: Needs = (bank) =>
+          bank.makeRoom() ? openingSamples(bank, arrangement, fromIndex) : [];
         if (waiting) waiting = [sound, needs];
         // Should it fail, Play tries again and reports it.
         else load(sound, needs).catch(() => {});

@@ -97,6 +97,18 @@ test('memory stays bounded while music wanders over a large sound', async () => 
   expect(new Set(mixer.starts().map(({ sample }) => sample)).size).toBe(120);
 });
 
+test('memory stays bounded however many pieces are looked at while paused', async () => {
+  const { clock, mixer, output } = await prepared(
+    tinyPack({ velocities: [30, 60, 90, 120], seconds: 12 }),
+  );
+  for (let piece = 0; piece < 120; piece++) {
+    const first = strike(21 + 3 * (piece % 30), 30 + 30 * Math.floor(piece / 30));
+    output.anticipate(arrangementOf([[0, first]]), 0);
+    await clock.advance(10);
+  }
+  expect((mixer.loaded.size - 1) * 12 * SAMPLE_RATE).toBe(KEPT_FRAMES);
+});
+
 test('the sound asked for last is the one that plays, and the other cannot disturb it', async () => {
   const { mixer, sampler, output, feed } = samplerRig();
   await mixer.installGrand(tinyPack({ velocities: [64] }));
