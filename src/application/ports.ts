@@ -55,7 +55,7 @@ export interface System {
    * clock does. Watching costs wake-ups.
    */
   readonly watchForSleep?: (onWoke: () => void) => Cancel;
-  /** Keeps the screen from locking itself, until cancelled. For one caller at a time. */
+  /** Keeps the screen from locking itself, until cancelled. */
   readonly stayAwake?: () => Cancel;
   /** Starts the app afresh, where only that gives a database that would not open another try. */
   readonly restart?: () => void;

@@ -12,8 +12,7 @@ export function stayAwakeWhileBusy(
     isBusy:
       grand.state.getState().state === 'downloading' ||
       downloadAll.state.getState().progress !== undefined ||
-      files.state.getState().progress !== undefined ||
-      files.state.getState().exporting,
+      files.state.getState().progress !== undefined,
   }));
   let letSleep: Cancel | undefined;
   follow(work, 'isBusy', (isBusy) => {

@@ -105,6 +105,7 @@ describe('Android', () => {
       );
     expect([...new Set(asked)].sort()).toEqual([
       'ACCESS_FINE_LOCATION to 30',
+      'ACCESS_NETWORK_STATE',
       'BLUETOOTH to 30',
       'BLUETOOTH_ADMIN to 30',
       'BLUETOOTH_CONNECT',

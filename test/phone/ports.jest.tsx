@@ -134,6 +134,14 @@ describe('documents', () => {
     expect(filesUnder(Paths.cache)).toEqual([]);
   });
 
+  test('the screen stays on while a backup is written, but not for the share sheet', async () => {
+    const seen = [];
+    const look = async () => void seen.push(phone.window.staysOn);
+    phone.otherApps.sharingModule.shareAsync = look;
+    await phoneDocuments().share({ ...outgoing('a.zip'), writeTo: look });
+    expect(seen).toEqual([true, false]);
+  });
+
   test('a backup that fills the disk says so, and gives the room back', async () => {
     fillDisk();
     await expect(phoneDocuments().share(outgoing('a.zip'))).rejects.toThrow('Not enough storage');

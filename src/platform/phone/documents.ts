@@ -9,7 +9,7 @@ import type { IncomingFile } from '../../library/importer';
 import { takeOpened, takeShared } from './deliveries';
 import { copiedIn, movedIn, unreadable } from './incoming-file';
 import { diskFailure, outgoingFile, writeNew } from './scratch';
-import { onForeground } from './system';
+import { onForeground, stayAwake } from './system';
 
 async function pick(): Promise<IncomingFile[]> {
   const { assets } = await getDocumentAsync({
@@ -32,7 +32,9 @@ async function pick(): Promise<IncomingFile[]> {
 async function share({ name, mimeType, writeTo }: OutgoingFile): Promise<void> {
   try {
     const file = outgoingFile(name);
-    await writeNew(file, writeTo);
+    // A backup takes a while. The share sheet may then wait for hours, so the screen is let go first.
+    const letSleep = stayAwake();
+    await writeNew(file, writeTo).finally(letSleep);
     await shareAsync(file.uri, { mimeType });
   } catch (error) {
     throw diskFailure(error, 'save-failed');

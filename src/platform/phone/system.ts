@@ -1,9 +1,8 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
+import { nanoid } from 'nanoid/non-secure';
 import { AppState, Linking } from 'react-native';
 import type { System } from '../../application/ports';
 import type { Cancel } from '../../runtime/clock';
-
-const AWAKE_TAG = 'busy';
 
 export function onForeground(listener: () => void): Cancel {
   const subscription = AppState.addEventListener('change', (state) => {
@@ -15,12 +14,13 @@ export function onForeground(listener: () => void): Cancel {
 /** Android refuses while the app has no screens, which then need no keeping on. */
 const ifOnScreen = (call: Promise<void>): void => void call.catch(() => undefined);
 
-function stayAwake(): Cancel {
-  const letGo = (): void => ifOnScreen(deactivateKeepAwake(AWAKE_TAG));
+export function stayAwake(): Cancel {
+  const tag = nanoid();
+  const letGo = (): void => ifOnScreen(deactivateKeepAwake(tag));
   const hold = (): void => {
     // Android may have made new screens, and Expo keeps those on only if it holds nothing yet.
     letGo();
-    ifOnScreen(activateKeepAwakeAsync(AWAKE_TAG));
+    ifOnScreen(activateKeepAwakeAsync(tag));
   };
   const stopWatching = onForeground(hold);
   hold();
