@@ -6,13 +6,13 @@ import { every, type Cancel, type Clock } from '../runtime/clock';
 import { asFailure } from '../runtime/failure';
 import { derive, type State } from '../runtime/state';
 import { Line } from './line';
-import type { Destination, MidiPort } from './midi-port';
+import type { Destination, MidiPort, Sight } from './midi-port';
 import type { Remembered } from './remembered';
 
 const RETRY_EVERY_MS = 5000;
 const RETRY_FOR_MS = 120_000;
 /** How often a piano that is out of range is looked for, once the music no longer waits for it. */
-const LOOK_EVERY_MS = 30_000;
+const LOOK_EVERY_MS = { inSight: 30_000, playing: 120_000 };
 /** How long Play waits at launch for the remembered piano before it uses the device sound. */
 const LAUNCH_WAIT_MS = 4000;
 /** Within the five seconds that iOS lets the app run on once it is idle and out of sight. */
@@ -51,6 +51,7 @@ export class InstrumentLink {
   private readonly store = createStore<Link>(() => ({ status: 'none' }));
   readonly state: State<Link> = this.store;
   private readonly line: Line;
+  private readonly sight: Sight;
   /** Whether the app is in sight or playing. */
   private readonly use: State<{ readonly inUse: boolean }>;
   private target?: Target;
@@ -65,9 +66,9 @@ export class InstrumentLink {
       if (now.destinations.some(isTarget) && !before.destinations.some(isTarget)) this.retry();
     });
     player.state.subscribe(() => this.takeUpIfIdle());
-    const { sight = createStore(() => ({ inSight: true })) } = midi;
-    this.use = derive([sight, player.state], () => ({
-      inUse: sight.getState().inSight || player.state.getState().wanted,
+    this.sight = midi.sight ?? createStore(() => ({ inSight: true }));
+    this.use = derive([this.sight, player.state], () => ({
+      inUse: this.sight.getState().inSight || player.state.getState().wanted,
     }));
     this.use.subscribe(({ inUse }) => (inUse ? this.wake() : this.restIfUnused()));
   }
@@ -159,7 +160,8 @@ export class InstrumentLink {
     } else if (this.target && (link.status === 'none' || link.status === 'lost')) {
       // Looking runs a radio, which a phone in a pocket must be spared.
       this.timers.push(
-        every(clock, LOOK_EVERY_MS, () => this.use.getState().inUse && this.retry()),
+        every(clock, LOOK_EVERY_MS.inSight, () => this.sight.getState().inSight && this.retry()),
+        every(clock, LOOK_EVERY_MS.playing, () => this.use.getState().inUse && this.retry()),
       );
     }
     this.store.setState(link, true);

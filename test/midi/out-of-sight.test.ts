@@ -108,12 +108,14 @@ describe.each(['bluetooth', 'network'])('a %s piano that is out of range', (tran
     expect(phone.status()).toBe('connected');
   });
 
-  test('is looked for while music plays', async () => {
+  test('is looked for every two minutes while music plays', async () => {
     const phone = await lockedAway();
+    phone.native.searchStartCount = 0;
     phone.play(melody(SCALE, { everyMs: 10_000 }));
-    await phone.wait(60_000);
+    await phone.wait(600_000);
+    expect(phone.native.searchStartCount).toBe(1 + 5);
     phone.native.setPower(phone.instrument, true);
-    await phone.wait(45_000);
+    await phone.wait(121_000);
     expect(phone.status()).toBe('connected');
   });
 });
