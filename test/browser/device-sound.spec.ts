@@ -66,6 +66,28 @@ test('Acceptance 9: Lock screen', async ({ app, page }) => {
   await expect.poll(() => app.player.positionS()).toBe(120);
 });
 
+test('the music pauses when the system takes the sound away, and Play brings it back', async ({
+  app,
+  page,
+}) => {
+  const microphone = await placeMicrophone(page);
+  await page.addInitScript(() => {
+    globalThis.AudioContext = new Proxy(globalThis.AudioContext, {
+      construct: (Real, options) => (globalThis.speaker = new Real(...options)),
+    });
+  });
+  await app.open('/browse/Classical');
+  await app.button('Play All').click();
+  await microphone.nextSound();
+  await page.evaluate(() => globalThis.speaker.suspend());
+  await expect(app.player.miniPlayer).toContainText('Paused');
+
+  await app.player.miniPlayer.click();
+  await app.player.press('Play');
+  await microphone.nextSound();
+  expectPitch(await microphone.nextSound(), 'C5');
+});
+
 test('Acceptance 12: Concert Grand', async ({ app, page }) => {
   const microphone = await placeMicrophone(page);
   async function noteOn(output) {

@@ -32,15 +32,25 @@ function heardTimeOf(context: AudioContext): number {
   );
 }
 
-/** The device's own output, which runs only while it is needed, as it costs battery. */
-export function liveSpeaker(): Speaker {
+/**
+ * The device's own output, which runs only while it is needed, as it costs battery. `onInterrupted`
+ * is called if the system stops it in mid-music, as it does for a call or an output that has failed.
+ */
+export function liveSpeaker(onInterrupted?: () => void): Speaker {
   // A context made before the first gesture would be refused, with a warning.
   let live: AudioContext | undefined;
-  const context = (): AudioContext =>
-    (live ??= new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'balanced' }));
+  const context = (): AudioContext => (live ??= createContext());
   let neededUntilS = 0;
   /** Set for as long as the context is meant to run. */
   let restTimer: ReturnType<typeof setTimeout> | undefined;
+
+  function createContext(): AudioContext {
+    const made = new AudioContext({ sampleRate: SAMPLE_RATE, latencyHint: 'balanced' });
+    made.onstatechange = () => {
+      if (made.state !== 'running' && made.currentTime < neededUntilS) onInterrupted?.();
+    };
+    return made;
+  }
 
   function restWhenIdle(): void {
     const leftS = neededUntilS + IDLE_S - context().currentTime;

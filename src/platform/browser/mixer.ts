@@ -5,7 +5,7 @@ import { liveSpeaker } from './mixer-speaker';
 import { webAudioMixer } from './mixer-web-audio';
 
 /** `files` is where the Concert Grand is kept. Make it early: it listens for the first tap. */
-export function browserMixer(files: FileStore): Mixer {
+export function browserMixer(files: FileStore, onInterrupted?: () => void): Mixer {
   const builtin = Asset.fromModule(require('../../../build/sounds/builtin.pack'));
-  return webAudioMixer(liveSpeaker(), builtin.uri, files);
+  return webAudioMixer(liveSpeaker(onInterrupted), builtin.uri, files);
 }

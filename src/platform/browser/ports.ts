@@ -1,4 +1,4 @@
-import type { Ports } from '../../application/ports';
+import type { Ports, RemoteCommand } from '../../application/ports';
 import { httpCatalogClient } from '../../catalog/http-catalog-client';
 import { browserClock } from './clock';
 import { browserDocuments } from './documents';
@@ -12,6 +12,8 @@ import { webMidi } from './web-midi';
 export function browserPorts(): Ports {
   const clock = browserClock();
   const files = browserFiles();
+  const mediaSession = mediaSessionControls(navigator.mediaSession);
+  let obey: ((command: RemoteCommand) => void) | undefined;
   return {
     ...browserStorage(),
     clock,
@@ -19,8 +21,11 @@ export function browserPorts(): Ports {
     catalogClient: httpCatalogClient(process.env.EXPO_PUBLIC_BACKEND_URL || location.origin, clock),
     analyticsUrl: process.env.EXPO_PUBLIC_ANALYTICS_URL,
     midi: webMidi(clock, navigator),
-    mixer: browserMixer(files),
-    mediaControls: mediaSessionControls(navigator.mediaSession),
+    mixer: browserMixer(files, () => obey?.({ kind: 'pause' })),
+    mediaControls: {
+      ...mediaSession,
+      onCommand: (listener) => mediaSession.onCommand((obey = listener)),
+    },
     documents: browserDocuments(),
     system: browserSystem(clock),
   };
