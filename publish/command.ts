@@ -1,3 +1,8 @@
+import path from 'node:path';
+
+/** A path argument. npm runs a script in the project's root, and says where it was typed. */
+export const asTyped = (file: string): string => path.resolve(process.env.INIT_CWD ?? '.', file);
+
 /** Runs a command-line tool. A failure prints its message alone and sets the exit code. */
 export function runCommand(main: () => Promise<void>): void {
   // A reader such as `head` may leave before the output ends.

@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { groupBy } from '../../src/runtime/grouping';
 import { openArchive, type ArchiveOptions } from './archive';
 import { isSameMusic } from './likeness';
-import { listComposers, listPieces } from './mutopia';
+import { COMPOSER_LIST, listComposers, listPieces } from './mutopia';
 import { programmeOf } from './programme';
 import { readPiece, type ArchivePiece, type LeftOut } from './read-piece';
 import { writeCatalog, type CatalogPiece, type Published } from './write-catalog';
@@ -49,14 +49,22 @@ export async function buildCatalog(options: BuildOptions): Promise<Build> {
   const leftOut = readings.flatMap((reading) => reading.leftOut);
   const faults = leftOut.filter(({ reason }) => FAULTS.includes(reason));
   const wanted = listed.length - leftOut.filter(({ reason }) => reason === 'not-for-piano').length;
-  if (faults.length > Math.max(MOST_FAULTS, MOST_FAULTY_FRACTION * wanted)) {
+  const mostFaults = Math.max(MOST_FAULTS, MOST_FAULTY_FRACTION * wanted);
+  if (faults.length > mostFaults) {
     throw new Error(
       `${faults.length} of ${wanted} pieces have missing or damaged files, such as ${faults[0]!.leftOut}.`,
     );
   }
 
-  const catalog: CatalogPiece[] = [];
   const pieces = readings.flatMap((reading) => reading.piece ?? []);
+  const unnamed = pieces.filter((piece) => !composers.has(piece.composer));
+  if (unnamed.length > mostFaults) {
+    throw new Error(
+      `${COMPOSER_LIST} lacks the composers of ${unnamed.length} pieces, such as ${unnamed[0]!.composer}.`,
+    );
+  }
+
+  const catalog: CatalogPiece[] = [];
   for (const [code, byComposer] of groupBy(pieces, (piece) => piece.composer)) {
     const distinct: ArchivePiece[] = [];
     for (const piece of byComposer) {

@@ -2,7 +2,7 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { SingleBar } from 'cli-progress';
 import { groupBy } from '../../src/runtime/grouping';
-import { runCommand } from '../command';
+import { asTyped, runCommand } from '../command';
 import { buildCatalog, type Build } from './build-catalog';
 import { MUTOPIA_SITE } from './mutopia';
 import { REASONS } from './read-piece';
@@ -11,9 +11,6 @@ const BUILD_DIR = path.resolve(__dirname, '../../build');
 const USAGE = `Usage: npm run catalog -- [--from DIR_OR_URL] [--out DIR]
   --from  the root of the Mutopia site or of a copy of it (${MUTOPIA_SITE})
   --out   the folder that gets catalog/ (build/backend)`;
-
-/** npm runs a script in the project's root, and says where the command was typed. */
-const asTyped = (folder: string): string => path.resolve(process.env.INIT_CWD ?? '.', folder);
 
 function report({ entries, leftOut, added, changed, removed }: Build, out: string): void {
   const byGenre = [...groupBy(entries, (entry) => entry.genre)];

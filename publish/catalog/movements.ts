@@ -1,6 +1,7 @@
 import { unzipSync } from 'fflate';
 import { parseMidi } from 'midi-file';
 import { sortKey } from '../../src/catalog/order';
+import { ascending } from '../../src/runtime/grouping';
 import { liesWithin, opensAlike, type Notes } from './likeness';
 import { spellFileName, spellTitle } from './spelling';
 
@@ -49,7 +50,7 @@ const placeInSuite = (text: string): number =>
 
 /** By name, which puts `x` before `x-1` and `x-2` before `x-10`, unless every name is a dance's. */
 function inPlayingOrder<File extends MidiFile>(files: readonly File[]): File[] {
-  const byName = files.toSorted((a, b) => (sortKey(a.name) < sortKey(b.name) ? -1 : 1));
+  const byName = files.toSorted((a, b) => ascending(sortKey(a.name), sortKey(b.name)));
   const numberings = new Set(files.map((file) => file.name.replace(/\D/g, '')));
   if (numberings.size > 1 || files.some((file) => placeInSuite(file.name) < 0)) return byName;
   return byName.sort((a, b) => placeInSuite(a.name) - placeInSuite(b.name));

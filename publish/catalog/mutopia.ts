@@ -1,10 +1,11 @@
 import { XMLParser, XMLValidator } from 'fast-xml-parser';
 import * as v from 'valibot';
+import { linesOf } from '../../src/runtime/lines';
 import type { Archive } from './archive';
 
 export const MUTOPIA_SITE = 'https://www.mutopiaproject.org';
 const PIECE_LIST = 'datafiles/musiccache.dat';
-const COMPOSER_LIST = 'datafiles/composers.dat';
+export const COMPOSER_LIST = 'datafiles/composers.dat';
 /** A record of the piece list holds at least the lines up to the piece's id. */
 const LINES_A_RECORD = 24;
 
@@ -24,23 +25,21 @@ export interface Composer {
 /** Names come from the site and go into paths, so none may climb out of its folder. */
 export const isPlainName = (name: string): boolean => /^[^./\\][^/\\]*$/.test(name);
 
-async function readList(archive: Archive, file: string): Promise<string> {
+async function readList(archive: Archive, file: string): Promise<string[]> {
   const bytes = await archive(file);
   if (!bytes) throw new Error(`The archive has no ${file}. --from must name the site's root.`);
-  return new TextDecoder().decode(bytes);
+  return [...linesOf(bytes)];
 }
-
-const linesOf = (text: string): string[] =>
-  text
-    .trim()
-    .split('\n')
-    .map((line) => line.trim());
 
 /** Oldest first. */
 export async function listPieces(archive: Archive): Promise<Listed[]> {
-  const records = (await readList(archive, PIECE_LIST)).split(/^\*{10}\s*$/m).slice(1);
+  const records = (await readList(archive, PIECE_LIST))
+    .join('\n')
+    .split(/^\*{10}$/m)
+    .slice(1);
   if (records.length === 0) throw new Error(`${PIECE_LIST} lists no pieces.`);
-  const pieces = records.map(linesOf).map((lines, index) => {
+  const pieces = records.map((record, index) => {
+    const lines = record.trim().split('\n');
     const [number = '', parent = '', name = '', lyFile = ''] = lines;
     const folder = parent + name;
     const whole = lines.length >= LINES_A_RECORD && /^\d+$/.test(number);
@@ -56,7 +55,7 @@ export async function listPieces(archive: Archive): Promise<Listed[]> {
 
 /** By the code that descriptions and folders use, such as `BachJS`. */
 export async function listComposers(archive: Archive): Promise<Map<string, Composer>> {
-  const lines = linesOf(await readList(archive, COMPOSER_LIST)).filter(Boolean);
+  const lines = (await readList(archive, COMPOSER_LIST)).filter(Boolean);
   const composers = new Map<string, Composer>();
   for (let line = 0; line + 1 < lines.length; line += 2) {
     const [name = '', years = ''] = lines[line + 1]!.split(/ \((?=[^(]*[\d?][^(]*$)/);

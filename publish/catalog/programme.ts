@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import path from 'node:path';
 import { sortKey } from '../../src/catalog/order';
-import { groupBy } from '../../src/runtime/grouping';
+import { ascending, groupBy } from '../../src/runtime/grouping';
 import { COMPOSER_NAMES, CORRECTIONS, SETS } from './corrections';
 import { attributionOf } from './credit';
 import { hymnTitle } from './hymns';
@@ -73,7 +73,7 @@ function placesInWorks(items: readonly Item[]): Map<Item, { workId: string; move
     if (work.length < 2) continue;
     const workId = `mutopia-${work[0]!.piece.number}`;
     const keyOf = ({ title }: Item): string => sortKey(printTitle(title));
-    work.sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+    work.sort((a, b) => ascending(keyOf(a), keyOf(b)));
     work.forEach((item, index) => places.set(item, { workId, movement: index + 1 }));
   }
   return places;

@@ -65,6 +65,11 @@ test.each([
     /Record 8 .* is damaged/,
   ],
   [
+    'an empty composer list',
+    () => writeFiles(folder, { 'datafiles/composers.dat': '' }),
+    /lacks the composers of 8 pieces/,
+  ],
+  [
     'most descriptions gone',
     () => [2, 3, 4, 5, 6, 7].forEach((n) => rmSync(`${folder}/ftp/All/piece${n}/piece${n}.rdf`)),
     /6 of 8 pieces/,
