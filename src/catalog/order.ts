@@ -10,7 +10,7 @@ const PLAIN_LETTERS: Record<string, string> = {
 const APOSTROPHES = /['’‘ʼ´`]/g;
 const PUNCTUATION = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027]+/g;
 /** Only where it numbers something: "Fugue IX", "Suite: IV. Gigue", but not "When I Survey". */
-const ROMAN_NUMERAL = / (?=[IVX])(X{0,3})(IX|IV|V?I{0,3})(?=[.,:)]|$| in | [-–(])/g;
+const ROMAN_NUMERAL = /\s(?=[IVX])(X{0,3})(IX|IV|V?I{0,3})(?=[.,:)]|$|\sin\s|\s[-–(])/g;
 const ROMAN_UNITS = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
 
 const inDigits = (_: string, tens: string, units: string): string =>
@@ -46,7 +46,7 @@ const INITIALS = /^(\S{1,2}\.[ -]?)+((van|von|de|di|du) )?/;
 
 /** "R. Vaughan Williams", "L. van Beethoven", "Scott Joplin" and "Bach, J. S." all work. */
 export function surnameOf(composer: string): string {
-  const name = composer.trim().replace(AFTER_THE_NAME, '');
+  const name = composer.trim().replace(/\s+/g, ' ').replace(AFTER_THE_NAME, '');
   return INITIALS.test(name) ? name.replace(INITIALS, '') : name.slice(name.lastIndexOf(' ') + 1);
 }
 

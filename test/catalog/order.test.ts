@@ -9,6 +9,7 @@ test.each([
   ['Invention No. 2', 'Invention No. 10', 'Invention No. 010b', 'Inventions'],
   ['Eroica', 'Étude', 'eventide', 'Łódź', 'Lullaby'],
   ['Suite: IV. Aria', 'Suite: V. Menuet', 'Suite: IX. Gigue', 'Suite: XIV. Air'],
+  ['Suite:\u00A0I.\u00A0Prelude', 'Suite: II. Air'],
   ['When All Is Still', 'When I Survey'],
   ['La Traviata', '“Lady”', 'L’Arabesque'],
 ])('%s comes before %s', (...texts) => expect(sorted(texts.toReversed())).toEqual(texts));
@@ -30,6 +31,7 @@ test.each([
   ['L. van Beethoven', 'Beethoven'],
   ['Ludwig van Beethoven', 'Beethoven'],
   ['R. Vaughan Williams', 'Vaughan Williams'],
+  ['L.\u00A0van\u00A0Beethoven', 'Beethoven'],
   ['J. Strauss Jr.', 'Strauss'],
   ['L. Streabbog (J. L. Gobbaerts)', 'Streabbog'],
   ['Traditional', 'Traditional'],
