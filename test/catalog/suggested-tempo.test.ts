@@ -47,7 +47,7 @@ test('a piece starts at the suggested tempo, and every time shown is the time he
 });
 
 test.each([100, 150])(
-  'a tempo of %i%% that the listener set outlasts any suggestion',
+  'a tempo of %i percent that the listener set outlasts any suggestion',
   async (pct) => {
     await publish({ suggestedTempoPct: 250 });
     await play();

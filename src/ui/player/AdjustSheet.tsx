@@ -1,7 +1,10 @@
 import { StyleSheet, View } from 'react-native';
-import { ADJUSTMENT_LIMITS, AS_WRITTEN, type SongAdjustments } from '../../music/arrangement';
+import { ADJUSTMENT_LIMITS, AS_WRITTEN, startingAdjustments } from '../../music/arrangement';
+import { clamp } from '../../runtime/clamp';
+import type { Song } from '../../storage/records';
 import { useApp, useSong } from '../app-context';
 import { Button } from '../components/Button';
+import { Choice } from '../components/Choice';
 import { Sheet, SheetBody } from '../components/Sheet';
 import { Stepper } from '../components/Stepper';
 import { Text } from '../components/Text';
@@ -10,8 +13,8 @@ import { space } from '../theme';
 import { Parts } from './Parts';
 import { usePlayer } from './use-player';
 
-export const isAdjusted = ({ tempoPct, transpose, mutedParts }: SongAdjustments): boolean =>
-  tempoPct !== AS_WRITTEN.tempoPct || transpose !== AS_WRITTEN.transpose || mutedParts.length > 0;
+/** A slider over every tempo that some song needs would be too coarse for the rest. */
+const ROOM_TO_SPEED_UP_PCT = 100;
 
 function transpositionText(semitones: number): string {
   if (semitones === 0) return 'As written';
@@ -27,7 +30,7 @@ export function AdjustSheet() {
       subtitle={song && `Remembered for ${formatTitle(song.title)}`}
     >
       {loaded ? (
-        <Adjustments />
+        <Adjustments song={song} />
       ) : (
         <SheetBody>
           <Text>These can be changed once the piece has started.</Text>
@@ -37,19 +40,46 @@ export function AdjustSheet() {
   );
 }
 
-function Adjustments() {
+function Tempo({ startingPct }: { startingPct: number }) {
   const { player } = useApp();
-  const { tempoPct, transpose } = usePlayer((now) => now.adjustments);
+  const value = usePlayer((now) => now.adjustments.tempoPct);
+  const onChange = (tempoPct: number) => player.adjust({ tempoPct });
+  const filePct = AS_WRITTEN.tempoPct;
+  const limits = ADJUSTMENT_LIMITS.tempoPct;
+  return (
+    <>
+      <Stepper
+        label="Tempo"
+        {...limits}
+        max={clamp(Math.max(startingPct, filePct) + ROOM_TO_SPEED_UP_PCT, value, limits.max)}
+        value={value}
+        valueText={(pct) => `${pct}%`}
+        onChange={onChange}
+      />
+      {startingPct !== filePct && (
+        <Choice
+          chips
+          label="Tempo to use"
+          options={[
+            { value: startingPct, label: 'Suggested' },
+            { value: filePct, label: 'File’s Own' },
+          ]}
+          value={value}
+          onChange={onChange}
+        />
+      )}
+    </>
+  );
+}
+
+function Adjustments({ song }: { song: Song | undefined }) {
+  const { player } = useApp();
+  const transpose = usePlayer((now) => now.adjustments.transpose);
+  const starting = startingAdjustments(song);
   return (
     <View style={styles.adjustments}>
       <SheetBody>
-        <Stepper
-          label="Tempo"
-          {...ADJUSTMENT_LIMITS.tempoPct}
-          value={tempoPct}
-          valueText={(pct) => `${pct}%`}
-          onChange={(pct) => player.adjust({ tempoPct: pct })}
-        />
+        <Tempo startingPct={starting.tempoPct} />
         <Stepper
           label="Transpose"
           {...ADJUSTMENT_LIMITS.transpose}
@@ -59,7 +89,7 @@ function Adjustments() {
         />
       </SheetBody>
       <Parts />
-      <Button label="Reset All" onPress={() => player.adjust(AS_WRITTEN)} style={styles.reset} />
+      <Button label="Reset All" onPress={() => player.adjust(starting)} style={styles.reset} />
     </View>
   );
 }

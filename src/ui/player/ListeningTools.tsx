@@ -1,14 +1,15 @@
 import Moon from 'lucide-react-native/icons/moon';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { View } from 'react-native';
-import { useApp } from '../app-context';
+import { sameAdjustments, startingAdjustments } from '../../music/arrangement';
+import { useApp, useSong } from '../app-context';
 import type { Action } from '../components/Button';
 import { useDialogs } from '../components/DialogHost';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { radius, size, space, themedStyles } from '../theme';
-import { AdjustSheet, isAdjusted } from './AdjustSheet';
+import { AdjustSheet } from './AdjustSheet';
 import { SleepSheet, useSleepMinutesLeft } from './SleepSheet';
 import { SolidStop } from './solid-icons';
 import { usePlayer } from './use-player';
@@ -17,7 +18,8 @@ export function ListeningTools() {
   const { player } = useApp();
   const styles = useStyles();
   const dialogs = useDialogs();
-  const adjusted = usePlayer((now) => isAdjusted(now.adjustments));
+  const song = useSong(usePlayer((now) => now.songId));
+  const adjusted = usePlayer((now) => !sameAdjustments(now.adjustments, startingAdjustments(song)));
   const minutesLeft = useSleepMinutesLeft();
   const sleepy = minutesLeft !== undefined;
   return (
