@@ -2,7 +2,7 @@ import { Dexie } from 'dexie';
 import { DOWNLOADS_FOLDER, IMPORTS_FOLDER, type FileStore } from '../../storage/file-store';
 import { writeFailure } from '../../storage/write-failure';
 
-/** IndexedDB copies a value on the main thread, so a sound pack in one piece would delay notes. */
+/** IndexedDB copies a value on the main thread, so a long song put in one piece would delay notes. */
 const PART_BYTES = 1024 * 1024;
 
 interface StoredFile {
@@ -26,23 +26,26 @@ export function browserFiles(): FileStore {
   const files = database.table<StoredFile, string>('files');
   const parts = database.table<Uint8Array, [string, number]>('parts');
 
+  const partsBetween = (firstPath: string, lastPath: string) =>
+    parts.where(':id').between([firstPath, 0], [lastPath, Infinity]);
+
+  /** In one round trip, as a first note waits. No write gets between reads that start together. */
   async function load(path: string): Promise<Uint8Array | undefined> {
-    const file = await files.get(path);
+    const [head, rest] = [files.get(path), partsBetween(path, path).toArray()];
+    void Promise.allSettled([rest]);
+    const file = await head;
     if (!file || file.sizeBytes === file.firstPart.length) return file?.firstPart;
     const bytes = new Uint8Array(file.sizeBytes);
-    bytes.set(file.firstPart);
-    for (let offset = file.firstPart.length; offset < bytes.length;) {
-      const part = (await parts.get([path, offset]))!;
-      bytes.set(part, offset);
-      offset += part.length;
-    }
+    [file.firstPart, ...(await rest)].forEach((part, at) =>
+      bytes.set(part, at * file.firstPart.length),
+    );
     return bytes;
   }
 
   /** Few files have parts, so one look-up serves for all of `paths`. */
   async function dropParts(paths: string[]): Promise<void> {
     paths.sort();
-    const nearby = parts.where(':id').between([paths[0], 0], [paths.at(-1), Infinity]);
+    const nearby = partsBetween(paths[0]!, paths.at(-1)!);
     await parts.bulkDelete((await nearby.primaryKeys()).filter(([path]) => paths.includes(path)));
   }
 
@@ -88,8 +91,7 @@ export function browserFiles(): FileStore {
   }
 
   return {
-    read: (path) =>
-      database.transaction('r', files, parts, async () => load(path)).catch(unlessLost),
+    read: (path) => load(path).catch(unlessLost),
     write(path, bytes) {
       askToPersist(path);
       return change(path, bytes);
