@@ -43,6 +43,7 @@ export function createImporter(
   let cancelling = new AbortController();
 
   async function run(files: readonly IncomingFile[], signal: AbortSignal): Promise<ImportSummary> {
+    const pace = pacer(clock);
     let reportAtMs = 0;
     function onProgress(done: number, total: number): void {
       if (total === 0 || (done > 0 && done < total && clock.nowMs() < reportAtMs)) return;
@@ -52,10 +53,12 @@ export function createImporter(
 
     try {
       onProgress(0, files.length);
-      const control = { signal, pace: pacer(clock), onProgress };
-      return await new ImportJob(library, sha256, control).run(files);
+      return await new ImportJob(library, sha256, { signal, pace, onProgress }).run(files);
     } finally {
       for (const file of files) file.dispose?.();
+      library.changed();
+      // The longer list is drawn in one task, and the outcome in another.
+      await pace();
       state.setState({ progress: undefined });
     }
   }

@@ -66,6 +66,11 @@ export class MyMidi {
     this.idsWithin.clear();
   }
 
+  /** Showing new songs costs as much as the list is long, so a longer one waits for more. */
+  hasManyUnlisted(): boolean {
+    return this.added.size >= (this.sorted?.length ?? 0) / 4;
+  }
+
   /** By title. */
   listed(): readonly ListedImport[] {
     const { added, removed } = this;

@@ -20,7 +20,7 @@ import type { Importer } from './importer';
 import type { Library } from './library';
 import { MyMidi } from './my-midi';
 import { openPlaylists } from './playlists';
-import { SavedSongs } from './saved-songs';
+import { SavedSongs, type SongChange } from './saved-songs';
 import { Search } from './search';
 import { catalogIdOf } from './song-id';
 import { Songs } from './songs';
@@ -44,6 +44,8 @@ export interface OpenLibrary {
   close(): Promise<void>;
 }
 
+const isNewImport = ({ before, after }: SongChange) => !before && after?.source === 'imported';
+
 /** Rejects if the records cannot be read, and then has changed nothing. */
 export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
   const { database, files, sha256, catalog, clock, instruments } = ports;
@@ -61,7 +63,8 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
       catalogSongs.apply(change);
       myMidi.apply(change);
     }
-    changed();
+    // An import tells of the rest of its songs when it ends.
+    if (!songChanges.every(isNewImport) || myMidi.hasManyUnlisted()) changed();
   });
   const catalogSongs: CatalogSongs = new CatalogSongs(saved);
   const songs: Songs = new Songs(saved, catalogSongs, changed);

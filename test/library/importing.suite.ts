@@ -127,6 +127,14 @@ describe('importing', () => {
     const gapsMs = pausesAtMs.map((atMs, at) => (pausesAtMs[at + 1] ?? nowMs) - atMs);
     expect(Math.max(...gapsMs)).toBeLessThanOrEqual(10);
   });
+
+  test('a short list shows new songs as they come, and a long one many batches at a time', async () => {
+    const install = await launched();
+    const counts = new Set();
+    install.library.changes.subscribe(() => counts.add(install.titles().length));
+    await install.import(...Array.from({ length: 600 }, (_, at) => incoming('a.mid', tune(at))));
+    expect([...counts]).toEqual([64, 128, 192, 256, 320, 448, 576, 600]);
+  });
 });
 
 describe('files and records that disagree', () => {
