@@ -63,10 +63,11 @@ export function createFileControls(
   };
 }
 
-/** Undefined unless the import was of a single song. */
+/** Undefined unless the import was of a single song, and a line says all there is to say. */
 function noticeOfOne(summary: ImportSummary): Notice | undefined {
-  const { imported, alreadyThere, refused, restored, cancelled } = summary;
-  if (restored || cancelled || imported.length + alreadyThere + refused.length !== 1) return;
+  const { imported, unsureNames, alreadyThere, refused, restored, cancelled } = summary;
+  if (restored || cancelled || unsureNames.length > 0) return;
+  if (imported.length + alreadyThere + refused.length !== 1) return;
   if (imported[0]) return { tone: 'info', text: `Imported ${imported[0].title}` };
   if (refused[0]) return { tone: 'error', text: wordingOf(refused[0].reason) };
   return { tone: 'info', text: wordingOf('already-imported') };

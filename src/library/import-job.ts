@@ -15,7 +15,7 @@ import { pathOf, type Refuse } from './zipped-files';
 const BATCH_FILES = 64;
 const BATCH_BYTES = 2 * 1024 * 1024;
 
-type Named<File> = File & { readonly name: string };
+type Named<File> = File & Pick<IncomingFile, 'name' | 'pathIsUnsure'>;
 
 export interface ImportControl {
   readonly signal: AbortSignal;
@@ -27,6 +27,7 @@ export interface ImportControl {
 export class ImportJob {
   private readonly importedAt = timestamp();
   private readonly imported: Song[] = [];
+  private readonly unsureNames: string[] = [];
   private readonly refused: { name: string; reason: FailureReason }[] = [];
   private alreadyThere = 0;
   private restored?: Restored;
@@ -56,8 +57,15 @@ export class ImportJob {
       this.refuse(incoming[0]?.name ?? '', asFailure(error, 'file-unreadable').reason);
       await this.storeBatch();
     }
-    const { imported, alreadyThere, refused, restored } = this;
-    return { imported, alreadyThere, refused, cancelled, ...(restored && { restored }) };
+    const { imported, unsureNames, alreadyThere, refused, restored } = this;
+    return {
+      imported,
+      unsureNames,
+      alreadyThere,
+      refused,
+      cancelled,
+      ...(restored && { restored }),
+    };
   }
 
   /** Throws once the import is cancelled, which ends whatever step is under way. */
@@ -110,7 +118,7 @@ export class ImportJob {
   private async take(file: IncomingFile): Promise<void> {
     try {
       const unhashed = await unhashedOf(file, this.importedAt, this.pace);
-      this.batch.push({ ...unhashed, name: pathOf(file) });
+      this.batch.push({ ...unhashed, name: pathOf(file), pathIsUnsure: file.pathIsUnsure });
       this.batchBytes += unhashed.bytes.length;
     } catch (error) {
       this.refuse(pathOf(file), asFailure(error, 'file-unreadable').reason);
@@ -125,11 +133,11 @@ export class ImportJob {
     const hashed = await Promise.allSettled(files.map((file) => arrivalOf(file, this.sha256)));
     const byId = new Map<string, Named<Arrival>>();
     hashed.forEach((outcome, at) => {
-      const { name, bytes } = files[at]!;
+      const { name, pathIsUnsure, bytes } = files[at]!;
       if (outcome.status === 'rejected') return this.refuse(name, 'file-unreadable');
       const { song } = outcome.value;
       if (byId.has(song.id)) this.alreadyThere++;
-      else byId.set(song.id, { song: this.asBackedUp(song), bytes, name });
+      else byId.set(song.id, { song: this.asBackedUp(song), bytes, name, pathIsUnsure });
     });
     return [...byId.values()];
   }
@@ -144,12 +152,14 @@ export class ImportJob {
     const arrivals = await this.distinctArrivals(this.batch.splice(0));
     this.batchBytes = 0;
     const refusals = await this.library.imports.add(arrivals);
-    for (const { song, name } of arrivals) {
+    for (const { song, name, pathIsUnsure } of arrivals) {
       this.arrived.add(song.id);
       const reason = refusals.get(song.id);
       if (reason === 'already-imported') this.alreadyThere++;
-      else if (!reason) this.imported.push(this.library.saved.get(song.id) ?? song);
-      else {
+      else if (!reason) {
+        this.imported.push(this.library.saved.get(song.id) ?? song);
+        if (pathIsUnsure && !this.backedUp.has(song.id)) this.unsureNames.push(name);
+      } else {
         this.refused.push({ name, reason });
         if (this.backedUp.has(song.id)) this.restoreHeldUpBy = reason;
       }

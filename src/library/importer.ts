@@ -8,6 +8,8 @@ export interface IncomingFile {
   readonly name: string;
   /** The folders that hold it in a zip or a dropped folder, joined by `/`. */
   readonly folder?: string;
+  /** Its zip does not say how the letters of its name or folder are to be read. */
+  readonly pathIsUnsure?: boolean;
   readonly mimeType?: string;
   readonly sizeBytes: number;
   /** The bytes from `start` up to `end`, so that a large zip is never in memory whole. */
@@ -18,6 +20,8 @@ export interface IncomingFile {
 
 export interface ImportSummary {
   readonly imported: readonly Song[];
+  /** The paths of those imported whose names may be misspelled, for want of a code page. */
+  readonly unsureNames: readonly string[];
   readonly alreadyThere: number;
   readonly refused: readonly { readonly name: string; readonly reason: FailureReason }[];
   /** What a backup among the files brought besides its songs. */

@@ -40,6 +40,8 @@ const LONGEST_SILENCE_BYTES = 128 * 1024;
 
 export interface ZipEntry {
   readonly path: string;
+  /** The path has bytes beyond ASCII, in a code page that the zip does not name. */
+  readonly pathIsUnsure: boolean;
   readonly fromUnix: boolean;
   /** As claimed. Unpacking stops there, and fails unless the content is exactly that long. */
   readonly sizeBytes: number;
@@ -71,20 +73,28 @@ function extraField(fields: Uint8Array, id: number): Uint8Array | undefined {
   return undefined;
 }
 
+/** Its checksum fails if a tool that knows nothing of the field has renamed the file since. */
+function unicodeNameBeside(name: Uint8Array, fields: Uint8Array): Uint8Array | undefined {
+  const field = extraField(fields, UNICODE_PATH_FIELD);
+  const fits = field && field.length > 5 && viewOf(field).getInt32(1, true) === crc32(name);
+  return fits ? field.subarray(5) : undefined;
+}
+
 function entryOf(header: DataView, name: Uint8Array, fields: Uint8Array): ZipEntry {
   const flags = uint16(header, 8);
-  const unicodeName = extraField(fields, UNICODE_PATH_FIELD)?.subarray(5);
   const fromUnix = UNIX_SYSTEMS.includes(header.getUint8(5));
   const isUtf8 = fromUnix || (flags & UTF8_FLAG) !== 0;
-  const utf8Name = unicodeName?.length ? unicodeName : isUtf8 && name;
+  const utf8Name = unicodeNameBeside(name, fields) ?? (isUtf8 && name);
   if ((utf8Name || name).length > LONGEST_PATH_BYTES) throw damaged();
+  const path = utf8Name ? strFromU8(utf8Name) : fromDos(name);
   let wideValues = 0;
   const wide = (value: number): number =>
     value === SEE_ZIP64
       ? uint64(viewOf(extraField(fields, ZIP64_FIELD)!), 8 * wideValues++)
       : value;
   return {
-    path: utf8Name ? strFromU8(utf8Name) : fromDos(name),
+    path,
+    pathIsUnsure: utf8Name ? path.includes('\ufffd') : name.some((byte) => byte >= 0x80),
     fromUnix,
     // In the order in which the Zip64 field holds them.
     sizeBytes: wide(uint32(header, 24)),

@@ -33,13 +33,14 @@ export function isWorthTrying(file: IncomingFile): boolean {
   return file.name === MANIFEST_NAME || claimedType(file) !== 'other';
 }
 
-function fileOf(zip: ZipReader, entry: ZipEntry, zipFolder = ''): IncomingFile {
+function fileOf(zip: ZipReader, entry: ZipEntry, zipFile: IncomingFile): IncomingFile {
   // Some Windows tools write backslashes.
-  const steps = [zipFolder, ...entry.path.split(entry.fromUnix ? '/' : /[\\/]/)];
+  const steps = [zipFile.folder ?? '', ...entry.path.split(entry.fromUnix ? '/' : /[\\/]/)];
   let content: Promise<Uint8Array> | undefined;
   return {
     name: steps.pop()!,
     folder: steps.filter((step) => step !== '' && step !== '.').join('/'),
+    pathIsUnsure: entry.pathIsUnsure || zipFile.pathIsUnsure,
     sizeBytes: entry.sizeBytes,
     read: async (start, end) => (await (content ??= zip.unpack(entry))).subarray(start, end),
     dispose: () => (content = undefined),
@@ -61,7 +62,7 @@ async function list(zip: ZipReader, zipFile: IncomingFile, tally?: Tally): Promi
   let packedBytes = 0;
   await zip.forEachEntry((entry) => {
     if (tally && ++tally.entries > MAX_ZIP_ENTRIES) throw new Failure('zip-too-many');
-    const file = fileOf(zip, entry, zipFile.folder);
+    const file = fileOf(zip, entry, zipFile);
     if (!isWorthTrying(file)) return;
     if (tally) count(tally, file);
     found.push({ file, offset: entry.offset });

@@ -1,3 +1,4 @@
+import { buf as crc32 } from 'crc-32';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
@@ -123,10 +124,40 @@ test('names from Windows, in its DOS code page, show as typed', async () => {
   ]);
 });
 
-test('a Unicode name beside a legacy one is the one used', async () => {
-  const extra = { 0x7075: new Uint8Array([1, 0, 0, 0, 0, ...strToU8('Вальс.mid')]) };
-  const { files } = await opened(zipOf({ '_____.mid': [tune(1), { extra }] }));
-  expect(files).toMatchObject([{ name: 'Вальс.mid' }]);
+/** "Вальс" as Russian Windows writes it. */
+const IN_CODE_PAGE_866 = Buffer.from('\x82\xa0\xab\xec\xe1.mid', 'latin1');
+
+function fromRussia({ system = 0, extra = {} } = {}) {
+  return edited({ '_____.mid': [tune(1), { extra }], 'Plain.mid': tune(2) }, (header) => {
+    header[5] = system;
+    if (header[46] === '_'.charCodeAt(0)) IN_CODE_PAGE_866.copy(header, 46);
+  });
+}
+
+function unicodePathField(legacyName, name) {
+  const field = Buffer.from([1, 0, 0, 0, 0, ...strToU8(name)]);
+  field.writeInt32LE(crc32(legacyName), 1);
+  return { 0x7075: field };
+}
+
+test.each([
+  ['Windows', 0],
+  ['Unix', 3],
+])('a name from %s in a code page that the zip does not give is pointed out', async (_, system) => {
+  expect(await (await launched()).import(fromRussia({ system }))).toMatchObject({
+    imported: { length: 2 },
+    unsureNames: [expect.not.stringContaining('Plain')],
+  });
+});
+
+test('a Unicode name beside a legacy one is the one used, unless the file was renamed since', async () => {
+  const extra = unicodePathField(IN_CODE_PAGE_866, 'Вальс.mid');
+  expect(await (await launched()).import(fromRussia({ extra }))).toMatchObject({
+    imported: [{ title: 'Вальс' }, { title: 'Plain' }],
+    unsureNames: [],
+  });
+  const { files } = await opened(zipOf({ 'Waltz.mid': [tune(1), { extra }] }));
+  expect(files).toMatchObject([{ name: 'Waltz.mid' }]);
 });
 
 test('sizes in a Zip64 field are read', async () => {
