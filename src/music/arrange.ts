@@ -1,5 +1,5 @@
 import { atOnce, type Steps } from '../runtime/steps';
-import type { Arrangement, SongAdjustments } from './arrangement';
+import { speedOf, type Arrangement, type SongAdjustments } from './arrangement';
 import { asWritten } from './arranging/as-written';
 import { castParts } from './arranging/cast';
 import { indexControls } from './arranging/control-index';
@@ -9,7 +9,7 @@ import { fitToRange } from './arranging/key-range';
 import { limitKeysAtOnce } from './arranging/keys-at-once';
 import { limitHolds } from './arranging/longest-hold';
 import { indexNotes } from './arranging/note-index';
-import { meanVelocityOf, type Rendition } from './arranging/notes';
+import { meanVelocityOf, type Draft } from './arranging/notes';
 import { pairNotes } from './arranging/pair-notes';
 import { mergePedals } from './arranging/pedal-lanes';
 import { dropPedalTwins } from './arranging/pedal-twins';
@@ -54,20 +54,20 @@ export function* arrangeInSteps(
 function* forPiano(
   score: Score,
   profile: InstrumentProfile,
-  { tempoPct, transpose, mutedParts }: SongAdjustments,
-): Steps<Rendition> {
+  adjustments: SongAdjustments,
+): Steps<Draft> {
   // An instrument's limits are in real time, and an arrangement is in the file's.
-  const pace = tempoPct / 100;
+  const speed = speedOf(adjustments);
   const channel = profile.channel - 1;
-  const cast = castParts(score, mutedParts);
+  const cast = castParts(score, adjustments.mutedParts);
 
   const { notes, pedalMoves } = yield* pairNotes(score, cast);
-  yield* fitToRange(notes, transpose, profile);
-  yield* shareKeys(notes, SHORTEST_NOTE_MS * pace);
+  yield* fitToRange(notes, adjustments.transpose, profile);
+  yield* shareKeys(notes, SHORTEST_NOTE_MS * speed);
   if (hasMechanism(profile.kind)) {
-    yield* limitHolds(notes, profile.longestHoldMs * pace);
-    yield* leaveRepeatGaps(notes, profile.repeatGapMs * pace);
-    yield* limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * pace);
+    yield* limitHolds(notes, profile.longestHoldMs * speed);
+    yield* leaveRepeatGaps(notes, profile.repeatGapMs * speed);
+    yield* limitKeysAtOnce(notes, profile.keysAtOnce, SHORTEST_NOTE_MS * speed);
   }
   const keys = yield* keyEvents(notes, channel);
 
@@ -77,7 +77,7 @@ function* forPiano(
     kind: profile.pedal,
     endMs: score.durationMs,
   });
-  const thinned = yield* thinPedals(pedals, keys.timesMs, pace);
+  const thinned = yield* thinPedals(pedals, keys.timesMs, speed);
   const events = yield* interleave(keys, thinned);
   return { events, notes, channels: [channel], controlsAt: yield* indexControls(events.messages) };
 }

@@ -77,7 +77,7 @@ export class Feed {
       this.anchor.atMs,
     );
     this.passOver(this.positionAt(atMs), takenBack);
-    if (rendition.rate !== this.rendition.rate) {
+    if (rendition.speed !== this.rendition.speed) {
       this.anchor = { atMs, positionMs: this.positionAt(atMs) };
     }
     this.rendition = rendition;
@@ -106,11 +106,11 @@ export class Feed {
   }
 
   private positionAt(atMs: number): number {
-    return this.anchor.positionMs + (atMs - this.anchor.atMs) * this.rendition.rate;
+    return this.anchor.positionMs + (atMs - this.anchor.atMs) * this.rendition.speed;
   }
 
   private timeOf(positionMs: number): number {
-    return this.anchor.atMs + (positionMs - this.anchor.positionMs) / this.rendition.rate;
+    return this.anchor.atMs + (positionMs - this.anchor.positionMs) / this.rendition.speed;
   }
 
   private takeBack(): FedEvent[] {

@@ -171,7 +171,7 @@ export class Player {
   /** Pauses the piece and plays `music` exactly as it is given. */
   audition(music: Music): void {
     this.pause();
-    if (this.route) this.run(this.route.output, { music, rate: 1, velocityOf: (v) => v }, 0);
+    if (this.route) this.run(this.route.output, { music, speed: 1, velocityOf: (v) => v }, 0);
   }
 
   private soundingFeed(): Feed | undefined {

@@ -1,4 +1,5 @@
 import { createStore } from 'zustand/vanilla';
+import { groupBy } from '../runtime/grouping';
 import type { State } from '../runtime/state';
 import type { Repeat } from '../storage/records';
 
@@ -133,12 +134,9 @@ export class Queue {
 
   /** Works in random order, that of `first` leading. */
   private shuffled(entries: readonly QueueEntry[], first?: QueueEntry): QueueEntry[] {
-    const byWork = new Map<string | number, QueueEntry[]>();
-    for (const entry of entries) {
-      const work = this.workOf(entry.songId) ?? entry.key;
-      if (!byWork.get(work)?.push(entry)) byWork.set(work, [entry]);
-    }
-    const leading = (first && byWork.get(this.workOf(first.songId) ?? first.key)) ?? [];
+    const workOf = ({ songId, key }: QueueEntry) => this.workOf(songId) ?? key;
+    const byWork = groupBy(entries, workOf);
+    const leading = (first && byWork.get(workOf(first))) ?? [];
     const works = [...byWork.values()].filter((work) => work !== leading);
     for (let last = works.length - 1; last > 0; last--) {
       const pick = Math.floor(this.random() * (last + 1));

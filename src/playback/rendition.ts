@@ -1,4 +1,4 @@
-import type { Arrangement, SongAdjustments } from '../music/arrangement';
+import { speedOf, type Arrangement, type SongAdjustments } from '../music/arrangement';
 import type { InstrumentProfile } from '../music/profile';
 import type { Score } from '../music/score';
 import { evenLoudnessPct, strikeVelocity } from '../music/touch';
@@ -31,7 +31,7 @@ export interface Loudness {
 export interface Rendition {
   readonly music: Music;
   /** 1 is the written tempo. */
-  readonly rate: number;
+  readonly speed: number;
   velocityOf(written: number): number;
 }
 
@@ -40,7 +40,7 @@ export function renditionOf(piece: Piece, route: Route, { evenedOut, fade }: Lou
   const touch = { ...route.profile, volumePct: route.volumePct * (evenPct / 100) * fade };
   return {
     music: piece.arrangement,
-    rate: piece.adjustments.tempoPct / 100,
+    speed: speedOf(piece.adjustments),
     velocityOf: (written) => strikeVelocity(written, touch),
   };
 }

@@ -6,6 +6,7 @@ import {
   KEY_COUNT,
   keyOf,
   kindOf,
+  PEDAL_DOWN_FROM,
   SOFT_PEDAL,
   SOSTENUTO_PEDAL,
   SUSTAIN_PEDAL,
@@ -15,14 +16,7 @@ import {
 import { RINGING_VOICES, type StartVoice, type VoiceCommand } from './mixer';
 import { SAMPLE_RATE, type Sample } from './pack';
 import { dampCommandOf, dampedVoice, roughLoudnessAt, startedVoice, type Voice } from './voice';
-import {
-  damperContactOf,
-  fullDampingOf,
-  loudnessOf,
-  PEDAL_DOWN,
-  rateOf,
-  toneVelocityOf,
-} from './voicing';
+import { damperContactOf, fullDampingOf, loudnessOf, rateOf, toneVelocityOf } from './voicing';
 
 /** A string that is struck again loses its old sound under the new one, not before it. */
 const RESTRUCK_DAMPING_PER_S = 12;
@@ -96,7 +90,7 @@ export class Piano {
     else if (controller === SOFT_PEDAL) this.softPedal = value;
     else if (controller === ALL_NOTES_OFF) this.keysDown.fill(0);
     else if (controller === SOSTENUTO_PEDAL) {
-      this.caught = value >= PEDAL_DOWN ? (caught ?? this.keysDown.slice()) : undefined;
+      this.caught = value >= PEDAL_DOWN_FROM ? (caught ?? this.keysDown.slice()) : undefined;
     }
     return (
       controller === ALL_NOTES_OFF || this.damperContact !== damperContact || this.caught !== caught

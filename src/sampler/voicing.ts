@@ -1,5 +1,5 @@
 /** How the piano answers to touch: its loudness, its tone and its dampers. */
-import { LOWEST_PIANO_KEY } from '../music/message';
+import { LOWEST_PIANO_KEY, PEDAL_DOWN_FROM } from '../music/message';
 import type { Sample } from './pack';
 
 /** Of one note at velocity 127. Only a fortissimo chord then reaches the mixer's limiter. */
@@ -17,9 +17,6 @@ const SOFT_PEDAL_MELLOWS = 0.25;
 const HIGHEST_DAMPED_KEY = 88;
 const BASS_DAMPING_PER_S = 8;
 const TREBLE_DAMPING_PER_S = 17;
-
-/** MIDI's own threshold, so a pedal that is only ever on or off holds fully. */
-export const PEDAL_DOWN = 64;
 
 /** Does not depend on the sample that plays it, so neither layers nor neighbouring keys jump. */
 export function loudnessOf(key: number, velocity: number, softPedal: number): number {
@@ -61,7 +58,7 @@ export function rateOf(sample: Sample, key: number): number {
  * since each one that the pedal passes costs a command for every ringing voice.
  */
 export function damperContactOf(sustainPedal: number): number {
-  if (sustainPedal >= PEDAL_DOWN) return 0;
+  if (sustainPedal >= PEDAL_DOWN_FROM) return 0;
   if (sustainPedal >= 56) return 0.1;
   if (sustainPedal >= 48) return 0.3;
   if (sustainPedal >= 40) return 0.6;

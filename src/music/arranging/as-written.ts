@@ -16,14 +16,14 @@ import { type Cast, MUTED, PITCHED } from './cast';
 import { withDefaults } from './channel-defaults';
 import { indexControls } from './control-index';
 import { keyMap } from './key-range';
-import { NO_NOTE, type Rendition, roomForNotes } from './notes';
+import { NO_NOTE, type Draft, roomForNotes } from './notes';
 
 /**
  * For General MIDI: the file's channel messages, less the muted parts' notes, with all but the
  * drums transposed. Whatever the file leaves down, or ends only by a channel-wide message, gets a
  * release of its own, so that what is sounding can always be told from notes and pedals alone.
  */
-export function* asWritten(score: Score, { roles }: Cast, transpose: number): Steps<Rendition> {
+export function* asWritten(score: Score, { roles }: Cast, transpose: number): Steps<Draft> {
   const { timesMs, messages, tracks, durationMs } = score;
   const length = messages.length;
   const events = new EventWriter(length + CHANNEL_COUNT * (KEY_COUNT + PEDALS.length));

@@ -15,7 +15,7 @@ export interface Notes {
 }
 
 /** The same music twice: as the instrument receives it, and as the roll draws it. */
-export interface Rendition {
+export interface Draft {
   readonly events: Events;
   readonly notes: Notes;
   readonly channels: readonly number[];

@@ -21,9 +21,9 @@ interface Pedal {
  * it fits, and one that is overtaken while it waits is dropped. A press or a lift decides which
  * notes ring on, so it keeps its place among them, unless such changes come as a flood.
  *
- * `pace` is the file's milliseconds to a real one.
+ * `speed` is the file's milliseconds to a real one.
  */
-export function* thinPedals(moves: Events, keyTimesMs: Float64Array, pace: number): Steps<Events> {
+export function* thinPedals(moves: Events, keyTimesMs: Float64Array, speed: number): Steps<Events> {
   const { timesMs, messages } = moves;
   const count = messages.length;
   if (count === 0) return moves;
@@ -31,8 +31,8 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, pace: numbe
   const thinned = new EventWriter(count);
   const keyCount = keyTimesMs.length;
   const lastMs = timesMs[count - 1]!;
-  const messageMs = CABLE_MS_PER_MESSAGE * pace;
-  const spacingMs = POSITION_SPACING_MS * pace;
+  const messageMs = CABLE_MS_PER_MESSAGE * speed;
+  const spacingMs = POSITION_SPACING_MS * speed;
   const never = Infinity;
   const pedals = [0, 1, 2, 3].map((): Pedal => ({
     sentDepth: 0,
@@ -75,7 +75,7 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, pace: numbe
       const pedal = pedals[(message >> 8) & 3]!;
       const isEdge = depth === 0 || depth >= PEDAL_DOWN_FROM !== pedal.sentDepth >= PEDAL_DOWN_FROM;
       const goesNow = isEdge
-        ? timeMs - pedal.edgeBeforeMs >= FASTEST_CHANGE_MS * pace
+        ? timeMs - pedal.edgeBeforeMs >= FASTEST_CHANGE_MS * speed
         : nextPositionMs <= timeMs && cableFreeMs <= timeMs && timeMs + messageMs <= keyMs;
       if (goesNow && depth !== pedal.sentDepth) {
         thinned.add(timeMs, message);
