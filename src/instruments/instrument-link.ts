@@ -13,8 +13,8 @@ const RETRY_EVERY_MS = 5000;
 const RETRY_FOR_MS = 120_000;
 /** How often a piano that is out of range is looked for, once the music no longer waits for it. */
 const LOOK_EVERY_MS = { inSight: 30_000, playing: 120_000 };
-/** How long Play waits at launch for the remembered piano before it uses the device sound. */
-const LAUNCH_WAIT_MS = 4000;
+/** How long Play waits for a piano that has not been looked for, before it uses the device sound. */
+const FIRST_TRY_MS = 4000;
 /** Within the five seconds that iOS lets the app run on once it is idle and out of sight. */
 const REST_AFTER_MS = 3000;
 
@@ -76,16 +76,7 @@ export class InstrumentLink {
   /** Connects to the most recently used instrument if it is present. */
   async launch(): Promise<void> {
     const [instrument] = this.ports.remembered.all();
-    if (!instrument) return;
-    const target: Target = { instrument };
-    const carryOn = (): void => {
-      if (this.target === target && this.isIn('connecting')) this.enter({ status: 'none' });
-    };
-    this.target = target;
-    this.enter({ status: 'connecting', instrument });
-    this.timers.push(this.ports.clock.after(LAUNCH_WAIT_MS, carryOn));
-    await this.ports.midi.open();
-    if (this.target === target && isAway(target)) await this.dial(target).catch(carryOn);
+    if (instrument) await this.tryFirst({ instrument });
   }
 
   /** The listener's choice. False if another choice overtook it; rejects with a `Failure`. */
@@ -118,7 +109,9 @@ export class InstrumentLink {
 
   /** Goes over to the device sound until the instrument is back. */
   stopWaiting(): void {
-    if (this.isIn('reconnecting') || this.isIn('lost')) this.enter({ status: 'none' });
+    const mayBeBack = this.isIn('lost') && !this.use.getState().inUse && this.ports.autoReconnect();
+    if (mayBeBack) void this.tryFirst(this.target!);
+    else if (this.isIn('reconnecting') || this.isIn('lost')) this.enter({ status: 'none' });
   }
 
   forget(deviceId: string): void {
@@ -138,6 +131,18 @@ export class InstrumentLink {
     const { instrument, output } = this.target;
     this.ports.remembered.markConnected(instrument);
     this.enter({ status: 'connected', instrument, output });
+  }
+
+  /** Keeps the music waiting for a moment, in case the instrument is there. */
+  private async tryFirst(target: Target): Promise<void> {
+    const carryOn = (): void => {
+      if (this.target === target && this.isIn('connecting')) this.enter({ status: 'none' });
+    };
+    this.target = target;
+    this.enter({ status: 'connecting', instrument: target.instrument });
+    this.timers.push(this.ports.clock.after(FIRST_TRY_MS, carryOn));
+    await this.ports.midi.open();
+    if (this.target === target && isAway(target)) await this.dial(target).catch(carryOn);
   }
 
   private takeUpIfIdle(): void {

@@ -108,6 +108,20 @@ describe.each(['bluetooth', 'network'])('a %s piano that is out of range', (tran
     expect(phone.status()).toBe('connected');
   });
 
+  test.each([
+    [true, ['connecting', 'connected']],
+    [false, ['connecting', 'none']],
+  ])('is tried before Play on the lock screen gives it up (back: %s)', async (isBack, expected) => {
+    const phone = await lockedAway();
+    phone.native.setPower(phone.instrument, isBack);
+    const statuses = [];
+    phone.link.state.subscribe(({ status }) => statuses.push(status));
+    phone.link.stopWaiting();
+    phone.player.play();
+    await phone.wait(4000);
+    expect(statuses).toEqual(expected);
+  });
+
   test('is looked for every two minutes while music plays', async () => {
     const phone = await lockedAway();
     phone.native.searchStartCount = 0;
