@@ -86,7 +86,7 @@ export class Phone {
     const link = new InstrumentLink({ midi, clock, player, remembered, autoReconnect });
     keepRouted(player, link, remembered, () => undefined);
     const setVolume = (pianoVolumePct) => remembered.update(destination.id, { pianoVolumePct });
-    Object.assign(this, { player, setVolume, status: () => link.state.getState().status });
+    Object.assign(this, { player, link, setVolume, status: () => link.state.getState().status });
     void link.connect(destination);
   }
 
