@@ -19,7 +19,7 @@ const SHARE_RULE = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, 
 const config: ExpoConfig = {
   name: 'Midi Piano Player',
   slug: 'midi-piano-player',
-  version: '1.0.0',
+  version: '1.1.0',
   scheme: 'midipianoplayer',
   platforms: ['ios', 'android'],
   orientation: 'default',
