@@ -7,7 +7,7 @@ import type { ImportedSongs } from './imported-songs';
 import type { ImportSummary } from './importer';
 import type { ListContext } from './list-context';
 import type { Playlists } from './playlists';
-import type { SavedSongs } from './saved-songs';
+import type { SongFiles } from './song-files';
 
 /** The remembered instruments, whose settings travel in a backup. */
 export interface RememberedInstruments {
@@ -19,8 +19,7 @@ export interface RememberedInstruments {
 export type Restored = NonNullable<ImportSummary['restored']>;
 
 /** All that a backup is taken from and merged into. */
-export interface BackedUp extends ListContext {
-  readonly saved: SavedSongs;
+export interface BackedUp extends ListContext, SongFiles {
   readonly imports: ImportedSongs;
   readonly playlists: Playlists;
   readonly favorites: Favorites;

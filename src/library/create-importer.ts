@@ -2,7 +2,6 @@ import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Clock } from '../runtime/clock';
 import { pacer } from '../runtime/pacer';
-import type { Sha256 } from '../storage/database';
 import type { BackedUp } from './backup';
 import { ImportJob } from './import-job';
 import type { Importer, ImportSummary, IncomingFile } from './importer';
@@ -13,13 +12,8 @@ const REPORT_EVERY_MS = 100;
 /** The file can then be disposed of as soon as it is done with, and again to be sure. */
 function disposedOnce(file: IncomingFile): IncomingFile {
   let disposed = false;
-  const { name, folder, mimeType, sizeBytes } = file;
   return {
-    name,
-    folder,
-    mimeType,
-    sizeBytes,
-    read: async (start, end) => file.read(start, end),
+    ...file,
     dispose() {
       if (disposed) return;
       disposed = true;
@@ -34,7 +28,6 @@ function disposedOnce(file: IncomingFile): IncomingFile {
 
 export function createImporter(
   library: BackedUp,
-  sha256: Sha256,
   clock: Clock,
 ): Importer & { settled(): Promise<void> } {
   const state = createStore<ReturnType<Importer['state']['getState']>>(() => ({}));
@@ -53,7 +46,7 @@ export function createImporter(
 
     try {
       onProgress(0, files.length);
-      return await new ImportJob(library, sha256, { signal, pace, onProgress }).run(files);
+      return await new ImportJob(library, { signal, pace, onProgress }).run(files);
     } finally {
       for (const file of files) file.dispose?.();
       library.changed();

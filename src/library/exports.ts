@@ -1,3 +1,18 @@
+import dayjs from 'dayjs';
+import sanitize from 'sanitize-filename';
+import type { Clock } from '../runtime/clock';
+import { pacer } from '../runtime/pacer';
+import type { Song } from '../storage/records';
+import { manifestOf, type BackedUp } from './backup';
+import { MANIFEST_NAME, manifestLines } from './backup-manifest';
+import { ZipWriter } from './zip-writer';
+
+/** At four bytes each, this leaves room for " (2).mid" in the 255 bytes that a name may take. */
+const NAME_CHARACTERS = 60;
+/** Keeps paths short enough to unpack. The manifest has the whole of each name and folder. */
+const DEEPEST_FOLDER = 6;
+const READS_AT_ONCE = 16;
+
 /** A file on its way to the share sheet or the browser's downloads. */
 export interface OutgoingFile {
   /** Safe as a file name on every system. */
@@ -11,4 +26,56 @@ export interface Exports {
   /** Imports, playlists, favorites and piano settings, as one ordinary zip. */
   backup(): OutgoingFile;
   song(songId: string): OutgoingFile;
+}
+
+function safeName(text: string): string {
+  // A leading dot would hide the file, and "._" or "__MACOSX" would pass for macOS litter.
+  const visible = text.replace(/^[\s._]+/, '');
+  const characters = /^[ -~]*$/.test(visible) ? 2 * NAME_CHARACTERS : NAME_CHARACTERS;
+  const short = [...visible].slice(0, characters).join('');
+  return sanitize(short.replace(/[\s.]+$/, ''), { replacement: '-' }) || 'Untitled';
+}
+
+/** Gives each song a readable path of its own, even where letter case makes no difference. */
+function pathChooser(): (song: Song) => string {
+  const timesWanted = new Map<string, number>();
+  return ({ folder, title }) => {
+    const stem = [...(folder?.split('/', DEEPEST_FOLDER) ?? []), title].map(safeName).join('/');
+    for (let path = stem; ;) {
+      const times = (timesWanted.get(path.toLowerCase()) ?? 0) + 1;
+      timesWanted.set(path.toLowerCase(), times);
+      if (times === 1) return `${path}.mid`;
+      path = `${path} (${times})`;
+    }
+  };
+}
+
+export function createExports(library: BackedUp, clock: Clock): Exports {
+  async function writeBackup(append: (bytes: Uint8Array) => void): Promise<void> {
+    const manifest = await manifestOf(library);
+    const zip = new ZipWriter(append, pacer(clock));
+    await zip.add(MANIFEST_NAME, manifestLines(manifest));
+    const pathFor = pathChooser();
+    for (let start = 0; start < manifest.imports.length; start += READS_AT_ONCE) {
+      const songs = manifest.imports.slice(start, start + READS_AT_ONCE);
+      const contents = await Promise.all(songs.map((song) => library.files.read(song.fileUri!)));
+      for (const [at, bytes] of contents.entries()) {
+        if (bytes) await zip.add(pathFor(songs[at]!), [bytes]);
+      }
+    }
+    zip.end();
+  }
+
+  return {
+    backup: () => ({
+      name: `Midi Piano Player backup ${dayjs().format('YYYY-MM-DD')}.zip`,
+      mimeType: 'application/zip',
+      writeTo: writeBackup,
+    }),
+    song: (songId) => ({
+      name: `${safeName(library.songs.get(songId)?.title ?? '')}.mid`,
+      mimeType: 'audio/midi',
+      writeTo: async (append) => append(await library.imports.read(songId)),
+    }),
+  };
 }

@@ -1,6 +1,5 @@
 import { asFailure, Failure, type FailureReason } from '../runtime/failure';
 import type { Pace } from '../runtime/pacer';
-import type { Sha256 } from '../storage/database';
 import type { Song } from '../storage/records';
 import { writeFailure } from '../storage/write-failure';
 import { arrivalOf, unhashedOf, type Arrival, type Unhashed } from './arrival';
@@ -44,7 +43,6 @@ export class ImportJob {
 
   constructor(
     private readonly library: BackedUp,
-    private readonly sha256: Sha256,
     private readonly control: ImportControl,
   ) {}
 
@@ -130,7 +128,9 @@ export class ImportJob {
 
   /** All at once: while the roll moves, each wait for a hash lasts as long as drawing a frame. */
   private async distinctArrivals(files: readonly Named<Unhashed>[]): Promise<Named<Arrival>[]> {
-    const hashed = await Promise.allSettled(files.map((file) => arrivalOf(file, this.sha256)));
+    const hashed = await Promise.allSettled(
+      files.map((file) => arrivalOf(file, this.library.sha256)),
+    );
     const byId = new Map<string, Named<Arrival>>();
     hashed.forEach((outcome, at) => {
       const { name, pathIsUnsure, bytes } = files[at]!;

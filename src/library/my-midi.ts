@@ -2,6 +2,7 @@ import { sortKey } from '../catalog/order';
 import { ascending, groupBy } from '../runtime/grouping';
 import type { Settings, Song } from '../storage/records';
 import type { Folder } from './library';
+import { byName } from './names';
 import type { SongChange } from './saved-songs';
 
 type Order = Settings['myMidiOrder'];
@@ -89,15 +90,12 @@ export class MyMidi {
       const songIds = this.inOrder(order, byFolder.get(path) ?? []);
       byFolder.delete(path);
       const children = groupBy(byFolder, ([folder]) => folder.slice(prefix.length).split('/')[0]!);
-      const folders = [...children.keys()]
-        .map((name) => ({ name, key: `${sortKey(name)}\n${name}` }))
-        .sort((a, b) => ascending(a.key, b.key))
-        .map(({ name }) => ({
-          name,
-          path: prefix + name,
-          songCount: children.get(name)!.reduce((count, [, songs]) => count + songs.length, 0),
-        }));
-      return { folders, songIds };
+      const folders = Array.from(children, ([name, below]) => ({
+        name,
+        path: prefix + name,
+        songCount: below.reduce((count, [, songs]) => count + songs.length, 0),
+      }));
+      return { folders: byName(folders), songIds };
     });
   }
 

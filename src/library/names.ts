@@ -1,5 +1,7 @@
 import * as v from 'valibot';
+import { sortKey } from '../catalog/order';
 import { Failure } from '../runtime/failure';
+import { ascending } from '../runtime/grouping';
 
 function nameOfAtMost(limit: number) {
   return v.pipe(
@@ -26,4 +28,14 @@ export function checkedName(rule: NameRule, typed: string): string {
   const checked = v.safeParse(rule, typed);
   if (!checked.success) throw new Failure('invalid-name');
   return checked.output;
+}
+
+/** In a listener's order. `tieOf` decides between names that differ only in case or accents. */
+export function byName<Item extends { readonly name: string }>(
+  items: Iterable<Item>,
+  tieOf: (item: Item) => string = (item) => item.name,
+): Item[] {
+  return Array.from(items, (item) => ({ item, key: `${sortKey(item.name)}\n${tieOf(item)}` }))
+    .sort((a, b) => ascending(a.key, b.key))
+    .map(({ item }) => item);
 }

@@ -9,10 +9,9 @@ import type { FileStore } from '../storage/file-store';
 import { openAdjustments } from './adjustments';
 import type { RememberedInstruments } from './backup';
 import { CatalogSongs } from './catalog-songs';
-import { createExports } from './create-exports';
 import { createImporter } from './create-importer';
 import { createDownloads } from './downloads';
-import type { Exports } from './exports';
+import { createExports, type Exports } from './exports';
 import { openFavorites } from './favorites';
 import { openHistory } from './history';
 import { ImportedSongs } from './imported-songs';
@@ -132,11 +131,11 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
   };
 
   const backedUp = { ...context, imports, playlists, favorites, adjustments, instruments };
-  const importer = createImporter(backedUp, sha256, clock);
+  const importer = createImporter(backedUp, clock);
   return {
     library,
     importer,
-    exports: createExports(backedUp, files, clock),
+    exports: createExports(backedUp, clock),
     async close() {
       stopFollowingCatalog();
       importer.cancel();

@@ -1,11 +1,9 @@
 import { nanoid } from 'nanoid/non-secure';
-import { sortKey } from '../catalog/order';
 import { Failure } from '../runtime/failure';
-import { ascending } from '../runtime/grouping';
 import type { Playlist } from '../storage/records';
 import type { Library } from './library';
 import type { ListContext, SongList } from './list-context';
-import { checkedName, playlistName } from './names';
+import { byName, checkedName, playlistName } from './names';
 import { timestamp } from './timestamp';
 
 export type Playlists = Library['playlists'] &
@@ -75,10 +73,9 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
   }
 
   const all = (): readonly Playlist[] =>
-    (shown ??= [...saved.values()]
-      .map((playlist) => ({ playlist, key: `${sortKey(playlist.name)}\n${playlist.createdAt}` }))
-      .sort((a, b) => ascending(a.key, b.key))
-      .map(({ playlist }) => [...unsavedMoves].reduce(moved, playlist)));
+    (shown ??= byName(saved.values(), ({ createdAt }) => createdAt).map((playlist) =>
+      [...unsavedMoves].reduce(moved, playlist),
+    ));
 
   const insert = (id: string, index: number, songId: string): Promise<void> =>
     command(async () => {

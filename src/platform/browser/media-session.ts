@@ -1,5 +1,6 @@
 import type { MediaControls, RemoteCommand } from '../../application/ports';
 
+// Not `seekforward` or `seekbackward`: iOS would show them in place of Next and Previous.
 const COMMANDS = {
   play: 'play',
   pause: 'pause',
