@@ -30,5 +30,6 @@ describe.each(storedLibraries())('$name', ({ file, expected }) => {
     const summary = await install.import(incoming('backup.zip', readFileSync(file('backup.zip'))));
     expect(summary.refused).toEqual([]);
     expect((await describeLibrary(install)).portable).toMatchObject(expected.phone.portable);
+    await install.database.close();
   });
 });

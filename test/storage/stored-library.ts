@@ -27,6 +27,7 @@ async function backend(sha256) {
     artwork: '2a4673',
     workId: 'studies',
     movement: 1,
+    suggestedTempoPct: 150,
   };
   const body = [study, record('waltz', 'Waltz')];
   return { getIndex: async () => ({ status: 'changed', body }), getPiece: async () => STUDY };
@@ -49,7 +50,8 @@ export async function fillLibrary(ports) {
   await library.favorites.set('catalog-waltz', true);
   await library.history.record('catalog-study', 'builtin');
   await library.history.record(air, 'usb');
-  await database.adjustments.put([{ id: air, tempoPct: 80, transpose: -2, mutedParts: [1] }]);
+  await library.adjustments.set(air, { tempoPct: 80, transpose: -2, mutedParts: [1] });
+  await library.adjustments.set('catalog-study', { tempoPct: 300, transpose: 0, mutedParts: [] });
   await instruments.merge([
     {
       id: 'usb-1',
