@@ -3,6 +3,7 @@ import { browserFiles } from '../../src/platform/browser/files';
 import { browserStorage } from '../../src/platform/browser/storage';
 
 export { browserDocuments } from '../../src/platform/browser/documents';
+export { browserSystem } from '../../src/platform/browser/system';
 export { fileStoreContract } from '../contracts/file-store';
 export { describeLibrary, fillLibrary } from '../storage/stored-library';
 export { launchLibrary } from '../support/launch-library';

@@ -45,6 +45,14 @@ test('a write past the quota is named, and leaves the old file whole', async ({
   expect(outcome).toEqual({ reason: 'not-enough-storage', length: 1 });
 });
 
+test('a page that the browser holds to be insecure says what it needs', async ({ page }) => {
+  const script = await page.locator('script').textContent();
+  await page.goto('data:text/html,');
+  await page.addScriptTag({ content: script });
+  const launching = page.evaluate(() => subject.browserSystem(subject.ports.clock).runAlone());
+  await expect(launching).rejects.toThrow('begins with https://');
+});
+
 test('persistent storage is asked for once, when there is first music to lose', async ({
   page,
 }) => {

@@ -11,6 +11,9 @@ export function browserSystem(clock: BrowserClock): System {
   return {
     runAlone: (onWait) =>
       new Promise((resolve, reject) => {
+        // Without one, a browser has neither locks nor hashes.
+        if (!isSecureContext)
+          throw new Error('This app needs an address that begins with https://');
         const otherTabs = new BroadcastChannel(ONE_TAB);
         // Reloading releases the keys and the lock, and puts this tab behind the one that asked.
         otherTabs.onmessage = () => location.reload();
