@@ -93,7 +93,7 @@ export class ImportedSongs {
       inListsTurn(async () => {
         const song = saved.get(songId);
         if (song?.source !== 'imported') return;
-        await saved.update([songId], () => ({ ...song, deleting: true }));
+        await this.beginDelete(song);
         await this.finishDelete(song);
       }),
     );
@@ -142,6 +142,18 @@ export class ImportedSongs {
     const isWhole = known && (await verifiedBytes(this.context, known).catch(() => undefined));
     if (isWhole) throw new Failure('already-imported');
     await this.context.files.write((known ?? song).fileUri!, bytes);
+  }
+
+  private async beginDelete(song: Song): Promise<void> {
+    const { files, saved, songs } = this.context;
+    const mark = () => saved.update([song.id], () => ({ ...song, deleting: true }));
+    await mark().catch(async (error: unknown) => {
+      if (writeFailure(error).reason !== 'not-enough-storage') throw error;
+      // Deleting is how a listener makes room, so on a full disk the file goes first.
+      await files.remove(song.fileUri!).catch(() => Promise.reject(error));
+      songs.setStatus([song.id], { problem: 'file-missing' });
+      await mark();
+    });
   }
 
   /** Never rejects: the song is out of sight, and its mark stays until every step has succeeded. */

@@ -58,7 +58,10 @@ export interface Library {
    */
   fetch(songId: string, transfer?: Transfer): Promise<Uint8Array>;
   renameSong(songId: string, title: string): Promise<void>;
-  /** Removes an imported song, its file, and its place in playlists, favorites and history. */
+  /**
+   * Removes an imported song, its file, and its place in playlists, favorites and history. On a
+   * full disk the file may go even though this rejects.
+   */
   deleteSong(songId: string): Promise<void>;
   clearDownloads(): Promise<void>;
 

@@ -52,6 +52,21 @@ describe('My MIDI', () => {
     await expectWhole(install);
   });
 
+  test('deleting songs makes room on a disk too full to record it', async () => {
+    const install = await livedIn();
+    const { library, files, air, twoStep } = install;
+    const fileCountWithRoom = files.contents.size - 2;
+    install.beforeWrite = (target) => {
+      const isFull = files.contents.size > fileCountWithRoom;
+      if (isFull && !files.contents.has(target)) throw new Error('database or disk is full');
+    };
+    await expect(library.deleteSong(air)).rejects.toEqual(failure('not-enough-storage'));
+    expect(library.song(air).problem).toBe('file-missing');
+    for (const id of [twoStep, air]) await library.deleteSong(id);
+    expect((await install.launch()).titles()).toEqual(['Étude 🎹']);
+    await expectWhole(install);
+  });
+
   test('commands that race a delete leave a whole library', async () => {
     const install = await livedIn();
     const { library, air, twoStep } = install;
