@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { size } from '../theme';
-import { useNextTask } from './use-next-task';
+import { DRAW_DISTANCE, useRowsInReach } from './use-rows-in-reach';
 
 /** What a screen puts around the rows of a list. */
 export interface ListFrame {
@@ -23,20 +23,9 @@ const FILL = {
   // Keeps the row that the keyboard moves to from under a sticky heading.
   ...Platform.select({ web: { scrollPaddingBlock: size.row } }),
 };
-const CONTENT = { paddingBottom: size.toastRoom };
 const ON_SCREEN_KEYBOARD = Platform.select({
   native: { keyboardShouldPersistTaps: 'handled', keyboardDismissMode: 'on-drag' } as const,
 });
-
-const MANY_NEW_ROWS = 1000;
-const SCREENFUL = 40;
-
-/** Drawing a screenful of rows and placing thousands more are each about a task's worth of work. */
-function useFirstRowsFirst<T>(data: readonly T[]): readonly T[] {
-  const placed = useNextTask(data.length, 0);
-  const limit = data.length - placed > MANY_NEW_ROWS ? placed + SCREENFUL : undefined;
-  return useMemo(() => (limit ? data.slice(0, limit) : data), [data, limit]);
-}
 
 /**
  * A browser gives the rows of a hidden screen no height, so a list that changed there would draw row
@@ -48,21 +37,41 @@ const StillWhileHidden = memo(
 );
 
 /** A list of any length. Its rows are recycled, so they must keep no state of their own. */
-export function List<T>({ data, header, empty, ...props }: Props<T>) {
+export function List<T>({ data, header, empty, stickyHeaderIndices, ...props }: Props<T>) {
   const focused = useIsFocused();
+  const reach = useRowsInReach(props.estimatedHeaderSize);
+  const pinned = props.alwaysRender?.indices ?? [];
+  const count = Math.min(data.length, Math.max(reach.count, ...pinned.map((at) => at + 1)));
   return (
     <StillWhileHidden hidden={Platform.OS === 'web' && !focused}>
       <LegendList
         recycleItems
-        data={useFirstRowsFirst(data)}
-        drawDistance={2 * size.row}
+        // The first rows are then part of the screen's own render, which React can pause.
+        showImmediately
+        data={useMemo(() => data.slice(0, count), [data, count])}
+        stickyHeaderIndices={useMemo(
+          () => stickyHeaderIndices?.filter((at) => at < count),
+          [stickyHeaderIndices, count],
+        )}
+        drawDistance={DRAW_DISTANCE}
         estimatedItemSize={size.row}
         {...ON_SCREEN_KEYBOARD}
         style={FILL}
-        contentContainerStyle={CONTENT}
         ListHeaderComponent={header}
         ListEmptyComponent={empty && <View>{empty}</View>}
+        ListFooterComponent={
+          <View style={{ height: (data.length - count) * reach.roomForRow + size.toastRoom }} />
+        }
         {...props}
+        onItemSizeChanged={(row) => reach.measureRow(row.size)}
+        onMetricsChange={(metrics) => {
+          reach.measureHeader(metrics.headerSize);
+          props.onMetricsChange?.(metrics);
+        }}
+        onScroll={(event) => {
+          reach.scrollTo(event.nativeEvent.contentOffset.y);
+          props.onScroll?.(event);
+        }}
       />
     </StillWhileHidden>
   );

@@ -11,7 +11,6 @@ import { Icon } from './Icon';
 import { List, type ListFrame } from './List';
 import { createRowDrag, type RowDrag } from './row-drag';
 import { SongRow, type SongRowProps } from './SongRow';
-import { useNextTask } from './use-next-task';
 
 export interface SongEntry {
   /** Unique in the list, which may hold a song twice. */
@@ -60,11 +59,10 @@ export function ReorderableSongList(props: Props) {
     ],
     [last, onMove, onRemove, removeLabel],
   );
-  const latest = useMemo(
+  const shared = useMemo(
     () => ({ entries, drag, currentIndex, onPlay, onMove, extraItems }),
     [entries, drag, currentIndex, onPlay, onMove, extraItems],
   );
-  const shared = useNextTask(latest);
 
   return (
     <SharedContext value={shared}>
@@ -73,7 +71,7 @@ export function ReorderableSongList(props: Props) {
           {...frame}
           ref={attach}
           onMetricsChange={measure}
-          data={shared.entries}
+          data={entries}
           keyExtractor={keyOf}
           renderItem={renderEntry}
           alwaysRender={useLiftedIndices(drag)}

@@ -8,7 +8,7 @@ import { size, space, themedStyles } from '../theme';
 import { FocusScope } from './FocusScope';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
-import { useNextTask } from './use-next-task';
+import { useDeferredMount } from './use-deferred';
 
 interface Props {
   title: string;
@@ -31,7 +31,7 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
   const lowWindow = useLowWindow();
   const insets = useSafeAreaInsets();
   const [scrolled, setScrolled] = useState(false);
-  const content = useNextTask(true, false) && children;
+  const content = useDeferredMount() && children;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: layout === 'phone' ? insets.left : 0,

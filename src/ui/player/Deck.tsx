@@ -1,8 +1,7 @@
 import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../runtime/clamp';
-import { useApp, useSong } from '../app-context';
-import { useNextTask } from '../components/use-next-task';
+import { useApp } from '../app-context';
 import { size, space } from '../theme';
 import { Invitation } from './Invitation';
 import { ListeningTools } from './ListeningTools';
@@ -15,7 +14,7 @@ import { Transport } from './Transport';
 import { chosenInstrument, useOutputs, usePlayer } from './use-player';
 import { useSeen } from './use-seen';
 
-export interface DeckProps {
+interface DeckProps {
   /** The height in view before any scrolling. */
   viewHeight: number;
   /** Of the title, as a heading. */
@@ -34,35 +33,38 @@ function heightOfDeck(viewHeight: number, controlsHeight: number): number {
 
 /** The current piece and its controls, under a roll as tall as they leave room for. */
 export const Deck = memo(function Deck({ viewHeight, level }: DeckProps) {
-  const songId = usePlayer((now) => now.songId);
-  const song = useSong(songId);
   const [controlsHeight, setControlsHeight] = useState(viewHeight / 2);
   const height = heightOfDeck(viewHeight, controlsHeight);
   const seen = useSeen(height);
   // The offer of another sound then takes the roll's place.
   const lost = useOutputs(({ link }) => link.status === 'lost');
-  const ready = useNextTask(true, false);
-  if (!ready) return <View style={{ height }} />;
   return (
     <View style={!lost && { minHeight: height }}>
       <LostLinkOffer />
       <View style={styles.deck}>
-        <Stage song={song} />
+        <Stage />
         <View onLayout={({ nativeEvent }) => setControlsHeight(nativeEvent.layout.height)}>
-          {songId === undefined ? (
-            <Invitation level={level} />
-          ) : (
-            <>
-              {song && <Names song={song} level={level} />}
-              <SeekBar seen={seen} />
-              <Transport />
-              <InstrumentVolume />
-              <ListeningTools />
-            </>
-          )}
+          <Controls level={level} seen={seen} />
         </View>
       </View>
     </View>
+  );
+});
+
+const Controls = memo(function Controls({
+  level,
+  seen,
+}: Pick<DeckProps, 'level'> & { seen: boolean }) {
+  const hasSong = usePlayer((now) => now.songId !== undefined);
+  if (!hasSong) return <Invitation level={level} />;
+  return (
+    <>
+      <Names level={level} />
+      <SeekBar seen={seen} />
+      <Transport />
+      <InstrumentVolume />
+      <ListeningTools />
+    </>
   );
 });
 

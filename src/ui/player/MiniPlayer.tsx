@@ -1,6 +1,5 @@
 import { View } from 'react-native';
 import { clamp } from '../../runtime/clamp';
-import { useSong } from '../app-context';
 import { Artwork } from '../components/Artwork';
 import { Button } from '../components/Button';
 import { Tappable } from '../components/Tappable';
@@ -12,7 +11,7 @@ import { useLostLinkOffer } from './LostLinkOffer';
 import { PlayButton } from './PlayButton';
 import { SkipButton } from './SkipButton';
 import { useStatus } from './StatusLine';
-import { usePlayer } from './use-player';
+import { useCurrentSong, usePlayer } from './use-player';
 import { usePositionMs } from './use-position';
 import { useSeen } from './use-seen';
 
@@ -34,7 +33,7 @@ export function MiniPlayer(props: Props) {
 
 function Bar({ onOpen }: Props) {
   const styles = useStyles();
-  const song = useSong(usePlayer((now) => now.songId));
+  const song = useCurrentSong();
   const { words, brass, color } = useStatus();
   const offer = useLostLinkOffer();
   const largeText = useLargeText();

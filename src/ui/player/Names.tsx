@@ -1,6 +1,5 @@
 import Heart from 'lucide-react-native/icons/heart';
 import { StyleSheet, View } from 'react-native';
-import type { Song } from '../../storage/records';
 import { IconButton } from '../components/IconButton';
 import { Text } from '../components/Text';
 import { useFavorite } from '../components/use-favorite';
@@ -8,11 +7,13 @@ import { formatTitle, isLongTitle } from '../format';
 import { useLargeText } from '../layout';
 import { space } from '../theme';
 import { SolidHeart } from './solid-icons';
+import { useCurrentSong } from './use-player';
 
 /** The current piece's title and composer, and the heart that keeps it. */
-export function Names({ song, level }: { song: Song; level: 1 | 2 }) {
+export function Names({ level }: { level: 1 | 2 }) {
   const largeText = useLargeText();
-  const { favorite, toggle } = useFavorite(song.id);
+  const song = useCurrentSong();
+  if (!song) return null;
   const face = isLongTitle(song.title) ? 'longTitle' : 'heading';
   return (
     <View style={styles.names}>
@@ -26,16 +27,23 @@ export function Names({ song, level }: { song: Song; level: 1 | 2 }) {
           </Text>
         )}
       </View>
-      <IconButton
-        role="switch"
-        aria-checked={favorite}
-        label="Favorite"
-        icon={favorite ? SolidHeart : Heart}
-        color={favorite ? 'accent' : 'textSoft'}
-        onPress={toggle}
-        style={styles.heart}
-      />
+      <FavoriteButton songId={song.id} />
     </View>
+  );
+}
+
+function FavoriteButton({ songId }: { songId: string }) {
+  const { favorite, toggle } = useFavorite(songId);
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={favorite}
+      label="Favorite"
+      icon={favorite ? SolidHeart : Heart}
+      color={favorite ? 'accent' : 'textSoft'}
+      onPress={toggle}
+      style={styles.heart}
+    />
   );
 }
 

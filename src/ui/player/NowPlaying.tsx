@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDeferred } from '../components/use-deferred';
 import { DarkPalette, palettes } from '../theme';
 import { Deck } from './Deck';
 import { Queue } from './Queue';
@@ -9,14 +10,15 @@ import { createScroll, ScrollContext } from './use-seen';
 /** The phone's Now Playing screen, and the tablet's pane and slide-over. It fills its container. */
 export function NowPlaying(props: StatusLineProps) {
   const [scroll] = useState(createScroll);
-  const [height, setHeight] = useState(0);
+  const [measured, setMeasured] = useState(0);
+  const height = useDeferred(measured);
   return (
     <DarkPalette>
       <View style={styles.player}>
         <StatusLine {...props} />
         <View
           style={styles.fill}
-          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.height)}
         >
           {height > 0 && (
             <ScrollContext value={scroll}>

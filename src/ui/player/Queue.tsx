@@ -1,11 +1,12 @@
-import { use, useCallback, useMemo, useState, type ReactNode } from 'react';
+import { memo, use, useCallback, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
+import type { QueueState } from '../../application/app';
 import { useApp } from '../app-context';
 import { Button } from '../components/Button';
 import { ReorderableSongList } from '../components/ReorderableSongList';
 import { Text } from '../components/Text';
-import { useNextTask } from '../components/use-next-task';
+import { useDeferred } from '../components/use-deferred';
 import { formatNumber } from '../format';
 import { useLargeText } from '../layout';
 import { size, space, themedStyles } from '../theme';
@@ -20,13 +21,25 @@ function useFold(currentIndex: number, currentKey: number | undefined) {
   return { folded: fold.hidden, unfold: () => setFold(unfolded(fold)) };
 }
 
-/** The queue, which scrolls as one with the player above it. */
-export function Queue({ viewHeight, children }: { viewHeight: number; children: ReactNode }) {
+interface Props {
+  viewHeight: number;
+  children: ReactNode;
+}
+
+/** The queue, which scrolls as one with the player above it. A piece starts before it is redrawn. */
+export function Queue(props: Props) {
+  const { entries, currentIndex } = useDeferred(useStore(useApp().queue.state));
+  return <QueueList {...props} entries={entries} currentIndex={currentIndex} />;
+}
+
+const QueueList = memo(function QueueList(
+  props: Props & Pick<QueueState, 'entries' | 'currentIndex'>,
+) {
+  const { entries, currentIndex, viewHeight, children } = props;
   const { queue } = useApp();
   const styles = useStyles();
   const largeText = useLargeText();
   const scroll = use(ScrollContext);
-  const { entries, currentIndex } = useNextTask(useStore(queue.state));
   const { folded, unfold } = useFold(currentIndex, entries[currentIndex]?.key);
   const empty = entries.length === 0;
 
@@ -81,7 +94,7 @@ export function Queue({ viewHeight, children }: { viewHeight: number; children: 
       onScroll={({ nativeEvent }) => scroll.setState({ offset: nativeEvent.contentOffset.y })}
     />
   );
-}
+});
 
 const useStyles = themedStyles((colors) => ({
   heading: {

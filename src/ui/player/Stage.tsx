@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Song } from '../../storage/records';
 import { Artwork } from '../components/Artwork';
 import { paperOf, radius } from '../theme';
 import { Roll } from './roll/Roll';
+import { useCurrentSong } from './use-player';
 import { useSeen } from './use-seen';
 
 /** Below the least it is left out. It takes the queue's room to be snug, but no more. */
@@ -22,7 +22,8 @@ function useReduceMotion(): boolean {
 }
 
 /** The roll, or under Reduce Motion the artwork, in whatever room the controls leave. */
-export function Stage({ song }: { song?: Song }) {
+export function Stage() {
+  const song = useCurrentSong();
   const [room, setRoom] = useState({ width: 0, height: 0 });
   const still = useReduceMotion() && song;
   const seen = useSeen(room.height);

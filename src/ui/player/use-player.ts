@@ -1,10 +1,14 @@
 import { useStore } from 'zustand';
 import type { OutputsState, PlayerState } from '../../application/app';
-import type { OutputDevice } from '../../storage/records';
-import { useApp } from '../app-context';
+import type { OutputDevice, Song } from '../../storage/records';
+import { useApp, useSong } from '../app-context';
 
 export function usePlayer<T>(read: (state: PlayerState) => T): T {
   return useStore(useApp().player.state, read);
+}
+
+export function useCurrentSong(): Song | undefined {
+  return useSong(usePlayer((now) => now.songId));
 }
 
 export function useOutputs<T>(read: (state: OutputsState) => T): T {

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useState } from 'react';
+import { memo, useState } from 'react';
 import type { SearchResults } from '../../library/library';
 import { useLibraryLoaded } from '../app-context';
 import { Button } from '../components/Button';
@@ -9,6 +9,7 @@ import { SearchField } from '../components/SearchField';
 import { SectionHeading } from '../components/SectionHeading';
 import { SongList, type Insert } from '../components/SongList';
 import { Text } from '../components/Text';
+import { useDeferred } from '../components/use-deferred';
 import { formatCount, formatNumber, formatTitle } from '../format';
 import { useImportedSongItems } from '../library/use-imported-song-items';
 import { useSearch } from './use-search';
@@ -21,7 +22,7 @@ export function SearchScreen() {
   return (
     <Screen title="Search">
       <SearchField query={query} onChange={setQuery} />
-      <Outcome query={useDeferredValue(query)} />
+      <Outcome query={useDeferred(query)} />
     </Screen>
   );
 }

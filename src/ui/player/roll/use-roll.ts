@@ -25,13 +25,19 @@ export function useRoll(arrangement: Arrangement | undefined, speed: number, see
     if (!arrangement || !seen) return;
     let shown = { stretch: NaN, sounding: SILENT };
     let slots = SILENT;
+    let justDrawn = false;
     return followPosition(player, nextFrame, (nowMs, playing) => {
       positionMs.set(nowMs);
+      // With keys to redraw in every frame, a slow machine would never start a deferred render.
+      const resting = justDrawn && playing;
+      justDrawn = false;
+      if (resting) return;
       const stretch = stretchAt(nowMs);
       if (stretch !== shown.stretch) slots = slotsIn(arrangement, stretch, speed);
       const sounding = soundingAt(playing ? slots : SILENT, nowMs, shown.sounding);
       if (stretch === shown.stretch && sounding === shown.sounding) return;
       shown = { stretch, sounding };
+      justDrawn = true;
       setAtBar(shown);
     });
   }, [player, arrangement, speed, seen, positionMs]);

@@ -1,0 +1,28 @@
+import { useDeferredValue, useEffect, useState } from 'react';
+import { Platform } from 'react-native';
+
+const LONGEST_WAIT_MS = 300;
+
+/**
+ * `useDeferredValue` for a large render, which React then pauses for the notes that fall due. Each
+ * change in a store makes it start over, so it gives way to the steady ones of an import only so long.
+ */
+export function useDeferred<T>(value: T, initial?: T): T {
+  const deferred = useDeferredValue(value, initial);
+  const [overdue, setOverdue] = useState(false);
+  const behind = deferred !== value;
+  useEffect(() => {
+    if (!behind) return;
+    const timer = setTimeout(() => setOverdue(true), LONGEST_WAIT_MS);
+    return () => {
+      clearTimeout(timer);
+      setOverdue(false);
+    };
+  }, [behind]);
+  return overdue ? value : deferred;
+}
+
+/** False in the render that answers a tap. Phones send notes from another thread, and don't wait. */
+export function useDeferredMount(): boolean {
+  return useDeferred(true, Platform.OS !== 'web');
+}
