@@ -40,6 +40,30 @@ test('Acceptance 11: Tablet landscape', async ({ app, page }) => {
   });
 });
 
+test('a toast stays in reach while a sheet or the player opens and closes', async ({
+  app,
+  page,
+}) => {
+  const { dialog, player } = app;
+  await page.setViewportSize(PHONE);
+  await app.open('/browse/Baroque');
+  await app.songs.choose(PRELUDE, 'Add to Queue');
+  await app.songs.choose(PRELUDE, 'Favorite');
+  await app.songs.choose(PRELUDE, 'Remove from Favorites');
+  await app.songs.openMenu(PRELUDE);
+  await app.answer('Undo');
+  await app.answer('Remove from Favorites');
+  await expect(dialog).toBeHidden();
+
+  await player.miniPlayer.click();
+  await player.press('Sleep timer');
+  await expect(dialog).toContainText('Removed from Favorites');
+  await app.answer('Close');
+  await player.press('Close Now Playing');
+  await app.undo();
+  await expect(app.songs.row(PRELUDE)).toHaveAccessibleName(/, favorite/);
+});
+
 test('screens have addresses, and Back retraces them', async ({ app, page }) => {
   async function expectAt(address, title) {
     await expect(page).toHaveURL(address);

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { zipSync } from 'fflate';
 import { Linking, Modal, Platform } from 'react-native';
 import { melody, midiFile, note, trackName } from '../support/midi-file';
@@ -50,6 +50,15 @@ test('a song is shared out, on iOS only once its menu has gone', async () => {
   }
   expect(phone.otherApps.received).toMatchObject([{ name: 'Waltz.mid' }]);
   expect(screen.UNSAFE_queryByType(Modal)).toBeNull();
+});
+
+test('a toast moves into an open sheet, whose window covers all else, and out again', async () => {
+  await listener.launch();
+  phone.otherApps.toPick = [fileOf('Waltz.mid')];
+  await listener.tapThrough('Library', /^My MIDI/, 'Import', 'Actions for Waltz');
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText('Imported Waltz')).toBeOnTheScreen();
+  await listener.tap('Close');
+  expect(screen.getByText('Imported Waltz')).toBeOnTheScreen();
 });
 
 describe('files from other apps', () => {

@@ -7,10 +7,12 @@ import {
   useId,
   useMemo,
   useState,
+  type ComponentType,
   type ReactNode,
   type RefObject,
 } from 'react';
 import { Keyboard, Modal, Platform, type ModalProps } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaletteContext, usePalette } from '../theme';
 
 interface Host {
@@ -51,14 +53,18 @@ export function useDialogs() {
   );
 }
 
+export type Level = 'on-screen' | 'under-dialog' | 'in-dialog';
+
 interface Props {
   /** A dialog that nobody asked for. It waits until no other is open. */
   waiting?: ReactNode;
+  /** Drawn over the screen, and again over an open dialog. */
+  overlay: ComponentType<{ level: Level }>;
   children: ReactNode;
 }
 
 /** All dialogs share one modal, because iOS drops a modal that opens while another is closing. */
-export function DialogHost({ waiting, children }: Props) {
+export function DialogHost({ waiting, overlay: Over, children }: Props) {
   const [opened, show] = useState<ReactNode>();
   const titleId = useId();
   const [sequel, setSequel] = useState<{ run(): void }>();
@@ -84,6 +90,7 @@ export function DialogHost({ waiting, children }: Props) {
   return (
     <HostContext value={host}>
       {children}
+      <Over level={dialog ? 'under-dialog' : 'on-screen'} />
       {(dialog ?? sequel) && (
         <DialogWindow
           visible={!!dialog}
@@ -95,6 +102,7 @@ export function DialogHost({ waiting, children }: Props) {
           }}
         >
           {dialog}
+          {dialog && <Over level="in-dialog" />}
         </DialogWindow>
       )}
     </HostContext>
@@ -113,7 +121,10 @@ function DialogWindow({ children, ...props }: ModalProps) {
       onShow={() => setReady(true)}
       {...props}
     >
-      <DialogReadyContext value={ready}>{children}</DialogReadyContext>
+      {/* An Android modal is a window of its own, which needs its own root for gestures. */}
+      <GestureHandlerRootView>
+        <DialogReadyContext value={ready}>{children}</DialogReadyContext>
+      </GestureHandlerRootView>
     </Modal>
   );
 }

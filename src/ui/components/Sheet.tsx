@@ -1,7 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import { use, useEffect, useImperativeHandle, useRef, type ReactNode, type RefObject } from 'react';
 import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useLargeText, useLayout } from '../layout';
 import { noFocusRing, radius, size, space, themedStyles } from '../theme';
@@ -51,43 +50,40 @@ export function Sheet({
     return () => cancelAnimationFrame(frame);
   }, [initialFocusRef, ready]);
 
-  // An Android modal is a window of its own, which needs its own root for gestures.
   return (
-    <GestureHandlerRootView>
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.stage, docked && styles.stageDocked, { paddingTop: insets.top + space.xl }]}
+    <KeyboardAvoidingView
+      behavior="padding"
+      style={[styles.stage, docked && styles.stageDocked, { paddingTop: insets.top + space.xl }]}
+    >
+      <Overlay
+        from="below"
+        onDismiss={dismiss}
+        onAccessibilityEscape={dismiss}
+        style={[styles.sheet, docked ? styles.docked : styles.floating]}
       >
-        <Overlay
-          from="below"
-          onDismiss={dismiss}
-          onAccessibilityEscape={dismiss}
-          style={[styles.sheet, docked ? styles.docked : styles.floating]}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={{ paddingBottom: space.m + (docked ? insets.bottom : 0) }}
         >
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={{ paddingBottom: space.m + (docked ? insets.bottom : 0) }}
-          >
-            <View ref={headerRef} tabIndex={-1} style={styles.header}>
-              {!largeText && leading}
-              <View style={styles.words}>
-                <Text id={titleId} variant={leading || largeText ? 'label' : 'heading'} level={2}>
-                  {title}
+          <View ref={headerRef} tabIndex={-1} style={styles.header}>
+            {!largeText && leading}
+            <View style={styles.words}>
+              <Text id={titleId} variant={leading || largeText ? 'label' : 'heading'} level={2}>
+                {title}
+              </Text>
+              {!!subtitle && (
+                <Text variant="detail" color="textSoft">
+                  {subtitle}
                 </Text>
-                {!!subtitle && (
-                  <Text variant="detail" color="textSoft">
-                    {subtitle}
-                  </Text>
-                )}
-              </View>
-              <IconButton icon={X} label="Close" color="textSoft" onPress={dismiss} />
+              )}
             </View>
-            {children}
-          </ScrollView>
-        </Overlay>
-      </KeyboardAvoidingView>
-    </GestureHandlerRootView>
+            <IconButton icon={X} label="Close" color="textSoft" onPress={dismiss} />
+          </View>
+          {children}
+        </ScrollView>
+      </Overlay>
+    </KeyboardAvoidingView>
   );
 }
 

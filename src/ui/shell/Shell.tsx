@@ -1,6 +1,6 @@
 import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useMemo, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { useApp } from '../app-context';
@@ -12,7 +12,7 @@ import { palettes, TRANSITION_MS, usePalette } from '../theme';
 import { documentTitle, linking } from './addresses';
 import { Home } from './Home';
 import { PlayerScreen } from './PlayerScreen';
-import { Toasts } from './Toasts';
+import { Toasts, useNoticeToasts } from './Toasts';
 
 // Off by default in browsers, where the keyboard could then reach the tabs that are out of sight.
 enableScreens();
@@ -21,7 +21,6 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 
 export function Shell() {
   const colors = usePalette();
-  const [playerOpen, setPlayerOpen] = useState(false);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -31,34 +30,27 @@ export function Shell() {
     [colors],
   );
   usePlaybackKeys();
+  useNoticeToasts();
 
   return (
-    <>
-      <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
-        <Stack.Navigator
-          screenOptions={{ headerShown: false }}
-          screenLayout={({ children }) => <WithDialogs>{children}</WithDialogs>}
-        >
-          <Stack.Screen
-            name="Home"
-            component={Home}
-            listeners={{ focus: () => setPlayerOpen(false) }}
-          />
-          <Stack.Screen
-            name="NowPlaying"
-            component={PlayerScreen}
-            listeners={{ focus: () => setPlayerOpen(true) }}
-            options={{
-              title: 'Now Playing',
-              presentation: 'transparentModal',
-              animation: 'fade',
-              animationDuration: TRANSITION_MS,
-            }}
-          />
-        </Stack.Navigator>
-      </NavigationContainer>
-      <Toasts playerOpen={playerOpen} />
-    </>
+    <NavigationContainer theme={theme} linking={linking} documentTitle={documentTitle}>
+      <Stack.Navigator
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <WithDialogs>{children}</WithDialogs>}
+      >
+        <Stack.Screen name="Home" component={Home} />
+        <Stack.Screen
+          name="NowPlaying"
+          component={PlayerScreen}
+          options={{
+            title: 'Now Playing',
+            presentation: 'transparentModal',
+            animation: 'fade',
+            animationDuration: TRANSITION_MS,
+          }}
+        />
+      </Stack.Navigator>
+    </NavigationContainer>
   );
 }
 
@@ -67,7 +59,10 @@ function WithDialogs({ children }: { children: ReactNode }) {
   const summary = useStore(useApp().files.state, (files) => files.summary);
   const focused = useIsFocused();
   return (
-    <DialogHost waiting={focused && summary && <ImportSummarySheet summary={summary} />}>
+    <DialogHost
+      waiting={focused && summary && <ImportSummarySheet summary={summary} />}
+      overlay={Toasts}
+    >
       {children}
     </DialogHost>
   );
