@@ -1,7 +1,8 @@
 import { useMemo } from 'react';
 import type { Library } from '../../library/library';
 import { useApp, useLibrary, useOffline } from '../app-context';
-import { CollectionScreen, DownloadAllButton } from '../components/CollectionScreen';
+import { CollectionScreen } from '../components/CollectionScreen';
+import { DownloadAllButton } from '../components/DownloadAllButton';
 import { OfflineBanner } from '../components/OfflineBanner';
 import { SectionHeading } from '../components/SectionHeading';
 import { SongList, type Insert } from '../components/SongList';

@@ -34,9 +34,20 @@ export const Slots = memo(function Slots({ artwork, size }: { artwork?: string; 
   );
 });
 
-export function Artwork({ song, size = sizes.artwork }: { song?: Song; size?: number }) {
+interface Props {
+  song?: Song;
+  size?: number;
+  square?: boolean;
+}
+
+export function Artwork({ song, size = sizes.artwork, square }: Props) {
   return (
-    <View style={[styles.rounded, { width: size, height: size, backgroundColor: paperOf(song) }]}>
+    <View
+      style={[
+        !square && styles.rounded,
+        { width: size, height: size, backgroundColor: paperOf(song) },
+      ]}
+    >
       <Slots artwork={song?.artwork} size={size} />
     </View>
   );
@@ -61,12 +72,7 @@ export function Mosaic({ songIds, size = sizes.artwork }: MosaicProps) {
 }
 
 function MosaicTile({ songId, size }: { songId?: string; size: number }) {
-  const song = useSong(songId);
-  return (
-    <View style={{ width: size, height: size, backgroundColor: paperOf(song) }}>
-      <Slots artwork={song?.artwork} size={size} />
-    </View>
-  );
+  return <Artwork square song={useSong(songId)} size={size} />;
 }
 
 const styles = StyleSheet.create({

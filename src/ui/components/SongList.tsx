@@ -1,7 +1,7 @@
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { useApp } from '../app-context';
 import { List, type ListFrame } from './List';
 import { SongRow, type SongRowProps } from './SongRow';
+import { usePlayFrom } from './use-play-from';
 
 /** A row among the songs that is not one, such as a heading or a folder. */
 export interface Insert {
@@ -40,12 +40,6 @@ function interleave(songIds: readonly string[], inserts: readonly Insert[] = [])
   }
   addSongsUpTo(songIds.length);
   return { items, stickyIndices };
-}
-
-/** Playing a row queues the whole of its list. */
-export function usePlayFrom(songIds: readonly string[]): (startIndex: number) => void {
-  const { player } = useApp();
-  return useCallback((startIndex) => player.playList(songIds, { startIndex }), [player, songIds]);
 }
 
 export function SongList({ songIds, inserts, extraItems, ...frame }: Props) {

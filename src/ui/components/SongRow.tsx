@@ -3,15 +3,15 @@ import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Heart from 'lucide-react-native/icons/heart';
 import { memo, useCallback, useLayoutEffect, useRef } from 'react';
-import { View, type StyleProp, type ViewStyle } from 'react-native';
-import { useStore } from 'zustand';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { wordingOf } from '../../runtime/failure';
 import type { Song } from '../../storage/records';
-import { useApp, useLibrary, useOffline, useSong } from '../app-context';
+import { useLibrary, useOffline, useSong } from '../app-context';
 import { formatDuration, formatTitle, spokenDuration } from '../format';
 import { useLargeText } from '../layout';
 import { needsDownload } from '../needs-download';
-import { radius, size, space, themedStyles } from '../theme';
+import { usePlayer } from '../player/use-player';
+import { size, space } from '../theme';
 import { Artwork } from './Artwork';
 import { useDialogs } from './DialogHost';
 import { Icon } from './Icon';
@@ -20,6 +20,7 @@ import type { MenuItem } from './Menu';
 import { Row } from './Row';
 import { SongMenu } from './SongMenu';
 import { Text } from './Text';
+import { Tile } from './Tile';
 
 export interface SongRowProps {
   songId: string;
@@ -74,13 +75,12 @@ interface DrawnProps extends Pick<SongRowProps, 'songId' | 'current' | 'note' | 
 
 const DrawnSong = memo(function DrawnSong(props: DrawnProps) {
   const { songId, style, onPress, onOpenMenu } = props;
-  const styles = useStyles();
   const largeText = useLargeText();
   const offline = useOffline();
   const song = useSong(songId);
   const heardMs = useLibrary((library) => library.adjustments.heardMs(songId));
   const favorite = useLibrary((library) => library.favorites.has(songId));
-  const current = useStore(useApp().player.state, (now) => props.current ?? now.songId === songId);
+  const current = usePlayer((now) => props.current ?? now.songId === songId);
   if (!song) return <View style={styles.unread} />;
 
   const downloaded = song.source === 'catalog' && song.downloadState === 'downloaded';
@@ -109,7 +109,9 @@ const DrawnSong = memo(function DrawnSong(props: DrawnProps) {
       disabled={outOfReach}
       onPress={onPress}
       style={style}
-      leading={!largeText && (current ? <CurrentMark /> : <Artwork song={song} />)}
+      leading={
+        !largeText && (current ? <Tile filled icon={AudioLines} /> : <Artwork song={song} />)
+      }
       detail={
         <>
           <View style={[styles.facts, largeText && styles.wrapped]}>
@@ -139,25 +141,9 @@ const DrawnSong = memo(function DrawnSong(props: DrawnProps) {
   );
 });
 
-function CurrentMark() {
-  return (
-    <View style={useStyles().currentMark}>
-      <Icon icon={AudioLines} color="onAccent" />
-    </View>
-  );
-}
-
-const useStyles = themedStyles((colors) => ({
+const styles = StyleSheet.create({
   unread: { height: size.row },
   facts: { flexDirection: 'row', alignItems: 'center', gap: space.s },
   wrapped: { flexWrap: 'wrap', rowGap: 0 },
   words: { flexShrink: 1 },
-  currentMark: {
-    width: size.artwork,
-    height: size.artwork,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.artwork,
-    backgroundColor: colors.accent,
-  },
-}));
+});

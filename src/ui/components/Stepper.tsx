@@ -8,14 +8,14 @@ import { IconButton } from './IconButton';
 import { Slider, snap, type SliderProps } from './Slider';
 import { Text } from './Text';
 
-export interface StepperProps extends Omit<SliderProps, 'nudge' | 'onPreview'> {
+interface Props extends Omit<SliderProps, 'nudge' | 'onPreview'> {
   hint?: string;
   /** Calls `onChange` all through a drag, and not just at its end. For a change that is cheap. */
   live?: boolean;
 }
 
 /** A named number, with a slider for large changes between − and + for exact ones. */
-export function Stepper({ hint, live, ...slider }: StepperProps) {
+export function Stepper({ hint, live, ...slider }: Props) {
   const { label, min, max, step = 1, valueText, onChange } = slider;
   const styles = useStyles();
   // Large words always stack: were they to wrap, a longer value would move the slider in mid-drag.

@@ -1,7 +1,7 @@
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { typography, usePalette, type ColorName } from '../theme';
 
-export interface TextProps extends NativeTextProps {
+interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   color?: ColorName;
   /** Makes it a heading for screen readers. A screen's title is level 1. */

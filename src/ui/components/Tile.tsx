@@ -4,13 +4,13 @@ import { useLargeText } from '../layout';
 import { radius, size, themedStyles } from '../theme';
 import { Icon } from './Icon';
 
-/** Takes the artwork's place in a row that is not music. Like it, it gives way to large text. */
-export function Tile({ icon }: { icon: LucideIcon }) {
+/** Takes the artwork's place in a row. Like it, it gives way to large text. */
+export function Tile({ icon, filled }: { icon: LucideIcon; filled?: boolean }) {
   const styles = useStyles();
   if (useLargeText()) return null;
   return (
-    <View style={styles.tile}>
-      <Icon icon={icon} color="accent" />
+    <View style={[styles.tile, filled && styles.filled]}>
+      <Icon icon={icon} color={filled ? 'onAccent' : 'accent'} />
     </View>
   );
 }
@@ -24,4 +24,5 @@ const useStyles = themedStyles((colors) => ({
     borderRadius: radius.artwork,
     backgroundColor: colors.selected,
   },
+  filled: { backgroundColor: colors.accent },
 }));

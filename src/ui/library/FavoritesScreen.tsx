@@ -1,6 +1,7 @@
 import { useLibrary } from '../app-context';
 import { useBrowseCatalog } from '../catalog/use-browse-catalog';
-import { CollectionScreen, DownloadAllButton } from '../components/CollectionScreen';
+import { CollectionScreen } from '../components/CollectionScreen';
+import { DownloadAllButton } from '../components/DownloadAllButton';
 import { SongList } from '../components/SongList';
 import { formatCount } from '../format';
 

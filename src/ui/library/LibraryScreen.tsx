@@ -5,15 +5,17 @@ import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import type { Library } from '../../library/library';
+import type { Settings } from '../../storage/records';
 import { useApp, useLibrary, useLibraryLoaded } from '../app-context';
 import { Row } from '../components/Row';
 import { Screen } from '../components/Screen';
 import { SectionHeading } from '../components/SectionHeading';
-import { usePlayFrom } from '../components/SongList';
 import { SongRow } from '../components/SongRow';
 import { Tile } from '../components/Tile';
+import { usePlayFrom } from '../components/use-play-from';
 import { formatCount } from '../format';
-import type { ScreenProps } from '../routes';
+import { useStack } from '../routes';
 import { ImportButton } from './ImportButton';
 
 const PLAY_AGAIN_COUNT = 4;
@@ -26,35 +28,40 @@ const SECTIONS = [
   { route: 'Downloaded', title: 'Downloaded', icon: CircleArrowDown, noun: 'piece' },
 ] as const;
 
-export function LibraryScreen({ navigation }: ScreenProps<'Library'>) {
-  const none = useLibraryLoaded() ? 'None yet' : 'Loading…';
-  const order = useStore(useApp().settings.state, (settings) => settings.myMidiOrder);
-  const counts = {
-    MyMidi: useLibrary((library) => library.myMidiWithin(order, '').length),
-    Favorites: useLibrary((library) => library.favorites.songIds().length),
-    Playlists: useLibrary((library) => library.playlists.all().length),
-    RecentlyPlayed: useLibrary((library) => library.history.plays().length),
-    Downloaded: useLibrary((library) => library.downloaded().songIds.length),
-  };
+const COUNTS = {
+  MyMidi: (library, order) => library.myMidiWithin(order, '').length,
+  Favorites: (library) => library.favorites.songIds().length,
+  Playlists: (library) => library.playlists.all().length,
+  RecentlyPlayed: (library) => library.history.plays().length,
+  Downloaded: (library) => library.downloaded().songIds.length,
+} satisfies Record<string, (library: Library, order: Settings['myMidiOrder']) => number>;
 
+export function LibraryScreen() {
   return (
     <Screen title="Library" scroll actions={<ImportButton />}>
-      {SECTIONS.map(({ route, title, icon, noun }) => {
-        const detail = counts[route] > 0 ? formatCount(counts[route], noun) : none;
-        return (
-          <Row
-            key={route}
-            opens
-            title={title}
-            detail={detail}
-            aria-label={`${title}, ${detail}`}
-            leading={<Tile icon={icon} />}
-            onPress={() => navigation.navigate(route)}
-          />
-        );
-      })}
+      {SECTIONS.map((section) => (
+        <SectionRow key={section.route} {...section} />
+      ))}
       <PlayAgain />
     </Screen>
+  );
+}
+
+function SectionRow({ route, title, icon, noun }: (typeof SECTIONS)[number]) {
+  const stack = useStack();
+  const none = useLibraryLoaded() ? 'None yet' : 'Loading…';
+  const order = useStore(useApp().settings.state, (settings) => settings.myMidiOrder);
+  const count = useLibrary((library) => COUNTS[route](library, order));
+  const detail = count > 0 ? formatCount(count, noun) : none;
+  return (
+    <Row
+      opens
+      title={title}
+      detail={detail}
+      aria-label={`${title}, ${detail}`}
+      leading={<Tile icon={icon} />}
+      onPress={() => stack.navigate(route)}
+    />
   );
 }
 

@@ -1,10 +1,10 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { Playlist } from '../../storage/records';
 import { useLibrary } from '../app-context';
-import { NewPlaylist, NewPlaylistRow } from '../components/AddToPlaylist';
 import { useDialogs } from '../components/DialogHost';
 import { EmptyState } from '../components/EmptyState';
 import { List } from '../components/List';
+import { NewPlaylist, NewPlaylistRow } from '../components/NewPlaylist';
 import { PlaylistRow } from '../components/PlaylistRow';
 import { Screen } from '../components/Screen';
 import type { ScreenProps } from '../routes';

@@ -9,8 +9,8 @@ import { CollectionScreen } from '../components/CollectionScreen';
 import { Confirm } from '../components/Confirm';
 import { useDialogs } from '../components/DialogHost';
 import { List } from '../components/List';
-import { usePlayFrom } from '../components/SongList';
 import { SongRow } from '../components/SongRow';
+import { usePlayFrom } from '../components/use-play-from';
 import { formatCount, formatPlayedAt } from '../format';
 
 const keyOf = (play: Play) => play.id;

@@ -13,9 +13,9 @@ import { Row } from '../components/Row';
 import { SectionHeading } from '../components/SectionHeading';
 import { Text } from '../components/Text';
 import { formatSize } from '../format';
-import { useOutputs } from '../player/use-player';
 import { ConfirmDeleteGrand } from './ConfirmDeleteGrand';
 import { underRow } from './under-row';
+import { useOutputs } from './use-outputs';
 
 export function DeviceSounds() {
   const { outputs, grand } = useApp();

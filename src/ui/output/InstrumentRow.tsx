@@ -8,11 +8,11 @@ import { Confirm } from '../components/Confirm';
 import { useDialogs } from '../components/DialogHost';
 import { Row } from '../components/Row';
 import { Text } from '../components/Text';
-import { useOutputs } from '../player/use-player';
 import { useStack } from '../routes';
 import type { ColorName } from '../theme';
 import { underRow } from './under-row';
 import { useInstrument } from './use-instrument';
+import { useOutputs } from './use-outputs';
 
 const LINKS: Record<Exclude<Link['status'], 'none'>, { words: string; color: ColorName }> = {
   connecting: { words: 'Connecting…', color: 'accent' },

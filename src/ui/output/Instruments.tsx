@@ -7,9 +7,9 @@ import { useApp } from '../app-context';
 import { Button } from '../components/Button';
 import { SectionHeading } from '../components/SectionHeading';
 import { Text } from '../components/Text';
-import { useOutputs } from '../player/use-player';
 import { space } from '../theme';
 import { InstrumentRow } from './InstrumentRow';
+import { useOutputs } from './use-outputs';
 
 const GROUPS: readonly { transport: Transport; title: string; whenEmpty: string }[] = [
   {

@@ -8,9 +8,9 @@ import { wordingOf } from '../../runtime/failure';
 import { useApp } from '../app-context';
 import { Banner } from '../components/Banner';
 import { Screen } from '../components/Screen';
-import { useOutputs } from '../player/use-player';
 import { DeviceSounds } from './DeviceSounds';
 import { Instruments } from './Instruments';
+import { useOutputs } from './use-outputs';
 
 const PROBLEMS = {
   'midi-unsupported': { icon: Unplug, mendedInSettings: false },

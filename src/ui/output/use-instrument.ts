@@ -2,7 +2,7 @@ import { useCallback } from 'react';
 import type { Link } from '../../application/app';
 import type { InstrumentProfile } from '../../music/profile';
 import { useApp } from '../app-context';
-import { useOutputs } from '../player/use-player';
+import { useOutputs } from './use-outputs';
 
 /** `device` is undefined unless it is remembered; `status` is `none` unless the link is its own. */
 export function useInstrument(deviceId: string) {

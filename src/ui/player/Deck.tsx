@@ -2,6 +2,7 @@ import { memo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from '../../runtime/clamp';
 import { useApp } from '../app-context';
+import { chosenInstrument, useOutputs } from '../output/use-outputs';
 import { size, space } from '../theme';
 import { Invitation } from './Invitation';
 import { ListeningTools } from './ListeningTools';
@@ -11,7 +12,7 @@ import { PianoVolume } from './PianoVolume';
 import { SeekBar } from './SeekBar';
 import { Stage, STAGE_HEIGHT } from './Stage';
 import { Transport } from './Transport';
-import { chosenInstrument, useOutputs, usePlayer } from './use-player';
+import { usePlayer } from './use-player';
 import { useSeen } from './use-seen';
 
 interface DeckProps {

@@ -1,7 +1,7 @@
 import Unplug from 'lucide-react-native/icons/unplug';
 import { useApp } from '../app-context';
 import { Banner } from '../components/Banner';
-import { useOutputs } from './use-player';
+import { useOutputs } from '../output/use-outputs';
 
 const OFFERS = { builtin: 'Switch to Built-in Sound', grand: 'Switch to Concert Grand' } as const;
 

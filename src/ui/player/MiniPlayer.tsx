@@ -6,14 +6,14 @@ import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { formatTitle } from '../format';
 import { useLargeText, useLayout } from '../layout';
-import { DarkPalette, size, space, themedStyles } from '../theme';
+import { size, space, themedStyles } from '../theme';
 import { useLostLinkOffer } from './LostLinkOffer';
 import { PlayButton } from './PlayButton';
 import { SkipButton } from './SkipButton';
-import { useStatus } from './StatusLine';
 import { useCurrentSong, usePlayer } from './use-player';
 import { usePositionMs } from './use-position';
 import { useSeen } from './use-seen';
+import { useStatus } from './use-status';
 
 interface Props {
   onOpen(): void;
@@ -23,15 +23,7 @@ const PROGRESS_HEIGHT = 3;
 const UPDATE_EVERY_MS = 1000;
 
 /** Takes no room while there is nothing to play. */
-export function MiniPlayer(props: Props) {
-  return (
-    <DarkPalette>
-      <Bar {...props} />
-    </DarkPalette>
-  );
-}
-
-function Bar({ onOpen }: Props) {
+export function MiniPlayer({ onOpen }: Props) {
   const styles = useStyles();
   const song = useCurrentSong();
   const { words, brass, color } = useStatus();

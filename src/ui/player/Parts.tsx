@@ -6,7 +6,8 @@ import { Button } from '../components/Button';
 import { SectionHeading } from '../components/SectionHeading';
 import { SwitchRow } from '../components/SwitchRow';
 import { formatCount } from '../format';
-import { chosenInstrument, useOutputs, usePlayer } from './use-player';
+import { chosenInstrument, useOutputs } from '../output/use-outputs';
+import { usePlayer } from './use-player';
 
 /** A file may have thousands of parts, and drawing them all at once would hold up the music. */
 const PARTS_AT_A_TIME = 16;

@@ -1,18 +1,15 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import Piano from 'lucide-react-native/icons/piano';
-import Unplug from 'lucide-react-native/icons/unplug';
-import Volume2 from 'lucide-react-native/icons/volume-2';
 import X from 'lucide-react-native/icons/x';
 import { View } from 'react-native';
-import type { Link, PlayerState } from '../../application/app';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Tappable } from '../components/Tappable';
 import { Text } from '../components/Text';
 import { useLargeText, useLayout } from '../layout';
-import { radius, size, space, themedStyles, type ColorName } from '../theme';
-import { useOutputs, usePlayer } from './use-player';
+import { useOutputs } from '../output/use-outputs';
+import { radius, size, space, themedStyles } from '../theme';
+import { useStatus } from './use-status';
 
 export interface StatusLineProps {
   /** Left out where the player is always on show. */
@@ -22,29 +19,6 @@ export interface StatusLineProps {
 
 /** Beside the close button. A longer status breaks before the output's name, and not inside it. */
 const LETTERS_A_LINE = 28;
-
-const LINK_ICONS = {
-  none: Volume2,
-  connecting: Piano,
-  connected: Piano,
-  reconnecting: Unplug,
-  lost: Unplug,
-};
-
-function colorOf(status: PlayerState['status'], link: Link['status']): ColorName {
-  if (status === 'reconnecting') return 'onAccent';
-  if (status === 'error' || link === 'lost') return 'danger';
-  return status === 'playing' && link === 'connected' ? 'connected' : 'textSoft';
-}
-
-/** The player's state in words. While `brass`, they stand on a brass band. */
-export function useStatus() {
-  const words = usePlayer((now) => now.statusLine);
-  const status = usePlayer((now) => now.status);
-  const link = useOutputs((now) => now.link.status);
-  const brass = status === 'reconnecting';
-  return { words, brass, color: colorOf(status, link), icon: LINK_ICONS[link] };
-}
 
 /** Says what the player is doing and where, and opens Output. */
 export function StatusLine({ onClose, onOpenOutput }: StatusLineProps) {

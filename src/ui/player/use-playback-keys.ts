@@ -3,8 +3,8 @@ import { Platform } from 'react-native';
 import type { App } from '../../application/app';
 import { PIANO_VOLUME_LIMITS } from '../../music/profile';
 import { useApp } from '../app-context';
+import { chosenInstrument } from '../output/use-outputs';
 import { SEEK_NUDGE_S } from './SeekBar';
-import { chosenInstrument } from './use-player';
 
 const KEEPS_EVERY_KEY = 'input, textarea, select, [contenteditable], [aria-modal=true]';
 const KEEPS_ARROWS = '[role=slider], [role=radio]';

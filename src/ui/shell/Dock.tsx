@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { create, useStore } from 'zustand';
-import { useApp } from '../app-context';
+import { create } from 'zustand';
 import { useLayout } from '../layout';
 import { MiniPlayer } from '../player/MiniPlayer';
+import { usePlayer } from '../player/use-player';
 import { useRootStack } from '../routes';
-import { palettes } from '../theme';
+import { DarkPalette, palettes } from '../theme';
 import { Transfers } from './Transfers';
 
 /** Lists and toasts stay above the dock. */
@@ -16,7 +16,7 @@ export const useDockHeight = create<number>(() => 0);
 export function Dock({ children: tabs }: { children?: ReactNode }) {
   const root = useRootStack();
   const layout = useLayout();
-  const hasSong = useStore(useApp().player.state, (player) => player.songId !== undefined);
+  const hasSong = usePlayer((now) => now.songId !== undefined);
   const miniPlayer = hasSong && layout !== 'tablet-landscape';
   return (
     <View
@@ -31,7 +31,9 @@ export function Dock({ children: tabs }: { children?: ReactNode }) {
           edges={tabs ? ['left', 'right'] : ['left', 'right', 'bottom']}
           style={styles.miniPlayer}
         >
-          <MiniPlayer onOpen={() => root.navigate('NowPlaying')} />
+          <DarkPalette>
+            <MiniPlayer onOpen={() => root.navigate('NowPlaying')} />
+          </DarkPalette>
         </SafeAreaView>
       )}
       {tabs}
