@@ -12,6 +12,13 @@ export default defineConfig({
           name: 'unit',
           include: ['test/**/*.test.ts'],
           exclude: NEEDS.map((need) => `test/**/*.${need}.test.ts`),
+          pool: 'threads',
+          // Bundled once, or each test file would load their five hundred modules one by one.
+          deps: {
+            optimizer: {
+              ssr: { enabled: true, include: ['rxdb', 'rxdb/plugins/storage-memory', 'rxjs'] },
+            },
+          },
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
