@@ -18,12 +18,17 @@ const COMPILED = [
   'expo/virtual/streams',
   'jest-expo/src/preset/moduleMocks/',
 ];
+/**
+ * These have Flow, or mocks to hoist. They get Expo's Babel preset, as the app's own code does, and
+ * the other libraries get the far quicker esbuild.
+ */
+const NEED_BABEL = ['react-native/', '@react-native/', 'jest-expo/'];
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const babel = {
     presets: ['expo/internal/babel-preset'],
-    caller: { name: 'metro', bundler: 'metro', platform },
+    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
   };
   return {
     ...preset,
@@ -32,9 +37,12 @@ function project(platform) {
     testMatch: ['**/*.jest.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
     transform: {
+      [`/node_modules/(?!${NEED_BABEL.join('|')}).*\\.m?[jt]sx?$`]: [
+        '<rootDir>/test/phone/support/esbuild-transformer.js',
+        { platform },
+      ],
       ...preset.transform,
       '\\.[jt]sx?$': ['babel-jest', babel],
-      '\\.mjs$': ['babel-jest', babel],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(@[^/]+/)?[^/]*(${UNCOMPILED.join('|')}))`,
@@ -51,4 +59,5 @@ function project(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 2, testTimeout: 180_000 };
+// In one process, the second platform finds Babel warmed up.
+module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 1, testTimeout: 180_000 };
