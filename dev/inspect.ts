@@ -1,20 +1,12 @@
-import { readFile, stat } from 'node:fs/promises';
-import path from 'node:path';
 import { runCommand } from '../publish/command';
-import { examineFile } from '../src/library/examine-file';
 import { asFailure } from '../src/runtime/failure';
+import { examinePath } from './examine-path';
 
 const toMicrosecond = (timeMs: number): number => Number(timeMs.toFixed(3));
 
-/** What import makes of a file. */
 async function inspect(file: string): Promise<object> {
-  const location = path.resolve(process.env.INIT_CWD ?? '.', file);
   try {
-    const { score, title } = await examineFile({
-      name: path.basename(location),
-      sizeBytes: (await stat(location)).size,
-      read: async (start, end) => (await readFile(location)).subarray(start, end),
-    });
+    const { score, title } = await examinePath(file);
     return {
       file,
       ok: true,

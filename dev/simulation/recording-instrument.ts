@@ -7,7 +7,6 @@ import { SimulatedInstrument } from './simulated-instrument';
 export class RecordingInstrument extends SimulatedInstrument {
   /** In order of arrival. The last ones may not be due yet. */
   readonly log: TimedMessage[];
-  private readonly nowMs: () => number;
 
   constructor(destination: Destination, clock: Clock) {
     const log: TimedMessage[] = [];
@@ -15,11 +14,10 @@ export class RecordingInstrument extends SimulatedInstrument {
       log.push({ message, atMs: Math.max(atMs, clock.nowMs()) }),
     );
     this.log = log;
-    this.nowMs = () => clock.nowMs();
   }
 
   override setPower(powered: boolean): void {
-    while (!powered && (this.log.at(-1)?.atMs ?? -Infinity) >= this.nowMs()) this.log.pop();
+    while (!powered && (this.log.at(-1)?.atMs ?? -Infinity) >= this.clock.nowMs()) this.log.pop();
     super.setPower(powered);
   }
 }

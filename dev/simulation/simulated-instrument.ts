@@ -22,7 +22,7 @@ export class SimulatedInstrument implements MidiPort {
 
   constructor(
     readonly destination: Destination,
-    private readonly clock: Clock,
+    protected readonly clock: Clock,
     private readonly receive: (message: Message, atMs: number) => void,
   ) {
     this.setPower(true);

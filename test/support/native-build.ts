@@ -49,17 +49,23 @@ export function runProgram(
   throw new Error(`${path.basename(program)} ended with ${cause}\n${result.stderr}`);
 }
 
-/** Builds a program, plain or under one of `SANITIZERS`, and returns its path. */
-export function compileC({ name, sources, includes = [], sanitizer, flags = [] }: CBuild) {
-  const program = path.join(buildFolder(name), sanitizer ?? 'plain');
+function runCompiler(output: string, { sources, includes = [], flags = [] }: Omit<CBuild, 'name'>) {
   runProgram(systemTool('cc', 'gcc', 'clang'), [
     ...C_FLAGS,
-    ...(sanitizer ? ['-O1', `-fsanitize=${sanitizer}`, '-fno-sanitize-recover=all'] : ['-O2']),
     ...includes.map((folder) => `-I${folder}`),
     ...sources,
     ...flags,
-    ...['-lm', '-o', program],
+    ...['-lm', '-o', output],
   ]);
+}
+
+/** Builds a program, plain or under one of `SANITIZERS`, and returns its path. */
+export function compileC({ name, sources, includes, sanitizer, flags = [] }: CBuild) {
+  const program = path.join(buildFolder(name), sanitizer ?? 'plain');
+  const mode = sanitizer
+    ? ['-O1', `-fsanitize=${sanitizer}`, '-fno-sanitize-recover=all']
+    : ['-O2'];
+  runCompiler(program, { sources, includes, flags: [...mode, ...flags] });
   return program;
 }
 
@@ -80,13 +86,11 @@ export function compileKotlin({
   const jdk = path.resolve(realpathSync(systemTool('javac')), '../..');
   const jniIncludes = [path.join(jdk, 'include'), path.join(jdk, 'include', process.platform)];
   const extension = process.platform === 'darwin' ? 'dylib' : 'so';
-  runProgram(systemTool('cc', 'gcc', 'clang'), [
-    ...[...C_FLAGS, '-O2', '-shared', '-fPIC'],
-    ...[...includes, ...jniIncludes].map((include) => `-I${include}`),
-    ...cSources,
-    ...flags,
-    ...['-lm', '-o', path.join(folder, `lib${library}.${extension}`)],
-  ]);
+  runCompiler(path.join(folder, `lib${library}.${extension}`), {
+    sources: cSources,
+    includes: [...includes, ...jniIncludes],
+    flags: ['-O2', '-shared', '-fPIC', ...flags],
+  });
   const jar = path.join(folder, 'main.jar');
   runProgram(systemTool('kotlinc'), [...kotlinSources, '-Werror', '-include-runtime', '-d', jar]);
   const program = path.join(jdk, 'bin/java');

@@ -21,8 +21,7 @@ const LEAD_S = 0.02;
 // ManualClock waits for promises as Node would.
 globalThis.setImmediate = (task) => globalThis.scheduler.postTask(task);
 
-export const fetchGrand = async () =>
-  new Uint8Array(await (await fetch('/grand.pack')).arrayBuffer());
+const fetchGrand = async () => new Uint8Array(await (await fetch('/grand.pack')).arrayBuffer());
 
 export function liveMixer() {
   const speaker = liveSpeaker();

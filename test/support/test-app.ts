@@ -5,6 +5,7 @@ import { StallingClock } from '../../dev/simulation/stalling-clock';
 import { openApp } from '../../src/application/open-app';
 import { FakeCatalogClient } from './fake-catalog-client';
 import { FakeMixer } from './fake-mixer';
+import { incoming } from './launch-library';
 import { memoryDatabase } from './memory-database';
 import { MemoryFileStore } from './memory-file-store';
 import { pianoOf } from './piano';
@@ -64,9 +65,7 @@ export class TestDevice {
 
   async share(name, bytes) {
     const toastCount = this.toasts.length;
-    this.receive([
-      { name, sizeBytes: bytes.length, read: async (from, to) => bytes.slice(from, to) },
-    ]);
+    this.receive([incoming(name, bytes)]);
     while (this.toasts.length === toastCount) await this.wait(10);
   }
 
