@@ -1,5 +1,5 @@
 import { buf as crc32 } from 'crc-32';
-import { Inflate, strFromU8 } from 'fflate';
+import { Inflate, inflateSync, strFromU8 } from 'fflate';
 import { asFailure, Failure } from '../runtime/failure';
 import type { Pace } from '../runtime/pacer';
 import type { IncomingFile } from './importer';
@@ -35,6 +35,11 @@ const LONGEST_PATH_BYTES = 8192;
 const READ_AHEAD_BYTES = 512 * 1024;
 /** Deflate can grow a thousandfold, so this much is at most 4 MB of work. */
 const STEP_BYTES = 4096;
+/**
+ * Up to this size a file is unpacked in one step. fflate's stream sets aside 160 KB for each, which
+ * takes longer than unpacking a small one.
+ */
+const SMALL_FILE_BYTES = 32 * 1024;
 /** Twice the largest block that gives no output until its end. */
 const LONGEST_SILENCE_BYTES = 128 * 1024;
 
@@ -106,6 +111,14 @@ function entryOf(header: DataView, name: Uint8Array, fields: Uint8Array): ZipEnt
   };
 }
 
+function decoderOf(entry: ZipEntry, isSmall: boolean, take: (piece: Uint8Array) => void) {
+  if (entry.method === STORED) return { push: take };
+  if (!isSmall) return new Inflate(take);
+  // The spare byte shows up a file that is longer than it claims.
+  const out = new Uint8Array(entry.sizeBytes + 1);
+  return { push: (packed: Uint8Array) => take(inflateSync(packed, { out })) };
+}
+
 /** Every method rejects with a `Failure`. */
 export class ZipReader {
   private window: { start: number; bytes: Uint8Array } | undefined;
@@ -155,18 +168,17 @@ export class ZipReader {
       if (piece.length > 0) silentBytes = 0;
       crc = crc32(piece, crc);
     };
-    const decoder = entry.method === STORED ? { push: take } : new Inflate(take);
+    const isSmall = Math.max(entry.sizeBytes, entry.packedBytes) <= SMALL_FILE_BYTES;
+    const stepBytes = isSmall ? SMALL_FILE_BYTES : STEP_BYTES;
+    const decoder = decoderOf(entry, isSmall, take);
 
     try {
       const header = await this.recordAt(entry.offset, FILE_HEADER);
       const start = entry.offset + header.byteLength + uint16(header, 26) + uint16(header, 28);
       const end = start + entry.packedBytes;
-      for (let at = start; at < end && silentBytes < LONGEST_SILENCE_BYTES; at += STEP_BYTES) {
-        silentBytes += STEP_BYTES;
-        decoder.push(
-          await this.bytesAt(at, Math.min(STEP_BYTES, end - at)),
-          at + STEP_BYTES >= end,
-        );
+      for (let at = start; at < end && silentBytes < LONGEST_SILENCE_BYTES; at += stepBytes) {
+        silentBytes += stepBytes;
+        decoder.push(await this.bytesAt(at, Math.min(stepBytes, end - at)), at + stepBytes >= end);
         await this.pace();
       }
     } catch (error) {

@@ -190,10 +190,24 @@ test.each([
     edited({ 'a.mid': new Uint8Array(1e6) }, (header) => header.writeUInt32LE(50, 24)),
     'zip-damaged',
   ],
+  [
+    'a long file larger than it claims',
+    edited({ 'a.mid': new Uint8Array(1e6) }, (header) => header.writeUInt32LE(1e5, 24)),
+    'zip-damaged',
+  ],
 ])('a zip with %s is refused for that', async (_, file, reason) => {
   const install = await launched();
   expect(await install.import(file)).toMatchObject({ imported: [], refused: [{ reason }] });
 });
+
+test.each([0, 32 * 1024, 32 * 1024 + 1, 300_000])(
+  'a file of %i bytes is unpacked whole',
+  async (length) => {
+    const content = new Uint8Array(length).map((_, at) => (at * at) % 9973);
+    const [file] = (await opened(zipOf({ 'a.mid': content }))).files;
+    expect(Buffer.compare(await file.read(0, length), content)).toBe(0);
+  },
+);
 
 test('a zip is read in ranges, and about once', async () => {
   const zip = zipOf(
@@ -254,16 +268,22 @@ test('a zip with too many files is refused, but not a backup', async () => {
 });
 
 test('a damaged zip gives each file exactly or refuses it', async () => {
-  const songs = { 'a.mid': tune(1, 'la '.repeat(40)), 'x/b.mid': tune(2) };
+  const songs = {
+    'a.mid': tune(1, 'la '.repeat(40)),
+    'x/b.mid': tune(2),
+    'long.mid': tune(3, 'la '.repeat(12_000)),
+  };
   const zip = zipSync(
     { ...songs, 'c.mid': [tune(2), { level: 0 }] },
     { mtime: '2027-01-01T12:00' },
   );
+  const hexOf = (bytes) => Buffer.from(bytes).toString('hex');
   const property = fc.asyncProperty(damage(zip), async (bytes) => {
     for (const file of (await opened(incoming('a.zip', bytes))).files) {
       if (file.sizeBytes > MAX_FILE_BYTES) continue;
       await file.read(0, file.sizeBytes).then(
-        (content) => content.length > 0 && expect(Object.values(songs)).toContainEqual(content),
+        (content) =>
+          content.length > 0 && expect(Object.values(songs).map(hexOf)).toContain(hexOf(content)),
         (error) => expect(error.reason).toMatch(/^zip-/),
       );
     }

@@ -11,6 +11,10 @@ interface StoredFile {
   readonly firstPart: Uint8Array;
 }
 
+/** A copy, since storing a view would store the whole buffer behind it. */
+const partOf = (bytes: Uint8Array, offset: number) =>
+  new Uint8Array(bytes.subarray(offset, offset + PART_BYTES));
+
 /**
  * Browsers keep large values as files of their own, which disk cleaners remove. IndexedDB's name
  * for that is `NotReadableError`. As an error, one such song would stop every backup for good.
@@ -49,13 +53,16 @@ export function browserFiles(): FileStore {
     await parts.bulkDelete((await nearby.primaryKeys()).filter(([path]) => paths.includes(path)));
   }
 
-  async function store(path: string, bytes: Uint8Array | undefined): Promise<void> {
-    if (!bytes) return files.delete(path);
-    // A copy, since storing a view would store the whole buffer behind it.
-    const partAt = (offset: number) => new Uint8Array(bytes.subarray(offset, offset + PART_BYTES));
-    await files.put({ sizeBytes: bytes.length, firstPart: partAt(0) }, path);
-    for (let offset = PART_BYTES; offset < bytes.length; offset += PART_BYTES) {
-      await parts.put(partAt(offset), [path, offset]);
+  async function store(written: (readonly [path: string, bytes: Uint8Array])[]): Promise<void> {
+    // Put one by one, their answers would queue up ahead of the next note.
+    await files.bulkPut(
+      written.map(([, bytes]) => ({ sizeBytes: bytes.length, firstPart: partOf(bytes, 0) })),
+      written.map(([path]) => path),
+    );
+    for (const [path, bytes] of written) {
+      for (let offset = PART_BYTES; offset < bytes.length; offset += PART_BYTES) {
+        await parts.put(partOf(bytes, offset), [path, offset]);
+      }
     }
   }
 
@@ -68,7 +75,8 @@ export function browserFiles(): FileStore {
     try {
       await database.transaction('rw', files, parts, async () => {
         await dropParts(changes.map(([path]) => path));
-        await Promise.all(changes.map(([path, bytes]) => store(path, bytes)));
+        await files.bulkDelete(changes.flatMap(([path, bytes]) => (bytes ? [] : [path])));
+        await store(changes.flatMap(([path, bytes]) => (bytes ? [[path, bytes]] : [])));
       });
     } catch (error) {
       throw writeFailure(error);
