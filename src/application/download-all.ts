@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import { createStore } from 'zustand/vanilla';
 import type { Library } from '../library/library';
 import { asFailure, type Failure } from '../runtime/failure';
@@ -6,34 +7,41 @@ import type { BulkDownload, Notice, Notices, Progress } from './app';
 const AT_ONCE = 3;
 
 interface Run {
-  songIds: readonly string[];
+  readonly songIds: Set<string>;
   readonly controller: AbortController;
+  readonly failures: Failure[];
+  /** Downloaded or failed. */
+  done: number;
+  /** Not tried, after a failure that stops the rest. */
+  skipped: number;
 }
 
 /** Asked for more while it runs, it adds those songs to the same run. */
 export function createDownloadAll(library: Library, notices: Notices): BulkDownload {
   const store = createStore<{ progress?: Progress }>(() => ({}));
+  const inTurn = pLimit(AT_ONCE);
   let run: Run | undefined;
 
-  async function download(asked: Run): Promise<void> {
+  const show = ({ done, songIds }: Run): void =>
+    store.setState({ progress: { done, total: songIds.size } });
+
+  async function download(songId: string, asked: Run): Promise<void> {
+    const { songIds, failures } = asked;
     const { signal } = asked.controller;
-    const failures: Failure[] = [];
-    let started = 0;
-    let done = 0;
-    const work = async (): Promise<void> => {
-      while (!signal.aborted && !failures.some(stopsTheRest)) {
-        store.setState({ progress: { done, total: asked.songIds.length } });
-        if (started === asked.songIds.length) return;
-        await library
-          .fetch(asked.songIds[started++]!, { signal })
-          .catch((error: unknown) => failures.push(asFailure(error, 'save-failed')));
-        done++;
-      }
-    };
-    await Promise.all(Array.from({ length: AT_ONCE }, work));
     if (signal.aborted) return;
+    if (failures.some(stopsTheRest)) {
+      asked.skipped++;
+    } else {
+      await library
+        .fetch(songId, { signal })
+        .catch((error: unknown) => failures.push(asFailure(error, 'save-failed')));
+      if (signal.aborted) return;
+      asked.done++;
+      show(asked);
+    }
+    if (asked.done + asked.skipped < songIds.size) return;
     cancel();
-    notices.post(outcomeOf(done - failures.length, asked.songIds.length, failures.at(-1)));
+    notices.post(outcomeOf(asked.done - failures.length, songIds.size, failures.at(-1)));
   }
 
   function cancel(): void {
@@ -48,10 +56,18 @@ export function createDownloadAll(library: Library, notices: Notices): BulkDownl
     start(songIds) {
       const missing = songIds.filter((id) => library.song(id)?.downloadState !== 'downloaded');
       if (missing.length === 0) return notices.post({ tone: 'info', text: 'Already downloaded' });
-      const isRunning = run !== undefined;
-      run ??= { songIds: [], controller: new AbortController() };
-      run.songIds = [...new Set([...run.songIds, ...missing])];
-      if (!isRunning) void download(run);
+      run ??= {
+        songIds: new Set(),
+        controller: new AbortController(),
+        failures: [],
+        done: 0,
+        skipped: 0,
+      };
+      for (const songId of missing) {
+        if (!run.songIds.has(songId)) void inTurn(download, songId, run);
+        run.songIds.add(songId);
+      }
+      show(run);
     },
   };
 }

@@ -209,6 +209,39 @@ test('Download All takes in more songs while its last ones are still coming', as
   device.app.downloadAll.start(device.catalogIds().slice(0, 1));
   await device.wait(500);
   device.app.downloadAll.start(device.catalogIds());
-  await device.wait(5000);
+  expect(device.app.downloadAll.state.getState().progress).toEqual({ done: 0, total: 3 });
+  // Time for one download only, so the two that were added must have come side by side.
+  await device.wait(1100);
   expect(device.toasts.at(-1).text).toBe('Downloaded 3 pieces');
+});
+
+async function downloadingTen() {
+  const device = await withThreePieces();
+  for (const name of 'CDEFGAB')
+    device.backend.addPiece(`high-${name.toLowerCase()}`, tune(`${name}5`));
+  await device.launch();
+  device.backend.downloadMs = 1000;
+  device.app.downloadAll.start(device.catalogIds());
+  await device.wait(1500);
+  return device;
+}
+
+const askedCount = ({ backend }) => backend.requests.filter((path) => path.endsWith('.mid')).length;
+
+test('Download All asks for no more once the network has gone', async () => {
+  const device = await downloadingTen();
+  device.backend.offline = true;
+  await device.wait(5000);
+  expect(device.toasts.at(-1).text).toMatch(/^Downloaded 3 of 10\. Can't download/);
+  expect([askedCount(device), device.app.downloadAll.state.getState()]).toEqual([6, {}]);
+});
+
+test('a cancelled Download All says nothing, and the next one takes up what is left', async () => {
+  const device = await downloadingTen();
+  device.app.downloadAll.cancel();
+  await device.wait(5000);
+  expect([askedCount(device), device.app.downloadAll.state.getState()]).toEqual([6, {}]);
+  device.app.downloadAll.start(device.catalogIds());
+  await device.wait(5000);
+  expect(device.toasts.map(({ text }) => text)).toEqual(['Downloaded 7 pieces']);
 });
