@@ -9,10 +9,13 @@ const QUIET = {
   BROWSER: 'none',
 };
 
+/** Babel's trees outlive Node's usual young heap, and are then copied over and over. */
+const ROOMY_HEAP = '--max-semi-space-size=64';
+
 type Environment = Record<string, string>;
 
 export function spawnExpo(projectDir: string, args: string[], env: Environment = {}): ChildProcess {
-  return spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  return spawn(process.execPath, [ROOMY_HEAP, require.resolve('expo/bin/cli'), ...args], {
     cwd: projectDir,
     stdio: ['ignore', process.stderr, process.stderr],
     env: { ...process.env, ...QUIET, ...env },

@@ -1,6 +1,5 @@
 import { copyFile } from 'node:fs/promises';
 import path from 'node:path';
-import { generateSW } from 'workbox-build';
 import { runExpo } from './expo';
 import { ensureBuiltinPack } from './sounds/packs';
 
@@ -14,19 +13,31 @@ interface Addresses {
   readonly EXPO_PUBLIC_ANALYTICS_URL: string;
 }
 
-/** Bundles one of the two browser entries into static files, with what makes them work offline. */
+interface Options {
+  readonly addresses?: Addresses;
+  /** By default, Metro takes most of the cores. */
+  readonly maxWorkers?: number;
+}
+
+/** Bundles one of the two browser entries into static files. */
 export async function buildWebApp(
   entry: 'web' | 'dev',
   outDir: string,
-  addresses?: Addresses,
+  { addresses, maxWorkers }: Options = {},
 ): Promise<void> {
   await ensureBuiltinPack();
-  await runExpo(path.join(ROOT, entry), ['export', '-p', 'web', '--output-dir', outDir], {
-    ...addresses,
-  });
+  const args = ['export', '-p', 'web', '--output-dir', outDir];
+  if (maxWorkers) args.push('--max-workers', `${maxWorkers}`);
+  await runExpo(path.join(ROOT, entry), args, { ...addresses });
   for (const icon of ['icon.svg', 'icon.png']) {
     await copyFile(path.join(ROOT, 'assets', icon), path.join(outDir, icon));
   }
+  if (entry === 'web') await addServiceWorker(outDir);
+}
+
+async function addServiceWorker(outDir: string): Promise<void> {
+  // It takes seconds to load, which each process that only serves a built app is spared.
+  const { generateSW } = await import('workbox-build');
   const { warnings } = await generateSW({
     swDest: path.join(outDir, 'sw.js'),
     globDirectory: outDir,

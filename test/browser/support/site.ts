@@ -14,12 +14,12 @@ type Intercept = (request: IncomingMessage, response: ServerResponse, pass: () =
 
 const ROOT = path.join(__dirname, '../../..');
 /** Expo exports only into a folder inside the entry's own. */
-const appDir = (entry: Entry) => path.join(ROOT, entry, '.expo/test-build');
+export const appDir = (entry: Entry) => path.join(ROOT, entry, '.expo/test-build');
 
-export const buildApp = (entry: Entry, dir = appDir(entry)) =>
+export const buildApp = (entry: Entry, dir = appDir(entry), maxWorkers?: number) =>
   buildWebApp(entry, dir, {
-    EXPO_PUBLIC_BACKEND_URL: '',
-    EXPO_PUBLIC_ANALYTICS_URL: '/analytics',
+    addresses: { EXPO_PUBLIC_BACKEND_URL: '', EXPO_PUBLIC_ANALYTICS_URL: '/analytics' },
+    maxWorkers,
   });
 
 /**
