@@ -6,6 +6,7 @@ const NEEDS_OUTSIDE_DATA = '**/*.corpus.spec.ts';
 
 export default defineConfig({
   testDir: 'test/browser',
+  globalSetup: './test/browser/support/global-setup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   workers: 2,

@@ -15,19 +15,18 @@ interface Addresses {
 
 interface Options {
   readonly addresses?: Addresses;
-  /** By default, Metro takes most of the cores. */
-  readonly maxWorkers?: number;
+  /** For `expo export`. */
+  readonly flags?: readonly string[];
 }
 
 /** Bundles one of the two browser entries into static files. */
 export async function buildWebApp(
   entry: 'web' | 'dev',
   outDir: string,
-  { addresses, maxWorkers }: Options = {},
+  { addresses, flags = [] }: Options = {},
 ): Promise<void> {
   await ensureBuiltinPack();
-  const args = ['export', '-p', 'web', '--output-dir', outDir];
-  if (maxWorkers) args.push('--max-workers', `${maxWorkers}`);
+  const args = ['export', '-p', 'web', '--output-dir', outDir, ...flags];
   await runExpo(path.join(ROOT, entry), args, { ...addresses });
   for (const icon of ['icon.svg', 'icon.png']) {
     await copyFile(path.join(ROOT, 'assets', icon), path.join(outDir, icon));
@@ -44,7 +43,7 @@ async function addServiceWorker(outDir: string): Promise<void> {
     globPatterns: ['**/*'],
     // Not the default, which passes over the fonts for lying under `node_modules`.
     globIgnores: ['metadata.json'],
-    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
     dontCacheBustURLsMatching: /[0-9a-f]{32}/,
     navigateFallback: '/index.html',
     navigateFallbackDenylist: [/^\/(catalog|sounds)\//],

@@ -11,39 +11,24 @@ const UNCOMPILED = [
   'yocto-queue',
   'chai',
 ];
-/** Their parts that run as they are. Compiling is most of a first run's time. */
+/** Their parts that run as they are. */
 const COMPILED = [
   'react-native-[^/]+/lib/commonjs/.*\\.js$',
   'react-native/Libraries/Renderer/implementations/',
   'expo/virtual/streams',
   'jest-expo/src/preset/moduleMocks/',
 ];
-/**
- * These have Flow, or mocks to hoist. They get Expo's Babel preset, as the app's own code does, and
- * the other libraries get the far quicker esbuild.
- */
-const NEED_BABEL = ['react-native/', '@react-native/', 'jest-expo/'];
 
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
-  const babel = {
-    presets: ['expo/internal/babel-preset'],
-    caller: { name: 'metro', bundler: 'metro', engine: 'hermes', platform },
-  };
+  const transformer = ['<rootDir>/test/phone/support/transformer.js', { platform }];
   return {
     ...preset,
     rootDir: path.join(__dirname, '../..'),
     roots: ['<rootDir>/test/phone'],
     testMatch: ['**/*.jest.tsx'],
     resolver: 'react-native-worklets/jest/resolver',
-    transform: {
-      [`/node_modules/(?!${NEED_BABEL.join('|')}).*\\.m?[jt]sx?$`]: [
-        '<rootDir>/test/phone/support/esbuild-transformer.js',
-        { platform },
-      ],
-      ...preset.transform,
-      '\\.[jt]sx?$': ['babel-jest', babel],
-    },
+    transform: { ...preset.transform, '\\.[jt]sx?$': transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: [
       `/node_modules/(?!(@[^/]+/)?[^/]*(${UNCOMPILED.join('|')}))`,
       `/node_modules/(${COMPILED.join('|')})`,
@@ -59,5 +44,5 @@ function project(platform) {
   };
 }
 
-// In one process, the second platform finds Babel warmed up.
+// In one process, the second platform finds nearly every file compiled.
 module.exports = { projects: ['ios', 'android'].map(project), maxWorkers: 1, testTimeout: 180_000 };

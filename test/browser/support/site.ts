@@ -16,10 +16,10 @@ const ROOT = path.join(__dirname, '../../..');
 /** Expo exports only into a folder inside the entry's own. */
 export const appDir = (entry: Entry) => path.join(ROOT, entry, '.expo/test-build');
 
-export const buildApp = (entry: Entry, dir = appDir(entry), maxWorkers?: number) =>
+export const buildApp = (entry: Entry, dir = appDir(entry), flags?: string[]) =>
   buildWebApp(entry, dir, {
     addresses: { EXPO_PUBLIC_BACKEND_URL: '', EXPO_PUBLIC_ANALYTICS_URL: '/analytics' },
-    maxWorkers,
+    flags,
   });
 
 /**
