@@ -30,6 +30,8 @@ export class Feed {
   private lastCommittedAtMs = -Infinity;
   /** Every event before this position is committed, and none from it on. */
   private unplayedFromMs: number;
+  /** No event from this position on has been fed. */
+  private unfedFromMs = Infinity;
   private fed = new NoteLedger();
 
   constructor(
@@ -120,10 +122,10 @@ export class Feed {
     return this.inFlight.splice(0);
   }
 
-  /** Counts the silence up to `positionMs` as played, but no event that was taken back. */
+  /** Counts the silence up to `positionMs` as played, but no event that was taken back or never fed. */
   private passOver(positionMs: number, takenBack: FedEvent[]): void {
     const index = takenBack.find((event) => event.index !== undefined)?.index;
-    const limitMs = index === undefined ? Infinity : this.rendition.music.timesMs[index]!;
+    const limitMs = index === undefined ? this.unfedFromMs : this.rendition.music.timesMs[index]!;
     this.unplayedFromMs = clamp(positionMs, this.unplayedFromMs, limitMs);
   }
 
@@ -139,12 +141,13 @@ export class Feed {
 
   private feed(first: readonly Message[], firstAtMs: number): void {
     const { music, velocityOf } = this.rendition;
+    const { unfinishedFromMs = Infinity } = music;
     const events: FedEvent[] = first.map((message) => ({ atMs: firstAtMs, message }));
     for (const message of first) this.fed.record(message);
 
     this.fedUntilMs = Math.min(
       Math.max(this.output.nowMs(), this.anchor.atMs) + FEED_AHEAD_MS,
-      this.timeOf(music.unfinishedFromMs ?? Infinity),
+      this.timeOf(unfinishedFromMs),
     );
     for (; this.nextIndex < music.timesMs.length; this.nextIndex++) {
       const atMs = this.timeOf(music.timesMs[this.nextIndex]!);
@@ -161,6 +164,7 @@ export class Feed {
         index: this.nextIndex,
       });
     }
+    this.unfedFromMs = Math.min(music.timesMs[this.nextIndex] ?? Infinity, unfinishedFromMs);
     this.inFlight = this.inFlight.concat(events);
     this.output.enqueue({ events, fedUntilMs: this.fedUntilMs, failsafe: this.failsafe() });
   }

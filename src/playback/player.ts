@@ -112,7 +112,12 @@ export class Player {
     sleep(clock, 0)
       .then(() => atPace(arrangeInSteps(score, profile, adjustments), pacer(clock, signal)))
       .then((whole) => signal.aborted || take(whole))
-      .catch((error: unknown) => signal.aborted || this.fail(error));
+      .catch((error: unknown) => {
+        if (signal.aborted) return;
+        this.fail(error);
+        // Or the next Play would wait for the rest for good.
+        this.unload(this.positionMs());
+      });
   }
 
   play(): void {

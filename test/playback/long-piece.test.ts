@@ -1,4 +1,4 @@
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { AS_WRITTEN } from '../../src/music/arrangement';
 import { keyName } from '../../src/music/key-names';
 import { melody, note, pedalDown } from '../support/midi-file';
@@ -59,6 +59,39 @@ describe('while a long piece is still being arranged', () => {
     expect(piano.held()).toContain('sustain');
     await clock.advance(24_000);
     expect([piano.struck(), piano.held()]).toEqual([KEYS.map(keyName), []]);
+  });
+
+  describe('the note at which the opening ends is played', () => {
+    const DETACHED = melody(KEYS, { everyMs: 3, forMs: 2 });
+    const OPENING_MS = 6144;
+
+    test('if the rest comes at the last moment', async () => {
+      const { clock, piano } = await playingOn({ arrangingMs: OPENING_MS + 5 }, DETACHED);
+      await clock.advance(20_000);
+      expect(piano.struck()).toEqual(KEYS.map(keyName));
+    });
+
+    test('after a wait, at a tempo that rounds the position up', async () => {
+      const { player, clock, piano } = await playingOn({ arrangingMs: 20_000 }, DETACHED);
+      player.adjust({ ...AS_WRITTEN, tempoPct: 190 });
+      await clock.advance(30_000);
+      expect(piano.struck()).toEqual(KEYS.map(keyName));
+    });
+  });
+
+  test('a piece that finds no memory is put away in its place, for Play to load afresh', async () => {
+    const { player, clock, piano } = await playingOn({ arrangingMs: 3000 }, SCALES);
+    const { score } = player.state.getState().piece;
+    const onError = vi.spyOn(player.events, 'onError').mockReturnValue(undefined);
+    player.load({ ...score, noteOns: Number.MAX_SAFE_INTEGER }, AS_WRITTEN);
+    await clock.advance(4000);
+    expect(onError).toHaveBeenCalledExactlyOnceWith(expect.any(RangeError));
+    const { piece, wanted } = player.state.getState();
+    expect([Boolean(piece), wanted, piano.held()]).toEqual([false, false, []]);
+    player.load(score, AS_WRITTEN);
+    player.play();
+    await clock.advance(24_000);
+    expect(piano.struck()).toEqual(KEYS.map(keyName));
   });
 
   test('a seek beyond the opening waits for it', async () => {
