@@ -94,6 +94,19 @@ describe('while a long piece is still being arranged', () => {
     expect(piano.struck()).toEqual(KEYS.map(keyName));
   });
 
+  test('a quiet opening is evened out by the loudness of the whole', async () => {
+    const { player, clock, piano } = await playingOn(
+      { arrangingMs: 3000 },
+      melody(KEYS.slice(0, 2500), { everyMs: 4, forMs: 2, velocity: 40 }),
+      melody(KEYS, { atMs: 10_000, everyMs: 4, forMs: 2, velocity: 120 }),
+    );
+    player.setLoudness({ evenedOut: true });
+    await clock.advance(2000);
+    const inOpening = piano.strikes().at(-1).velocity;
+    await clock.advance(2000);
+    expect(Math.abs(inOpening - piano.strikes().at(-1).velocity)).toBeLessThanOrEqual(1);
+  });
+
   test('a seek beyond the opening waits for it', async () => {
     const { player, clock, piano, instrument } = await playingOn({ arrangingMs: 3000 }, SCALES);
     player.seek(16_000);
