@@ -68,6 +68,15 @@ test('a zip comes in with its folders and one summary, past a bad file', async (
   await app.songs.expectTitles('Maple Leaf', 'Solace');
 });
 
+test('the summary lists the names that an old zip leaves in doubt', async ({ app }) => {
+  const zip = zipSync({ 'Valse ___.mid': midiFile(note('C4')), 'Plain.mid': midiFile(note('D4')) });
+  const inCodePage866 = Buffer.from(zip).toString('latin1').replaceAll('___', '\x82\xa0\xab');
+  await app.open('/library/my-midi');
+  await app.pick('Import', fileOf('old.zip', Buffer.from(inCodePage866, 'latin1')));
+  await expect(app.dialog).toContainText(/2 songs imported.*may be misspelled.*Valse/);
+  await expect(app.dialog).not.toContainText('Plain');
+});
+
 test('a backup restores into an empty profile, with awkward names as typed', async ({
   app,
   browser,

@@ -6,7 +6,7 @@ import Copy from 'lucide-react-native/icons/copy';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImportSummary } from '../../library/importer';
-import { wordingOf, type FailureReason } from '../../runtime/failure';
+import { wordingOf } from '../../runtime/failure';
 import { useApp } from '../app-context';
 import { Button } from '../components/Button';
 import { Icon } from '../components/Icon';
@@ -20,11 +20,13 @@ const RESTORED = [
   { key: 'favorites', noun: 'favorite' },
   { key: 'instruments', noun: 'instrument' },
 ] as const;
+const UNSURE_NAMES =
+  "The zip doesn't say which alphabet these names are in, so they may be misspelled. You can rename the songs";
 const NAMES_AT_FIRST = 3;
 const NAMES_PER_STEP = 100;
 
 export function ImportSummarySheet({ summary }: { summary: ImportSummary }) {
-  const { imported, alreadyThere, refused, restored, cancelled } = summary;
+  const { imported, unsureNames, alreadyThere, refused, restored, cancelled } = summary;
   const { dismissSummary } = useApp().files;
   const reasons = [...new Set(refused.map(({ reason }) => reason))];
   return (
@@ -36,6 +38,7 @@ export function ImportSummarySheet({ summary }: { summary: ImportSummary }) {
         <Outcome icon={CircleCheck} color={imported.length > 0 ? 'connected' : 'textSoft'}>
           {formatCount(imported.length, 'song')} imported
         </Outcome>
+        {unsureNames.length > 0 && <FileNames text={UNSURE_NAMES} names={unsureNames} />}
         {restored &&
           RESTORED.map(
             ({ key, noun }) =>
@@ -56,9 +59,10 @@ export function ImportSummarySheet({ summary }: { summary: ImportSummary }) {
           </Outcome>
         )}
         {reasons.map((reason) => (
-          <Refusals
+          <FileNames
             key={reason}
-            reason={reason}
+            text={wordingOf(reason)}
+            color="danger"
             names={refused.filter((file) => file.reason === reason).map((file) => file.name)}
           />
         ))}
@@ -79,13 +83,20 @@ function Outcome(props: { icon: LucideIcon; color: ColorName; children: ReactNod
   );
 }
 
-function Refusals({ reason, names }: { reason: FailureReason; names: readonly string[] }) {
+interface FileNamesProps {
+  /** What is the matter with them. */
+  text: string;
+  color?: ColorName;
+  names: readonly string[];
+}
+
+function FileNames({ text, color, names }: FileNamesProps) {
   const [shown, setShown] = useState(NAMES_AT_FIRST);
   const hidden = names.length - shown;
   return (
-    <View style={styles.refusals}>
-      <Text variant="detail" color="danger">
-        {wordingOf(reason)}
+    <View style={styles.names}>
+      <Text variant="detail" color={color}>
+        {text}
       </Text>
       <Text variant="detail" color="textSoft" selectable>
         {names
@@ -108,7 +119,7 @@ function Refusals({ reason, names }: { reason: FailureReason; names: readonly st
 const styles = StyleSheet.create({
   outcome: { flexDirection: 'row', alignItems: 'center', gap: space.m },
   words: { flex: 1 },
-  refusals: { marginLeft: size.icon + space.m, marginTop: -space.s },
+  names: { marginLeft: size.icon + space.m, marginTop: -space.s },
   more: { alignSelf: 'flex-start', marginLeft: -space.m },
   done: { marginTop: space.s },
 });
