@@ -14,6 +14,7 @@ import {
 import { Keyboard, Modal, Platform, type ModalProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaletteContext, usePalette } from '../theme';
+import { useDeferred } from './use-deferred';
 
 interface Host {
   show(dialog: ReactNode): void;
@@ -82,7 +83,8 @@ export function DialogHost({ waiting, overlay: Over, children }: Props) {
     [titleId],
   );
   const navigation = useNavigation();
-  const dialog = opened ?? waiting;
+  const wanted = opened ?? waiting;
+  const dialog = useDeferred(!!wanted) && wanted;
 
   // The browser's Back works under a modal, and would leave it over the wrong screen.
   useEffect(() => navigation.addListener('state', () => show(undefined)), [navigation]);
@@ -91,7 +93,7 @@ export function DialogHost({ waiting, overlay: Over, children }: Props) {
     <HostContext value={host}>
       {children}
       <Over level={dialog ? 'under-dialog' : 'on-screen'} />
-      {(dialog ?? sequel) && (
+      {(dialog || sequel) && (
         <DialogWindow
           visible={!!dialog}
           aria-labelledby={titleId}

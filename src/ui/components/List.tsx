@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import { memo, useMemo, type ReactElement, type Ref } from 'react';
 import { Platform, View } from 'react-native';
 import { size } from '../theme';
-import { DRAW_DISTANCE, useRowsInReach } from './use-rows-in-reach';
+import { useRowsInReach } from './use-rows-in-reach';
 
 /** What a screen puts around the rows of a list. */
 export interface ListFrame {
@@ -53,7 +53,7 @@ export function List<T>({ data, header, empty, stickyHeaderIndices, ...props }: 
           () => stickyHeaderIndices?.filter((at) => at < count),
           [stickyHeaderIndices, count],
         )}
-        drawDistance={DRAW_DISTANCE}
+        drawDistance={2 * size.row}
         estimatedItemSize={size.row}
         {...ON_SCREEN_KEYBOARD}
         style={FILL}

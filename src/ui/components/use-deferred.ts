@@ -1,7 +1,7 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 
-const LONGEST_WAIT_MS = 300;
+const LONGEST_WAIT_MS = 500;
 
 /**
  * `useDeferredValue` for a large render, which React then pauses for the notes that fall due. Each
@@ -9,17 +9,15 @@ const LONGEST_WAIT_MS = 300;
  */
 export function useDeferred<T>(value: T, initial?: T): T {
   const deferred = useDeferredValue(value, initial);
-  const [overdue, setOverdue] = useState(false);
+  const [overdue, setOverdue] = useState<{ value: T }>();
   const behind = deferred !== value;
   useEffect(() => {
     if (!behind) return;
-    const timer = setTimeout(() => setOverdue(true), LONGEST_WAIT_MS);
-    return () => {
-      clearTimeout(timer);
-      setOverdue(false);
-    };
-  }, [behind]);
-  return overdue ? value : deferred;
+    const timer = setTimeout(() => setOverdue({ value }), LONGEST_WAIT_MS);
+    return () => clearTimeout(timer);
+  }, [behind, value]);
+  if (overdue && !behind) setOverdue(undefined);
+  return overdue && behind ? overdue.value : deferred;
 }
 
 /** False in the render that answers a tap. Phones send notes from another thread, and don't wait. */

@@ -2,8 +2,6 @@ import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { size } from '../theme';
 
-/** Rows are drawn this far beyond the edge of the screen. */
-export const DRAW_DISTANCE = 2 * size.row;
 /** The list places all its rows anew each time that it gets more, so it gets more in few steps. */
 const GROWTH = 4;
 
@@ -20,7 +18,7 @@ export function useRowsInReach(estimatedHeaderHeight = 0) {
   const [passed, setPassed] = useState(0);
   const [tallest, setTallest] = useState<number>(size.row);
   return {
-    count: mostRowsIn(height - headerHeight + DRAW_DISTANCE) + passed,
+    count: mostRowsIn(height - headerHeight) + passed,
     /** To leave for each further row. With less than they come to need, the End key would fall short. */
     roomForRow: tallest,
     measureHeader: (measured: number) => setHeaderHeight(Math.min(measured, estimatedHeaderHeight)),

@@ -88,5 +88,6 @@ function usePlace(level: Level) {
 }
 
 const styles = StyleSheet.create({
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  // Above a sheet's panel and the dock, which are raised themselves.
+  layer: { position: 'absolute', inset: 0, zIndex: 2, pointerEvents: 'box-none' },
 });

@@ -42,5 +42,7 @@ export function useRoll(arrangement: Arrangement | undefined, speed: number, see
     });
   }, [player, arrangement, speed, seen, positionMs]);
 
-  return { positionMs, stretch: atBar.stretch, sounding: arrangement ? atBar.sounding : SILENT };
+  // Not the stretch last shown, or a new piece's paper would first be punched at the old one's place.
+  const stretch = stretchAt(player.positionMs());
+  return { positionMs, stretch, sounding: arrangement ? atBar.sounding : SILENT };
 }
