@@ -2,6 +2,7 @@ import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { Platform, StyleSheet, View, type ViewProps } from 'react-native';
 import { noFocusRing } from '../theme';
+import { useDeferred } from './use-deferred';
 
 /**
  * The outermost view of a screen. In a browser it keeps the keyboard out while another screen is on
@@ -9,6 +10,8 @@ import { noFocusRing } from '../theme';
  */
 export function FocusScope({ style, ...props }: ViewProps) {
   const onTop = useIsFocused();
+  // A browser restyles all of a screen to make it inert, which need not hold up the tap.
+  const inert = useDeferred(!onTop) && !onTop;
   const screenRef = useRef<View>(null);
   const placeRef = useRef<HTMLElement>(null);
   useFocusEffect(
@@ -30,7 +33,7 @@ export function FocusScope({ style, ...props }: ViewProps) {
       };
     }, []),
   );
-  const keyboard = Platform.select({ web: { tabIndex: -1, inert: !onTop } as const });
+  const keyboard = Platform.select({ web: { tabIndex: -1, inert } as const });
   return <View ref={screenRef} {...keyboard} {...props} style={[styles.scope, style]} />;
 }
 

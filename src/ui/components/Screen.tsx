@@ -31,7 +31,8 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
   const lowWindow = useLowWindow();
   const insets = useSafeAreaInsets();
   const [scrolled, setScrolled] = useState(false);
-  const content = useDeferredMount() && children;
+  const mounted = useDeferredMount();
+  const content = mounted && children;
   const safeArea = {
     paddingTop: insets.top,
     paddingLeft: layout === 'phone' ? insets.left : 0,
@@ -41,7 +42,9 @@ export function Screen({ title, titleInContent, ruled, back, actions, scroll, ch
     ? (['heading', 'label'] as const)
     : (['title', 'heading'] as const);
 
-  useEffect(() => stack.setOptions({ title }), [stack, title]);
+  useEffect(() => {
+    if (mounted) stack.setOptions({ title });
+  }, [mounted, stack, title]);
 
   return (
     <FocusScope role="main" style={[styles.screen, safeArea]}>

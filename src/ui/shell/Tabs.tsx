@@ -5,6 +5,7 @@ import Library from 'lucide-react-native/icons/library';
 import Piano from 'lucide-react-native/icons/piano';
 import Search from 'lucide-react-native/icons/search';
 import Settings from 'lucide-react-native/icons/settings';
+import { memo, type ComponentType } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
@@ -23,56 +24,75 @@ const SECTIONS: Record<keyof TabRoutes, { name: Section; icon: LucideIcon }> = {
   SettingsTab: { name: 'Settings', icon: Settings },
 };
 
-function tabsOf({ state, navigation }: BottomTabBarProps) {
-  return state.routes.map((route, index) => {
-    const section = SECTIONS[route.name as keyof TabRoutes];
-    const selected = index === state.index;
-    const control = {
-      // iOS has no trait for a tab, and VoiceOver would not say that it can be pressed.
-      role: Platform.OS === 'ios' ? 'button' : 'tab',
-      'aria-label': section.name,
-      'aria-selected': selected,
-      onPress() {
-        // On this event, the stack of a tab that is already open goes back to its top.
-        navigation.emit({ type: 'tabPress', target: route.key, canPreventDefault: true });
-        if (!selected) navigation.navigate(route.name);
-      },
-    } as const;
-    return { ...section, selected, control };
-  });
+interface TabProps extends Pick<BottomTabBarProps, 'navigation'> {
+  routeName: keyof TabRoutes;
+  routeKey: string;
+  selected: boolean;
 }
 
-/** Five labels share the width, so like the system's own they keep their size. */
+function tabsOf({ state, navigation }: BottomTabBarProps, Tab: ComponentType<TabProps>) {
+  return state.routes.map(({ key, name }, index) => (
+    <Tab
+      key={key}
+      routeName={name as keyof TabRoutes}
+      routeKey={key}
+      selected={index === state.index}
+      navigation={navigation}
+    />
+  ));
+}
+
+function controlOf({ routeName, routeKey, selected, navigation }: TabProps) {
+  return {
+    // iOS has no trait for a tab, and VoiceOver would not say that it can be pressed.
+    role: Platform.OS === 'ios' ? 'button' : 'tab',
+    'aria-label': SECTIONS[routeName].name,
+    'aria-selected': selected,
+    onPress() {
+      // On this event, the stack of a tab that is already open goes back to its top.
+      navigation.emit({ type: 'tabPress', target: routeKey, canPreventDefault: true });
+      if (!selected) navigation.navigate(routeName);
+    },
+  } as const;
+}
+
 export function BottomTabs(props: BottomTabBarProps) {
   const styles = useStyles();
   return (
     <View role="navigation" style={[styles.bar, { paddingBottom: props.insets.bottom }]}>
       <View role="tablist" style={styles.tabs}>
-        {tabsOf(props).map(({ name, icon, selected, control }) => (
-          <Tappable
-            key={name}
-            {...control}
-            accessibilityShowsLargeContentViewer
-            accessibilityLargeContentTitle={name}
-            style={styles.tab}
-          >
-            <View style={[styles.pill, selected && styles.selected]}>
-              <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} size={24} />
-            </View>
-            <Text
-              variant="tab"
-              color={selected ? 'text' : 'textSoft'}
-              allowFontScaling={false}
-              style={TAB_TEXT}
-            >
-              {name}
-            </Text>
-          </Tappable>
-        ))}
+        {tabsOf(props, BottomTab)}
       </View>
     </View>
   );
 }
+
+/** Five labels share the width, so like the system's own they keep their size. */
+const BottomTab = memo(function BottomTab(props: TabProps) {
+  const styles = useStyles();
+  const { routeName, selected } = props;
+  const { name, icon } = SECTIONS[routeName];
+  return (
+    <Tappable
+      {...controlOf(props)}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={name}
+      style={styles.tab}
+    >
+      <View style={[styles.pill, selected && styles.selected]}>
+        <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} size={24} />
+      </View>
+      <Text
+        variant="tab"
+        color={selected ? 'text' : 'textSoft'}
+        allowFontScaling={false}
+        style={TAB_TEXT}
+      >
+        {name}
+      </Text>
+    </Tappable>
+  );
+});
 
 export function Sidebar(props: BottomTabBarProps) {
   const styles = useStyles();
@@ -91,25 +111,33 @@ export function Sidebar(props: BottomTabBarProps) {
           </Text>
         )}
         <View role="tablist" style={styles.sections}>
-          {tabsOf(props).map(({ name, icon, selected, control }) => (
-            <Tappable
-              key={name}
-              {...control}
-              filled={selected}
-              style={[styles.section, lowWindow && styles.low, selected && styles.selected]}
-            >
-              {!largeText && <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} />}
-              <Text variant="label" color={selected ? 'onAccent' : 'text'}>
-                {name}
-              </Text>
-            </Tappable>
-          ))}
+          {tabsOf(props, SidebarTab)}
         </View>
         <SkipToPlayer />
       </ScrollView>
     </View>
   );
 }
+
+const SidebarTab = memo(function SidebarTab(props: TabProps) {
+  const styles = useStyles();
+  const largeText = useLargeText();
+  const lowWindow = useLowWindow();
+  const { routeName, selected } = props;
+  const { name, icon } = SECTIONS[routeName];
+  return (
+    <Tappable
+      {...controlOf(props)}
+      filled={selected}
+      style={[styles.section, lowWindow && styles.low, selected && styles.selected]}
+    >
+      {!largeText && <Icon icon={icon} color={selected ? 'onAccent' : 'textSoft'} />}
+      <Text variant="label" color={selected ? 'onAccent' : 'text'}>
+        {name}
+      </Text>
+    </Tappable>
+  );
+});
 
 const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.surface, borderTopWidth: 1, borderColor: colors.hairline },

@@ -21,7 +21,7 @@ const GAP_UNDER_BAR = 2;
 const OCTAVE_STARTS = PIANO_KEYS.filter((key) => key % 12 === 0);
 
 /** What the instrument really plays: six seconds of paper running down to a brass bar and the keys. */
-export function Roll({ paperColor, width, height, seen }: Props) {
+export const Roll = memo(function Roll({ paperColor, width, height, seen }: Props) {
   const arrangement = usePlayer((now) => now.arrangement);
   const speed = usePlayer((now) => speedOf(now.adjustments));
   const roll = useRoll(arrangement, speed, seen);
@@ -44,7 +44,7 @@ export function Roll({ paperColor, width, height, seen }: Props) {
       <Keyboard width={width} keysDown={roll.sounding.map(({ key }) => key)} />
     </View>
   );
-}
+});
 
 const OctaveRules = memo(function OctaveRules({ width }: { width: number }) {
   return OCTAVE_STARTS.map((key) => (
