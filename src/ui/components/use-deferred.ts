@@ -1,5 +1,6 @@
 import { useDeferredValue, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { useApp } from '../app-context';
 
 const LONGEST_WAIT_MS = 500;
 
@@ -20,7 +21,8 @@ export function useDeferred<T>(value: T, initial?: T): T {
   return overdue && behind ? overdue.value : deferred;
 }
 
-/** False in the render that answers a tap. Phones send notes from another thread, and don't wait. */
+/** False at first, if music is playing in a browser. Phones send their notes from another thread. */
 export function useDeferredMount(): boolean {
-  return useDeferred(true, Platform.OS !== 'web');
+  const { wantsToPlay } = useApp().player.state.getState();
+  return useDeferred(true, Platform.OS !== 'web' || !wantsToPlay);
 }

@@ -15,7 +15,7 @@ import { Transport } from './Transport';
 import { usePlayer } from './use-player';
 import { useSeen } from './use-seen';
 
-interface DeckProps {
+export interface DeckProps {
   /** The height in view before any scrolling. */
   viewHeight: number;
   /** Of the title, as a heading. */

@@ -1,35 +1,39 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeferred } from '../components/use-deferred';
+import { useDeferredMount } from '../components/use-deferred';
 import { DarkPalette, palettes } from '../theme';
-import { Deck } from './Deck';
+import { Deck, type DeckProps } from './Deck';
 import { Queue } from './Queue';
 import { StatusLine, type StatusLineProps } from './StatusLine';
 import { createScroll, ScrollContext } from './use-seen';
 
 /** The phone's Now Playing screen, and the tablet's pane and slide-over. It fills its container. */
 export function NowPlaying(props: StatusLineProps) {
-  const [scroll] = useState(createScroll);
-  const [measured, setMeasured] = useState(0);
-  const height = useDeferred(measured);
+  const [height, setHeight] = useState(0);
   return (
     <DarkPalette>
       <View style={styles.player}>
         <StatusLine {...props} />
         <View
           style={styles.fill}
-          onLayout={({ nativeEvent }) => setMeasured(nativeEvent.layout.height)}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
-          {height > 0 && (
-            <ScrollContext value={scroll}>
-              <Queue viewHeight={height}>
-                <Deck level={props.onClose ? 1 : 2} viewHeight={height} />
-              </Queue>
-            </ScrollContext>
-          )}
+          {height > 0 && <DeckAndQueue level={props.onClose ? 1 : 2} viewHeight={height} />}
         </View>
       </View>
     </DarkPalette>
+  );
+}
+
+function DeckAndQueue(deck: DeckProps) {
+  const [scroll] = useState(createScroll);
+  if (!useDeferredMount()) return null;
+  return (
+    <ScrollContext value={scroll}>
+      <Queue viewHeight={deck.viewHeight}>
+        <Deck {...deck} />
+      </Queue>
+    </ScrollContext>
   );
 }
 
