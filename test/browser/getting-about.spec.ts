@@ -64,6 +64,33 @@ test('a toast stays in reach while a sheet or the player opens and closes', asyn
   await expect(app.songs.row(PRELUDE)).toHaveAccessibleName(/, favorite/);
 });
 
+test('a menu acts on its own song, though Undo has moved that meanwhile', async ({ app }) => {
+  await app.open();
+  await app.search('in');
+  await app.songs.choose(PRELUDE, 'Add to Playlist', 'New Playlist');
+  await app.giveName('Evening');
+  for (const title of [SARABANDE, NOCTURNE]) {
+    await app.songs.choose(title, 'Add to Playlist', /^Evening/);
+  }
+  await app.goTo('Library', 'Playlists', 'Evening');
+  await app.button('Play All').click();
+
+  for (const [list, remove] of [
+    [app.songs, 'Remove from Playlist'],
+    [app.player.queue, 'Remove from Queue'],
+  ]) {
+    await list.choose(SARABANDE, remove);
+    await list.expectTitles(PRELUDE, NOCTURNE);
+    await list.openMenu(NOCTURNE);
+    await app.answer('Undo');
+    await expect(app.notices.getByRole('button', { name: 'Undo' })).toHaveCount(0);
+    await app.answer(remove);
+    await list.expectTitles(PRELUDE, SARABANDE);
+    await app.undo();
+    await list.expectTitles(PRELUDE, SARABANDE, NOCTURNE);
+  }
+});
+
 test('screens have addresses, and Back retraces them', async ({ app, page }) => {
   async function expectAt(address, title) {
     await expect(page).toHaveURL(address);

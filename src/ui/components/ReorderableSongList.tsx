@@ -2,7 +2,7 @@ import ArrowDown from 'lucide-react-native/icons/arrow-down';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import ListX from 'lucide-react-native/icons/list-x';
-import { createContext, memo, use, useCallback, useMemo, useState } from 'react';
+import { createContext, memo, use, useMemo, useState } from 'react';
 import { Animated, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { useStore } from 'zustand';
@@ -22,6 +22,11 @@ interface Props extends ListFrame {
   entries: readonly SongEntry[];
   /** Left out, every row of the player's song is marked. */
   currentIndex?: number;
+  /**
+   * Where an entry is at this moment, or -1. The callbacks below get such places, since the list may
+   * have changed after a row was drawn or its menu opened.
+   */
+  placeOf(key: SongEntry['key']): number;
   onPlay(index: number): void;
   onMove(from: number, to: number): void;
   /** Such as "Remove from Queue". */
@@ -41,28 +46,32 @@ const renderEntry = ({ item, index }: { item: SongEntry; index: number }) => (
 
 /** Songs that are put in order by a drag handle, or by Move Up and Move Down in their menus. */
 export function ReorderableSongList(props: Props) {
-  const { entries, currentIndex, onPlay, onMove, removeLabel, onRemove, ...frame } = props;
+  const { entries, currentIndex, placeOf, onPlay, onMove, removeLabel, onRemove, ...frame } = props;
   const styles = useStyles();
   const [drag] = useState(createRowDrag);
   const { attach, measure } = drag;
-  const last = entries.length - 1;
-  const extraItems = useCallback(
-    (_song: unknown, at: number) => [
-      { label: 'Move Up', icon: ArrowUp, disabled: at === 0, onPress: () => onMove(at, at - 1) },
-      {
-        label: 'Move Down',
-        icon: ArrowDown,
-        disabled: at === last,
-        onPress: () => onMove(at, at + 1),
-      },
-      { label: removeLabel, icon: ListX, danger: true, onPress: () => onRemove(at) },
-    ],
-    [last, onMove, onRemove, removeLabel],
-  );
-  const shared = useMemo(
-    () => ({ entries, drag, currentIndex, onPlay, onMove, extraItems }),
-    [entries, drag, currentIndex, onPlay, onMove, extraItems],
-  );
+  const shared = useMemo((): Shared => {
+    function withPlace(row: number, act: (place: number) => void): void {
+      const place = entries[row] ? placeOf(entries[row].key) : -1;
+      if (place >= 0) act(place);
+    }
+    const nudge = (row: number, by: number) => ({
+      disabled: !entries[row + by],
+      onPress: () => withPlace(row, (from) => onMove(from, from + by)),
+    });
+    return {
+      entries,
+      drag,
+      currentIndex,
+      onPlay: (row) => withPlace(row, onPlay),
+      onMove: (row, onto) => withPlace(row, (from) => withPlace(onto, (to) => onMove(from, to))),
+      extraItems: (_song, row) => [
+        { label: 'Move Up', icon: ArrowUp, ...nudge(row, -1) },
+        { label: 'Move Down', icon: ArrowDown, ...nudge(row, 1) },
+        { label: removeLabel, icon: ListX, danger: true, onPress: () => withPlace(row, onRemove) },
+      ],
+    };
+  }, [entries, drag, currentIndex, placeOf, onPlay, onMove, removeLabel, onRemove]);
 
   return (
     <SharedContext value={shared}>

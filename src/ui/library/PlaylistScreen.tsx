@@ -8,7 +8,6 @@ import { EmptyState } from '../components/EmptyState';
 import type { ListFrame } from '../components/List';
 import { ReorderableSongList, type SongEntry } from '../components/ReorderableSongList';
 import { Screen } from '../components/Screen';
-import { usePlayFrom } from '../components/use-play-from';
 import { formatCount } from '../format';
 import type { ScreenProps } from '../routes';
 import { PlaylistMenuButton } from './PlaylistMenuButton';
@@ -47,9 +46,20 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
 
 function PlaylistSongs({ playlist, ...frame }: ListFrame & { playlist: Playlist }) {
   const { id, name, songIds } = playlist;
-  const { library, notices } = useApp();
+  const { library, player, notices } = useApp();
   const entries = useMemo(() => entriesOf(songIds), [songIds]);
-  const playFrom = usePlayFrom(songIds);
+  const songIdsNow = useCallback(
+    () => library.playlists.all().find((other) => other.id === id)?.songIds ?? [],
+    [id, library],
+  );
+  const placeOf = useCallback(
+    (key: SongEntry['key']) => entriesOf(songIdsNow()).findIndex((entry) => entry.key === key),
+    [songIdsNow],
+  );
+  const playFrom = useCallback(
+    (startIndex: number) => player.playList(songIdsNow(), { startIndex }),
+    [player, songIdsNow],
+  );
   const move = useCallback(
     (from: number, to: number) => notices.report(library.playlists.move(id, from, to)),
     [id, library, notices],
@@ -68,6 +78,7 @@ function PlaylistSongs({ playlist, ...frame }: ListFrame & { playlist: Playlist 
     <ReorderableSongList
       {...frame}
       entries={entries}
+      placeOf={placeOf}
       onPlay={playFrom}
       onMove={move}
       removeLabel="Remove from Playlist"

@@ -84,13 +84,14 @@ const QueueList = memo(function QueueList(
       }
       entries={useMemo(() => entries.slice(folded), [entries, folded])}
       currentIndex={currentIndex - folded}
-      onPlay={useCallback((index: number) => queue.playAt(folded + index), [queue, folded])}
-      onMove={useCallback(
-        (from: number, to: number) => queue.move(folded + from, folded + to),
-        [queue, folded],
+      placeOf={useCallback(
+        (key) => queue.state.getState().entries.findIndex((entry) => entry.key === key),
+        [queue],
       )}
+      onPlay={queue.playAt}
+      onMove={queue.move}
       removeLabel="Remove from Queue"
-      onRemove={useCallback((index: number) => queue.removeAt(folded + index), [queue, folded])}
+      onRemove={queue.removeAt}
       onScroll={({ nativeEvent }) => scroll.setState({ offset: nativeEvent.contentOffset.y })}
     />
   );
