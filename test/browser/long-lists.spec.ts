@@ -1,7 +1,7 @@
 import { zipSync } from 'fflate';
 import { melody, midiFile } from '../support/midi-file';
 import { fileOf, HELD_CHORD, piece, songFile } from './support/music';
-import { expect, test } from './support/test';
+import { expect, PHONE, test } from './support/test';
 
 test('a list that grows behind another tab draws no more than a screenful', async ({
   app,
@@ -42,6 +42,36 @@ test.describe(() => {
   test('End and Home reach the two ends of a long list', async ({ app, page }) => {
     await app.open('/browse/Baroque');
     await expectBothEnds(app.songs, page);
+  });
+
+  test('a new search starts at its first result', async ({ app, page }) => {
+    await app.open();
+    await app.search('Variation');
+    await app.songs.row(titleOf(1)).focus();
+    await page.keyboard.press('End');
+    await expect(app.songs.row(titleOf(pieces.length))).toBeInViewport();
+    await app.screen.getByRole('searchbox').fill('Opera');
+    await expect(app.songs.row(titleOf(1))).toBeInViewport();
+  });
+
+  test('a queue is not called empty for a moment when the phone is turned', async ({
+    app,
+    page,
+  }) => {
+    await app.open('/browse/Baroque');
+    await app.button('Play All').click();
+    await app.player.miniPlayer.click();
+    await expect(app.player.queue.row(titleOf(1))).toBeInViewport();
+    const texts = await app.player.pane.evaluateHandle((pane) => {
+      const seen = [pane.textContent];
+      const observer = new globalThis.MutationObserver(() => seen.push(pane.textContent));
+      observer.observe(pane, { childList: true, subtree: true });
+      return seen;
+    });
+    await page.setViewportSize({ width: PHONE.height, height: PHONE.width });
+    await expect(app.player.queue.row(titleOf(1))).not.toBeInViewport();
+    await app.player.queue.row(titleOf(1)).click();
+    expect((await texts.jsonValue()).join()).not.toContain('lines up here');
   });
 
   test('the player draws little of a long queue until that is scrolled', async ({ app, page }) => {

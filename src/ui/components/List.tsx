@@ -1,6 +1,14 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useMemo, type ReactElement, type Ref } from 'react';
+import {
+  memo,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import { Platform, View } from 'react-native';
 import { size } from '../theme';
 import { useRowsInReach } from './use-rows-in-reach';
@@ -37,14 +45,22 @@ const StillWhileHidden = memo(
 );
 
 /** A list of any length. Its rows are recycled, so they must keep no state of their own. */
-export function List<T>({ data, header, empty, stickyHeaderIndices, ...props }: Props<T>) {
+export function List<T>({ data, header, empty, stickyHeaderIndices, ref, ...props }: Props<T>) {
   const focused = useIsFocused();
   const reach = useRowsInReach(props.estimatedHeaderSize);
   const pinned = props.alwaysRender?.indices ?? [];
   const count = Math.min(data.length, Math.max(reach.count, ...pinned.map((at) => at + 1)));
+  const listRef = useRef<LegendListRef>(null);
+  useImperativeHandle(ref, () => listRef.current!, []);
+  // Left to itself, it would show other data from as far down as the last was scrolled.
+  useEffect(() => {
+    const list = listRef.current;
+    if (list?.getState().scroll) void list.scrollToOffset({ offset: 0, animated: false });
+  }, [props.dataKey]);
   return (
     <StillWhileHidden hidden={Platform.OS === 'web' && !focused}>
       <LegendList
+        ref={listRef}
         recycleItems
         // The first rows are then part of the screen's own render, which React can pause.
         showImmediately

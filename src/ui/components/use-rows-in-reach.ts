@@ -18,7 +18,8 @@ export function useRowsInReach(estimatedHeaderHeight = 0) {
   const [passed, setPassed] = useState(0);
   const [tallest, setTallest] = useState<number>(size.row);
   return {
-    count: mostRowsIn(height - headerHeight) + passed,
+    /** Never none, or a list under a header that fills the window would say that it is empty. */
+    count: Math.max(1, mostRowsIn(height - headerHeight)) + passed,
     /** To leave for each further row. With less than they come to need, the End key would fall short. */
     roomForRow: tallest,
     measureHeader: (measured: number) => setHeaderHeight(Math.min(measured, estimatedHeaderHeight)),
