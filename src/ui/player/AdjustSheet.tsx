@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { ADJUSTMENT_LIMITS, AS_WRITTEN, startingAdjustments } from '../../music/arrangement';
 import { clamp } from '../../runtime/clamp';
 import type { Song } from '../../storage/records';
-import { useApp, useSong } from '../app-context';
+import { useApp } from '../app-context';
 import { Button } from '../components/Button';
 import { Choice } from '../components/Choice';
 import { Sheet, SheetBody } from '../components/Sheet';
@@ -11,7 +11,7 @@ import { Text } from '../components/Text';
 import { formatCount, formatTitle } from '../format';
 import { space } from '../theme';
 import { Parts } from './Parts';
-import { usePlayer } from './use-player';
+import { useCurrentSong, usePlayer } from './use-player';
 
 /** A slider over every tempo that some song needs would be too coarse for the rest. */
 const ROOM_TO_SPEED_UP_PCT = 100;
@@ -22,7 +22,7 @@ function transpositionText(semitones: number): string {
 }
 
 export function AdjustSheet() {
-  const song = useSong(usePlayer((now) => now.songId));
+  const song = useCurrentSong();
   const loaded = usePlayer((now) => now.arrangement !== undefined);
   return (
     <Sheet

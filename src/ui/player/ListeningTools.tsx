@@ -2,7 +2,7 @@ import Moon from 'lucide-react-native/icons/moon';
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal';
 import { View } from 'react-native';
 import { sameAdjustments, startingAdjustments } from '../../music/arrangement';
-import { useApp, useSong } from '../app-context';
+import { useApp } from '../app-context';
 import type { Action } from '../components/Button';
 import { useDialogs } from '../components/DialogHost';
 import { Icon } from '../components/Icon';
@@ -12,13 +12,13 @@ import { radius, size, space, themedStyles } from '../theme';
 import { AdjustSheet } from './AdjustSheet';
 import { SleepSheet, useSleepMinutesLeft } from './SleepSheet';
 import { SolidStop } from './solid-icons';
-import { usePlayer } from './use-player';
+import { useCurrentSong, usePlayer } from './use-player';
 
 export function ListeningTools() {
   const { player } = useApp();
   const styles = useStyles();
   const dialogs = useDialogs();
-  const song = useSong(usePlayer((now) => now.songId));
+  const song = useCurrentSong();
   const adjusted = usePlayer((now) => !sameAdjustments(now.adjustments, startingAdjustments(song)));
   const minutesLeft = useSleepMinutesLeft();
   const sleepy = minutesLeft !== undefined;
