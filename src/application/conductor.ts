@@ -6,7 +6,7 @@ import { Player } from '../playback/player';
 import { Queue, type QueueEntry } from '../playback/queue';
 import { sleep, type Clock } from '../runtime/clock';
 import { asFailure, Failure, type FailureReason } from '../runtime/failure';
-import { pacer } from '../runtime/pacer';
+import { pacer, untilAborted } from '../runtime/pacer';
 import type { State } from '../runtime/state';
 import { atPace } from '../runtime/steps';
 import type { Settings } from '../storage/records';
@@ -187,7 +187,7 @@ export class Conductor {
     };
     if (library.song(songId)?.source === 'catalog' && !this.isOnDevice(songId)) onProgress(0);
     const bytes = await library.fetch(songId, { signal, onProgress });
-    const score = await atPace(readScoreInSteps(bytes), pacer(clock, signal));
+    const score = await atPace(readScoreInSteps(bytes), untilAborted(signal, pacer(clock)));
     if (signal.aborted) return;
     if (clock.nowMs() < startAtMs) {
       this.enter({ status: 'between-pieces' });

@@ -1,5 +1,5 @@
 import { asFailure, Failure, type FailureReason } from '../runtime/failure';
-import type { Pace } from '../runtime/pacer';
+import { untilAborted, type Pace } from '../runtime/pacer';
 import type { Song } from '../storage/records';
 import { writeFailure } from '../storage/write-failure';
 import { arrivalOf, unhashedOf, type Arrival, type Unhashed } from './arrival';
@@ -24,6 +24,7 @@ export interface ImportControl {
 
 /** One run of the importer, from the files handed in to their summary. */
 export class ImportJob {
+  private readonly pace: Pace;
   private readonly importedAt = timestamp();
   private readonly imported: Song[] = [];
   private readonly unsureNames: string[] = [];
@@ -44,7 +45,9 @@ export class ImportJob {
   constructor(
     private readonly library: BackedUp,
     private readonly control: ImportControl,
-  ) {}
+  ) {
+    this.pace = untilAborted(control.signal, control.pace);
+  }
 
   async run(incoming: readonly IncomingFile[]): Promise<ImportSummary> {
     let cancelled = false;
@@ -65,12 +68,6 @@ export class ImportJob {
       ...(restored && { restored }),
     };
   }
-
-  /** Throws once the import is cancelled, which ends whatever step is under way. */
-  private readonly pace: Pace = async () => {
-    await this.control.pace();
-    if (this.control.signal.aborted) throw new Error('Cancelled');
-  };
 
   /** A file that a cancel cut short is not at fault. */
   private readonly refuse: Refuse = (name, reason) => {

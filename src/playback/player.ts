@@ -1,5 +1,5 @@
 import { createStore } from 'zustand/vanilla';
-import { arrangeInSteps } from '../music/arrange';
+import { arrange, arrangeInSteps } from '../music/arrange';
 import { arrangeOpening, isLong } from '../music/arrange-opening';
 import { indexAt, type Arrangement, type SongAdjustments } from '../music/arrangement';
 import { CABLE_MS_PER_MESSAGE, type Message } from '../music/message';
@@ -7,7 +7,7 @@ import { DEVICE_SOUND_PROFILE } from '../music/profile';
 import type { Score } from '../music/score';
 import { clamp } from '../runtime/clamp';
 import { sleep, type Cancel, type Clock } from '../runtime/clock';
-import { pacer } from '../runtime/pacer';
+import { pacer, untilAborted } from '../runtime/pacer';
 import type { State } from '../runtime/state';
 import { atPace } from '../runtime/steps';
 import { Feed } from './feed';
@@ -96,21 +96,23 @@ export class Player {
   /** A long score is arranged between the notes, and starts or plays on meanwhile. */
   load(score: Score, adjustments: SongAdjustments): void {
     this.arranging?.abort();
-    this.arranging = new AbortController();
-    const { signal } = this.arranging;
     const { clock, profile } = this;
     const take = (arrangement: Arrangement): void => {
       this.store.setState({ piece: { score, adjustments, arrangement } });
       this.refresh();
     };
+    if (!isLong(score)) return take(arrange(score, profile, adjustments));
+
+    this.arranging = new AbortController();
+    const { signal } = this.arranging;
     const { piece, sounding } = this.store.getState();
-    if (piece?.score !== score || !isLong(score)) take(arrangeOpening(score, profile, adjustments));
+    if (piece?.score !== score) take(arrangeOpening(score, profile, adjustments));
     else if (sounding) take(piece.arrangement);
     // It may be meant for another instrument, so it stays only for the roll to show.
     else take({ ...piece.arrangement, unfinishedFromMs: 0, channels: [] });
-    if (!isLong(score)) return;
+    const steps = arrangeInSteps(score, profile, adjustments);
     sleep(clock, 0)
-      .then(() => atPace(arrangeInSteps(score, profile, adjustments), pacer(clock, signal)))
+      .then(() => atPace(steps, untilAborted(signal, pacer(clock))))
       .then((whole) => signal.aborted || take(whole))
       .catch((error: unknown) => {
         if (signal.aborted) return;

@@ -8,15 +8,21 @@ const SLICE_MS = 8;
  */
 export type Pace = () => Promise<void> | undefined;
 
-/** Once `signal` has aborted, the next pause rejects, and so ends the job. */
-export function pacer(clock: Clock, signal?: AbortSignal): Pace {
+export function pacer(clock: Clock): Pace {
   let pauseAtMs = clock.nowMs() + SLICE_MS;
   async function pause(): Promise<void> {
     await sleep(clock, 0);
-    if (signal?.aborted) throw new Error('Abandoned');
     pauseAtMs = clock.nowMs() + SLICE_MS;
   }
   return () => (clock.nowMs() < pauseAtMs ? undefined : pause());
+}
+
+/** `pace`, but it throws once `signal` has aborted, which ends the job. */
+export function untilAborted(signal: AbortSignal, pace: Pace): Pace {
+  function check(): undefined {
+    if (signal.aborted) throw new Error('Cancelled');
+  }
+  return () => pace()?.then(check) ?? check();
 }
 
 /** Visits each item at that pace. The first slice has run by the time that this returns. */
