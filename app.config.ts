@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import importable from './src/library/mime-types.json';
+import importable from './src/library/import/mime-types.json';
 
 const APP_ID = 'app.midipianoplayer';
 const PAGE = { light: '#F7F3EA', dark: '#12100E' };
@@ -19,7 +19,7 @@ const SHARE_RULE = `SUBQUERY(extensionItems, $item, SUBQUERY($item.attachments, 
 const config: ExpoConfig = {
   name: 'Midi Piano Player',
   slug: 'midi-piano-player',
-  version: '1.1.0',
+  version: '1.2.0',
   scheme: 'midipianoplayer',
   platforms: ['ios', 'android'],
   orientation: 'default',
@@ -52,7 +52,7 @@ const config: ExpoConfig = {
           UTTypeIdentifier: `${APP_ID}.other-midi`,
           UTTypeDescription: 'MIDI file',
           UTTypeConformsTo: [MIDI_UTI],
-          UTTypeTagSpecification: { 'public.filename-extension': ['kar', 'rmi'] },
+          UTTypeTagSpecification: { 'public.filename-extension': ['kar', 'rmi', 'smf'] },
         },
       ],
     },
@@ -97,6 +97,8 @@ const config: ExpoConfig = {
         dark: { image: './assets/splash.png', backgroundColor: PAGE.dark },
       },
     ],
+    // Plugins change the Xcode project in reverse order, and this one needs the share extension.
+    './publish/phone/with-privacy-manifests',
     [
       'expo-sharing',
       {

@@ -41,6 +41,7 @@ function importRule(layer, depth) {
 
 export default defineConfig(
   globalIgnores(['build', 'dist', 'web/dist', 'ios', 'android', '**/.expo', 'test-results']),
+  globalIgnores(['src/music/performing/models/weights.ts']),
   js.configs.recommended,
   tseslint.configs.strict,
   {

@@ -1,7 +1,7 @@
 import { defineConfig } from 'vitest/config';
 
 /** Tests that need more than Node say so in their name: `reader.corpus.test.ts`. */
-const NEEDS = ['corpus', 'native', 'nginx', 'builds'];
+const NEEDS = ['corpus', 'native', 'nginx', 'firefox', 'builds'];
 
 export default defineConfig({
   test: {

@@ -27,7 +27,7 @@ export interface BackendOptions {
 }
 
 export interface Backend {
-  /** Without a closing slash. */
+  /** The backend's address, without a trailing slash. */
   readonly url: string;
   close(): Promise<void>;
 }

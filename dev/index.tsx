@@ -1,7 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '../src/application/create-app';
-import { browserMixer } from '../src/platform/browser/mixer';
 import { browserPorts } from '../src/platform/browser/ports';
+import { browserMixer } from '../src/platform/browser/sound/mixer';
 import { Root } from '../src/ui/Root';
 import { withVirtualPiano } from './virtual-piano/virtual-piano';
 import { WithPianoPanel } from './virtual-piano/WithPianoPanel';

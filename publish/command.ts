@@ -1,6 +1,9 @@
 import path from 'node:path';
 
-/** A path argument. npm runs a script in the project's root, and says where it was typed. */
+/**
+ * Resolves a path argument against the folder in which the command was typed. npm runs every script
+ * in the project's root, and passes that folder in `INIT_CWD`.
+ */
 export const asTyped = (file: string): string => path.resolve(process.env.INIT_CWD ?? '.', file);
 
 /** Runs a command-line tool. A failure prints its message alone and sets the exit code. */

@@ -1,7 +1,7 @@
 import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 
-/** Expo's tools then call no server and announce nothing on the network. */
+/** With these settings, Expo's tools call no server and announce nothing on the network. */
 const QUIET = {
   EXPO_OFFLINE: '1',
   EXPO_NO_TELEMETRY: '1',
@@ -9,7 +9,10 @@ const QUIET = {
   BROWSER: 'none',
 };
 
-/** Babel's trees outlive Node's usual young heap, and are then copied over and over. */
+/**
+ * Babel's syntax trees do not fit in Node's default young generation, so the garbage collector
+ * would copy them over and over.
+ */
 const ROOMY_HEAP = '--max-semi-space-size=64';
 
 type Environment = Record<string, string>;

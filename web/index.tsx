@@ -1,10 +1,12 @@
 import { registerRootComponent } from 'expo';
 import { createApp } from '../src/application/create-app';
 import { browserPorts } from '../src/platform/browser/ports';
+import { registerServiceWorker } from '../src/platform/browser/service-worker';
+import { warmUpWhenReady } from '../src/platform/browser/warm-up';
 import { Root } from '../src/ui/Root';
 
-const launch = createApp(browserPorts());
+const ports = browserPorts();
+const launch = createApp(ports);
 registerRootComponent(() => <Root launch={launch} />);
-
-// Lets the app open with no network. A private window may have none, and then needs the network.
-navigator.serviceWorker?.register('/sw.js').catch(() => undefined);
+registerServiceWorker();
+warmUpWhenReady(launch, ports.clock);

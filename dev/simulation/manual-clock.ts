@@ -10,7 +10,7 @@ const promisesSettled = (): Promise<void> => new Promise((resolve) => setImmedia
 /** A clock that moves only when told to, so that an hour of music takes no time. */
 export class ManualClock implements Clock {
   private timeMs = 0;
-  /** Soonest first. */
+  /** The pending timers, soonest first. */
   private timers: Timer[] = [];
 
   nowMs(): number {

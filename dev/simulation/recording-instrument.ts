@@ -5,7 +5,7 @@ import { SimulatedInstrument } from './simulated-instrument';
 
 /** Keeps every message that reaches it. What is on its way at a power-off never arrives. */
 export class RecordingInstrument extends SimulatedInstrument {
-  /** In order of arrival. The last ones may not be due yet. */
+  /** The messages in order of arrival. The last ones may not be due yet. */
   readonly log: TimedMessage[];
 
   constructor(destination: Destination, clock: Clock) {

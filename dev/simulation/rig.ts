@@ -1,45 +1,24 @@
-import { InstrumentLink } from '../../src/instruments/instrument-link';
 import type { Destination } from '../../src/instruments/midi-port';
-import { Remembered } from '../../src/instruments/remembered';
-import { keepRouted } from '../../src/instruments/routing';
 import type { InstrumentProfile } from '../../src/music/profile';
-import { Player } from '../../src/playback/player';
 import { ManualClock } from './manual-clock';
 import { RecordingInstrument } from './recording-instrument';
+import { scoreSession } from './score-session';
 import { StallingClock } from './stalling-clock';
 
 export const PIANO: Destination = { id: 'piano', name: 'Piano', transport: 'usb' };
 
-/** The real player and reconnect logic, wired to a recording instrument on a simulated clock. */
-export class Rig {
-  readonly clock = new ManualClock();
-  /** The player's wake-ups. The instrument's timed queue runs on through a stall, as a phone's does. */
-  readonly playerClock = new StallingClock(this.clock);
-  readonly instrument = new RecordingInstrument(PIANO, this.clock);
-  readonly remembered = new Remembered(() => 100);
-  readonly player: Player = new Player(this.playerClock, {
-    onEnd: () => this.player.pause(),
-    onError(error) {
-      throw error;
-    },
-  });
-  autoReconnect = true;
-  readonly link = new InstrumentLink({
-    midi: this.instrument,
-    clock: this.playerClock,
-    player: this.player,
-    remembered: this.remembered,
-    autoReconnect: () => this.autoReconnect,
-  });
+export type Rig = Awaited<ReturnType<typeof connectedRig>>;
 
-  static async connected(profile: InstrumentProfile, pianoVolumePct: number): Promise<Rig> {
-    const rig = new Rig();
-    const lastConnectedAt = new Date(0).toISOString();
-    rig.remembered.merge([
-      { ...PIANO, lastConnectedAt, profile, pianoVolumePct, channelsUsed: [] },
-    ]);
-    keepRouted(rig.player, rig.link, rig.remembered, () => undefined);
-    await Promise.all([rig.link.launch(), rig.clock.advance(1000)]);
-    return rig;
-  }
+/** The real playback session, connected to a recording instrument on a simulated clock. */
+export async function connectedRig(profile: InstrumentProfile, pianoVolumePct: number) {
+  const clock = new ManualClock();
+  // The instrument's timed queue runs on through a stall of the player, as a phone's does.
+  const playerClock = new StallingClock(clock);
+  const instrument = new RecordingInstrument(PIANO, clock);
+  const rig = { clock, playerClock, instrument, ...scoreSession(instrument, playerClock) };
+  const lastConnectedAt = new Date(0).toISOString();
+  rig.remembered.merge([{ ...PIANO, lastConnectedAt, profile, pianoVolumePct, channelsUsed: [] }]);
+  rig.session.router.tryLastInstrument();
+  await clock.advance(1000);
+  return rig;
 }

@@ -13,7 +13,8 @@ import { Failure } from '../../src/runtime/failure';
 
 /**
  * A MIDI port with one destination and a power switch. `receive` gets each message when it is
- * committed, up to 100 ms before its time; what is not yet due at a power-off is the owner's to drop.
+ * committed, up to 100 ms before its time. At a power-off, whoever supplied `receive` must drop the
+ * messages that are not yet due.
  */
 export class SimulatedInstrument implements MidiPort {
   readonly searchable = [];

@@ -2,17 +2,18 @@ import Eraser from 'lucide-react-native/icons/eraser';
 import { useEffect, useRef, type CSSProperties } from 'react';
 import { useStore } from 'zustand';
 import { isStrike, type Message } from '../../src/music/message';
-import { IconButton } from '../../src/ui/components/IconButton';
+import { IconButton } from '../../src/ui/components/controls/IconButton';
 import { palettes, size, space } from '../../src/ui/theme';
 import { describeMessage } from './describe';
-import { obeys, type PianoState, type VirtualPiano } from './virtual-piano';
+import { obeys, soundsOnSpeakers, type PianoState, type VirtualPiano } from './virtual-piano';
 
 const colors = palettes.dark;
 
 function lineOf(message: Message): HTMLElement {
   const line = document.createElement('div');
   line.textContent = describeMessage(message);
-  if (!obeys(message)) line.style.color = colors.outline;
+  if (soundsOnSpeakers(message)) line.style.color = colors.connected;
+  else if (!obeys(message)) line.style.color = colors.outline;
   else if (isStrike(message)) line.style.color = colors.accent;
   return line;
 }
@@ -67,7 +68,7 @@ const ERASE = { position: 'absolute', top: 0, right: space.s } as const;
 const LOG: CSSProperties = {
   ...TYPE,
   flex: 1,
-  // Reversed, it stays scrolled to the newest line by itself.
+  // A reversed column stays scrolled to the newest line by itself.
   display: 'flex',
   flexDirection: 'column-reverse',
   overflowY: 'auto',

@@ -24,7 +24,7 @@ export function Keys({ piano }: { piano: VirtualPiano }) {
   );
 }
 
-/** They stay on show when the keys are folded away, so their label speaks for both. */
+/** The pedals stay visible when the keys are folded away, so their label describes both. */
 export function Pedals({ piano }: { piano: VirtualPiano }) {
   const held = useStore(piano.state, describeHeld);
   const pedals = useStore(

@@ -6,24 +6,25 @@ import ScrollText from 'lucide-react-native/icons/scroll-text';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
-import { IconButton } from '../../src/ui/components/IconButton';
+import { IconButton } from '../../src/ui/components/controls/IconButton';
 import { Text } from '../../src/ui/components/Text';
-import { layoutOf } from '../../src/ui/layout';
 import { DarkPalette, palettes, size, space } from '../../src/ui/theme';
 import { Monitor } from './Monitor';
 import { Keys, Pedals } from './MovingParts';
+import { Speakers } from './Speakers';
 import type { VirtualPiano } from './virtual-piano';
 
 type Dock = 'side' | 'wide' | 'compact';
 
 const SIDE_WIDTH = 320;
+/** In a narrower window, a panel at the side would leave the lists no wider than a phone's. */
+const LEAST_SIDE_DOCK_WIDTH = 1500;
 const LEAST_WIDE_DOCK_WIDTH = 720;
 /** In a lower window, a panel underneath would push the tablet's queue out of sight. */
 const AMPLE_HEIGHT = 860;
 
 function dockIn({ width, height }: { width: number; height: number }): Dock {
-  const fitsBeside = layoutOf(width - SIDE_WIDTH, height) === 'tablet-landscape';
-  if (fitsBeside && height < AMPLE_HEIGHT) return 'side';
+  if (width >= LEAST_SIDE_DOCK_WIDTH && height < AMPLE_HEIGHT) return 'side';
   return width >= LEAST_WIDE_DOCK_WIDTH ? 'wide' : 'compact';
 }
 
@@ -31,10 +32,17 @@ function dockIn({ width, height }: { width: number; height: number }): Dock {
 export function WithPianoPanel({ piano, children }: { piano: VirtualPiano; children: ReactNode }) {
   const fitting = dockIn(useWindowDimensions());
   const powered = useStore(piano.state, (now) => now.powered);
-  const [open, setOpen] = useState(true);
+  const hasReceived = useStore(piano.state, (now) => now.receivedCount > 0);
+  const [openWanted, setOpen] = useState<boolean>();
+  // Until the piano is first connected there is nothing to watch, and the panel is only a bar.
+  const open = openWanted ?? hasReceived;
   const [monitorWanted, setMonitorWanted] = useState<boolean>();
   const dock = open ? fitting : 'compact';
   const monitoring = open && (monitorWanted ?? dock !== 'compact');
+  const showsHint = !hasReceived && !open && fitting !== 'compact';
+  const name = showsHint
+    ? 'Virtual piano. Choose it under Output to watch it play.'
+    : 'Virtual piano';
 
   return (
     <View style={[styles.fill, dock === 'side' && styles.row]}>
@@ -54,7 +62,7 @@ export function WithPianoPanel({ piano, children }: { piano: VirtualPiano; child
                 numberOfLines={1}
                 style={styles.name}
               >
-                {powered ? 'Virtual piano' : 'Switched off'}
+                {powered ? name : 'Switched off'}
               </Text>
               <IconButton
                 role="switch"
@@ -84,6 +92,7 @@ export function WithPianoPanel({ piano, children }: { piano: VirtualPiano; child
               />
             </View>
 
+            {open && <Speakers piano={piano} />}
             {open && (
               <View style={[dock !== 'compact' && styles.keysInset, !powered && styles.off]}>
                 <Keys piano={piano} />

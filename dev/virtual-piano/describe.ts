@@ -1,4 +1,3 @@
-import { keyName } from '../../src/music/key-names';
 import {
   ALL_NOTES_OFF,
   CHANNEL_PRESSURE,
@@ -17,6 +16,7 @@ import {
   valueOf,
   type Message,
 } from '../../src/music/message';
+import { keyName } from '../../src/music/names/key-names';
 import type { PianoState } from './virtual-piano';
 
 const CONTROLLER_NAMES: Readonly<Record<number, string>> = {
@@ -46,11 +46,11 @@ function action(message: Message): string {
   }
 }
 
-/** "Note on C4 velocity 50 · ch 1" */
+/** For example, "Note on C4 velocity 50 · ch 1". */
 export const describeMessage = (message: Message): string =>
   `${action(message)} · ch ${channelOf(message) + 1}`;
 
-/** "Keys down: C4, E4. Pedals down: none." */
+/** For example, "Keys down: C4, E4. Pedals down: none." */
 export function describeHeld({
   keysDown,
   pedals,

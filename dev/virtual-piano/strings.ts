@@ -12,7 +12,10 @@ export function createStrings(mixer: Mixer, clock: Clock) {
   const output = sampler.output('builtin');
   let offsetMs = Infinity;
   return {
-    /** Not waited for: a browser finishes this only after a tap, and the keys move without it. */
+    /**
+     * Nothing waits for the sound to load. A browser finishes loading only after a tap, and the
+     * keys can move without it.
+     */
     load(): void {
       sampler
         .prepareAll('builtin')

@@ -1,13 +1,15 @@
 import { createStore } from 'zustand/vanilla';
 import type { Destination, MidiPort } from '../../src/instruments/midi-port';
 import {
+  CHANNEL_COUNT,
   channelOf,
   isNoteOff,
   isPedal,
   isStrike,
   keyOf,
-  valueOf,
+  liftOf,
   type Message,
+  valueOf,
 } from '../../src/music/message';
 import type { TimedMessage } from '../../src/playback/output';
 import type { Clock } from '../../src/runtime/clock';
@@ -18,15 +20,18 @@ import { createStrings } from './strings';
 
 const DESTINATION: Destination = { id: 'virtual-piano', name: 'Virtual Piano', transport: 'midi' };
 const KEPT_MESSAGES = 500;
-/** What falls due is shown in batches, so that dense music costs no more redraws than sparse. */
+/** Messages are shown in batches, so that dense music costs no more redraws than sparse music. */
 const SHOW_EVERY_MS = 30;
 
 export interface PianoState {
   readonly powered: boolean;
-  /** Lowest first. */
+  /** The keys that are down, lowest first. */
   readonly keysDown: readonly number[];
   /** How far down each pedal is, from 0 to 127, by its controller. */
   readonly pedals: Readonly<Record<number, number>>;
+  /** The note-off that each note on the speakers is waiting for. */
+  readonly speakerNotes: readonly Message[];
+  readonly hasUsedSpeakers: boolean;
   /** The latest messages, obeyed or not, and how many there have ever been. */
   readonly received: readonly Message[];
   readonly receivedCount: number;
@@ -38,9 +43,34 @@ export interface VirtualPiano {
   clearMonitor(): void;
 }
 
-/** Like the strictest real piano: not even All Notes Off moves it. */
+/** The virtual piano is as strict as the strictest real one, so it ignores even All Notes Off. */
 export const obeys = (message: Message): boolean =>
   channelOf(message) === 0 && (isStrike(message) || isNoteOff(message) || isPedal(message));
+
+/**
+ * As on a Disklavier, notes on any channel but that of the keys go to the speakers. These channels
+ * count from 0.
+ */
+export const SPEAKER_CHANNELS = Array.from({ length: CHANNEL_COUNT - 1 }, (_, index) => index + 1);
+
+export const soundsOnSpeakers = (message: Message): boolean =>
+  channelOf(message) > 0 && isStrike(message);
+
+export const soundingChannels = ({ speakerNotes }: PianoState): number[] =>
+  SPEAKER_CHANNELS.filter((channel) => speakerNotes.some((note) => channelOf(note) === channel));
+
+function speakersAfter(before: PianoState, messages: readonly Message[]): Partial<PianoState> {
+  const notes = new Set(before.speakerNotes);
+  for (const message of messages) {
+    const ending = liftOf(message);
+    if (soundsOnSpeakers(message)) notes.add(ending);
+    else if (isNoteOff(message)) notes.delete(ending);
+  }
+  return {
+    speakerNotes: [...notes],
+    hasUsedSpeakers: before.hasUsedSpeakers || messages.some(soundsOnSpeakers),
+  };
+}
 
 function after(before: PianoState, messages: readonly Message[]): Partial<PianoState> {
   const keys = new Set(before.keysDown);
@@ -53,6 +83,7 @@ function after(before: PianoState, messages: readonly Message[]): Partial<PianoS
   return {
     keysDown: [...keys].sort((a, b) => a - b),
     pedals,
+    ...speakersAfter(before, messages),
     received: before.received.concat(messages).slice(-KEPT_MESSAGES),
     receivedCount: before.receivedCount + messages.length,
   };
@@ -68,11 +99,13 @@ export function withVirtualPiano(
     powered: true,
     keysDown: [],
     pedals: {},
+    speakerNotes: [],
+    hasUsedSpeakers: false,
     received: [],
     receivedCount: 0,
   }));
   const strings = createStrings(mixer, clock);
-  /** Committed early, and not yet due. */
+  /** These messages were committed early, and are not yet due. */
   let onTheWay: TimedMessage[] = [];
   let showing = false;
 
@@ -106,7 +139,7 @@ export function withVirtualPiano(
       showDue();
       onTheWay = [];
       strings.silence();
-      state.setState({ powered, keysDown: [], pedals: {} });
+      state.setState({ powered, keysDown: [], pedals: {}, speakerNotes: [] });
       instrument.setPower(powered);
     },
     clearMonitor: () => state.setState({ received: [] }),

@@ -1,79 +1,83 @@
-import pLimit from 'p-limit';
-import { groupBy } from '../../src/runtime/grouping';
+import type { CatalogEntry } from '../../src/catalog/catalog';
 import { openArchive, type ArchiveOptions } from './archive';
-import { isSameMusic } from './likeness';
-import { COMPOSER_LIST, listComposers, listPieces } from './mutopia';
-import { programmeOf } from './programme';
-import { readPiece, type ArchivePiece, type LeftOut } from './read-piece';
-import { writeCatalog, type CatalogPiece, type Published } from './write-catalog';
+import { withDetails } from './details';
+import type { LeftOut, Reading, Source } from './source';
+import { SOURCES } from './sources';
+import {
+  publishedEntries,
+  publishedPieces,
+  writeCatalog,
+  type CatalogPiece,
+  type Published,
+} from './write-catalog';
 
-/** The archive is run by volunteers. */
-const REQUESTS_AT_ONCE = 4;
-const FAULTS: readonly LeftOut['reason'][] = ['no-description', 'no-midi', 'unreadable-midi'];
-/** More faulty pieces than both of these mean that the archive has changed, not the pieces. */
-const MOST_FAULTS = 5;
-const MOST_FAULTY_FRACTION = 0.1;
+/** If more pieces than this are missing, the source itself has probably changed or failed. */
+const MOST_LOST = 5;
 
-export interface BuildOptions extends ArchiveOptions {
+export interface BuildOptions extends Omit<ArchiveOptions, 'from'> {
+  /** The folder or site of each source that is to be read, by the name of the source's option. */
+  readonly locations: Readonly<Record<string, string | undefined>>;
   /** The folder that gets `catalog/`. */
   readonly out: string;
-  onProgress?(piecesRead: number, pieceCount: number): void;
+  readonly sources?: readonly Source[];
+  onProgress?(source: Source, piecesRead: number, pieceCount: number): void;
+}
+
+/** A source that was not read, so that the catalog keeps the entries that it had from it. */
+export interface NotRead {
+  readonly notRead: string;
+  /** Why it could not be read. It is undefined for a source that was not named. */
+  readonly failure?: string;
+  readonly kept: number;
 }
 
 export interface Build extends Published {
   readonly leftOut: readonly LeftOut[];
+  readonly notRead: readonly NotRead[];
 }
 
-/** A tune that goes by two names is looked for under both, so its name or opus must match too. */
-const isTwin = (a: ArchivePiece, b: ArchivePiece): boolean =>
-  (a.title === b.title || (a.opus !== '' && a.opus === b.opus)) &&
-  a.movements.length === b.movements.length &&
-  a.movements.every(({ notes }, index) => isSameMusic(notes, b.movements[index]!.notes));
+/** Reads one source, given the entries that the catalog has from it. */
+async function readSource(
+  source: Source,
+  published: readonly CatalogEntry[],
+  options: BuildOptions,
+): Promise<Reading | undefined> {
+  const from = source.option ? options.locations[source.option] : source.home;
+  if (from === undefined) return undefined;
+  const archive = openArchive({ ...options, from });
+  const { pieces, leftOut } = await source.read(archive, options.onProgress?.bind(options, source));
 
-/** Reads the whole archive before it writes anything, so a failure leaves the catalog as it was. */
+  if (pieces.length === 0) throw new Error(`${from} has no pieces to publish.`);
+
+  const ids = new Set(pieces.map(({ catalogId }) => catalogId));
+  const absent = published.filter(({ catalogId }) => !ids.has(catalogId));
+  if (absent.length > MOST_LOST) {
+    throw new Error(
+      `${absent.length} of its ${published.length} pieces are missing or damaged, such as ${absent[0]!.catalogId}.`,
+    );
+  }
+  const kept = absent.filter(({ catalogId }) =>
+    leftOut.some(({ keepsId }) => keepsId && `${catalogId}-`.startsWith(`${keepsId}-`)),
+  );
+  return { pieces: [...pieces, ...(await publishedPieces(options.out, kept))], leftOut };
+}
+
+/** Reads every source before it writes anything, so a run that is cut off changes nothing. */
 export async function buildCatalog(options: BuildOptions): Promise<Build> {
-  const archive = openArchive(options);
-  const listed = await listPieces(archive);
-  const composers = await listComposers(archive);
-
-  const limit = pLimit(REQUESTS_AT_ONCE);
-  let piecesRead = 0;
-  const readings = await limit
-    .map(listed, async (piece) => {
-      const reading = await readPiece(archive, piece);
-      options.onProgress?.(++piecesRead, listed.length);
-      return reading;
-    })
-    .finally(() => limit.clearQueue());
-
-  const leftOut = readings.flatMap((reading) => reading.leftOut);
-  const faults = leftOut.filter(({ reason }) => FAULTS.includes(reason));
-  const wanted = listed.length - leftOut.filter(({ reason }) => reason === 'not-for-piano').length;
-  const mostFaults = Math.max(MOST_FAULTS, MOST_FAULTY_FRACTION * wanted);
-  if (faults.length > mostFaults) {
-    throw new Error(
-      `${faults.length} of ${wanted} pieces have missing or damaged files, such as ${faults[0]!.leftOut}.`,
-    );
-  }
-
-  const pieces = readings.flatMap((reading) => reading.piece ?? []);
-  const unnamed = pieces.filter((piece) => !composers.has(piece.composer));
-  if (unnamed.length > mostFaults) {
-    throw new Error(
-      `${COMPOSER_LIST} lacks the composers of ${unnamed.length} pieces, such as ${unnamed[0]!.composer}.`,
-    );
-  }
-
-  const catalog: CatalogPiece[] = [];
-  for (const [code, byComposer] of groupBy(pieces, (piece) => piece.composer)) {
-    const distinct: ArchivePiece[] = [];
-    for (const piece of byComposer) {
-      // The older piece stays, so that a new edition never takes a published id away.
-      const twin = distinct.find((older) => isTwin(piece, older));
-      if (twin) leftOut.push({ leftOut: piece.folder, reason: 'same-music', detail: twin.folder });
-      else distinct.push(piece);
+  const before = [...(await publishedEntries(options.out)).values()];
+  const bySource: (readonly CatalogPiece[])[] = [];
+  const leftOut: LeftOut[] = [];
+  const notRead: NotRead[] = [];
+  for (const source of options.sources ?? SOURCES) {
+    const published = before.filter(({ catalogId }) => catalogId.startsWith(source.idPrefix));
+    const reading = await readSource(source, published, options).catch((error: Error) => error);
+    if (reading && 'pieces' in reading) {
+      bySource.push(reading.pieces);
+      leftOut.push(...reading.leftOut);
+    } else {
+      bySource.push(await publishedPieces(options.out, published));
+      notRead.push({ notRead: source.name, failure: reading?.message, kept: published.length });
     }
-    catalog.push(...programmeOf(distinct, composers.get(code) ?? { name: code }));
   }
-  return { ...(await writeCatalog(options.out, catalog)), leftOut };
+  return { ...(await writeCatalog(options.out, withDetails(bySource))), leftOut, notRead };
 }

@@ -1,9 +1,9 @@
-import { rewrite, spellOpus, spellTitle } from './spelling';
+import { plainText } from '../../src/catalog/order';
 
-/** Printed as "Sonata No. 8, Op. 13: II. Adagio" or "Kinderszenen, Op. 15: No. 7, Träumerei". */
+/** It is printed as "Sonata No. 8, Op. 13: II. Adagio" or "The Seasons, Op. 37a: No. 6, June". */
 export interface Title {
   readonly work: string;
-  /** Empty if there is none. */
+  /** It is empty if there is none. */
   readonly opus: string;
   readonly part?: Part;
 }
@@ -15,97 +15,7 @@ export interface Part {
   readonly name?: string;
 }
 
-const ROMAN = 'I II III IV V VI VII VIII IX X XI XII XIII XIV XV XVI'.split(' ');
-/** A work with more parts than this is a set of separate pieces. */
-export const MOST_MOVEMENTS = ROMAN.length;
-const ORDINALS = ['first', 'second', 'third', 'fourth', 'fifth'];
-const IN_MOVEMENTS = /\b(sonat(?:in)?[ae]|suite|partita|concerto|symphony|variations|fugue)\b/i;
-/** Splits at the first colon or dash that is not in brackets. */
-const WORK_AND_PART = /^(.+?)(?:(?:: | - )(?![^(]*\))(.*))?$/;
-const CATALOG_NUMBER =
-  /(?:^|[,:]? (?:- )?)((?:Op\.|BWV(?: Anh\.)?|HWV|WoO|Anh\.|[KDS]\.) \d+[a-z]?(?:\/\d+[a-z]?| \(\d+[a-z]\))?(?: No\. \d+)?)/;
-/** "Étude, Op. 10 No. 2 in A minor" sorts by its number; "Étude in A minor, Op. 10 No. 2" not. */
-const BEFORE_ITS_NUMBER = /(?<=^\D+)((?: in \S+ m(?:aj|in)or| “[^”]+”)+)(, Op\. \d+ No\. \d+)/;
-/** In each book of the Well-Tempered Clavier, every key comes in major and then in minor. */
-const TONICS = 'C C-sharp D E-flat E F F-sharp G A-flat A B-flat B'.split(' ');
-
-const ordinalMovement = (_: string, ordinal: string, name = ''): string =>
-  `: ${ROMAN[(parseInt(ordinal) || ORDINALS.indexOf(ordinal.toLowerCase()) + 1) - 1]}. ${name}`;
-
-/** Brings the many ways of naming a movement or a piece of a set to "work: number. name". */
-const PARTS = [
-  [/ \(([1-9])(?:st|nd|rd|th) (?:movement|part)(?: ?[:-] (.+))?\)$/i, ordinalMovement],
-  [/ (?:- |\()(first|second|third|fourth|fifth) movement(?: ?[:-] (.+?))?\)?$/i, ordinalMovement],
-  [/ \((No\. \d+): (.+)\)$/, ': $1 $2'],
-  [/^(\d)\. Satz aus der (.+)$/, '$2: $1.'],
-  [/, ([IVX]+) - /, ': $1. '],
-  [/, (?=Contrapunctus|Ricercar)/, ': '],
-  [/ \(([IVX]+)\)$/, (_: string, numeral: string) => ` No. ${ROMAN.indexOf(numeral) + 1}`],
-  [/ \((No\. \d+)\)$/, ' $1'],
-  [/^(?:No\. )?(\d+)\. (.+)$/, '$2 No. $1'],
-  [/^(\p{L}+) (?=\d+( in |$))/u, '$1 No. '],
-  [
-    /\b(Suite|Sonata|Sonatina|Sonatine|Duetto) ([IVX]+)\b/,
-    (all: string, form: string, numeral: string) =>
-      ROMAN.includes(numeral) ? `${form} No. ${ROMAN.indexOf(numeral) + 1}` : all,
-  ],
-] as const;
-
-function partOf(text: string, isMovement: boolean): Part {
-  const [, digits, numeral, name] = /^(?:(?:No\. )?(\d+)\b\.?|([IVX]+)\.)? ?(.*)$/.exec(text)!;
-  const number = digits ? Number(digits) : ROMAN.indexOf(numeral ?? '') + 1;
-  return { isMovement, number: number || undefined, name: name?.replace(/ - /g, ' – ') };
-}
-
-/** Its 96 pieces come from many hands, and people know them by their keys. */
-function wellTemperedTitle(text: string, opus: string): Title | undefined {
-  const place = Number(/^BWV (\d+)$/.exec(opus)?.[1]) - 846;
-  const isFugue = /\bfug/i.test(text);
-  if (!(place >= 0 && place < 48) || isFugue === /\bpr\S+lud/i.test(text)) return undefined;
-  const key = `${TONICS[(place % 24) >> 1]} ${place % 2 ? 'minor' : 'major'}`
-    .replace('A-flat minor', 'G-sharp minor')
-    .replace('E-flat minor', isFugue || place >= 24 ? 'D-sharp minor' : '$&');
-  return {
-    work: `The Well-Tempered Clavier ${place < 24 ? 'I' : 'II'}`,
-    opus,
-    part: partOf(`${isFugue ? 'II. Fugue' : 'I. Prelude'} in ${key}`, true),
-  };
-}
-
-/** Says each number once: "Prélude No. 3" of "Op. 28 No. 3" is "Prélude, Op. 28 No. 3". */
-function withNumberInPlace({ work, opus, part }: Title): Title {
-  const [, set, inSet] = /^(Op\. \d+) No\. (\d+)$/.exec(opus) ?? [];
-  if (part) {
-    if (!set || part.isMovement) return { work, opus, part };
-    return { work, opus: set, part: { ...part, number: part.number ?? Number(inSet) } };
-  }
-  const [numbered = '', number] = /,? No\. (\d+)/.exec(work) ?? [];
-  // "Sonata No. 1, Op. 2 No. 1" counts two different things.
-  if (!number || IN_MOVEMENTS.test(work)) return { work, opus };
-  if (/ No\. (\d+)/.exec(opus)?.[1] === number) return { work: work.replace(numbered, ''), opus };
-  if (/^\d+ /.test(work) && /^Op\. \d+$/.test(opus)) {
-    return { work: work.replace(numbered, ''), opus: `${opus} No. ${number}` };
-  }
-  return { work, opus };
-}
-
-/** Reads the archive's title and opus, which each typesetter wrote in their own way. */
-export function readTitle(title: string, opusField: string): Title {
-  let text = spellTitle(title);
-  let opus = spellOpus(opusField);
-  const [mention = '', mentioned = ''] = CATALOG_NUMBER.exec(text) ?? [];
-  if (mention !== text) text = text.replace(mention, '').replace(/^[ ,:-]+/, '');
-  if (mentioned.startsWith(opus)) opus = mention === text ? '' : mentioned;
-  const [, work = '', part] = WORK_AND_PART.exec(rewrite(text, PARTS).trim()) ?? [];
-  return (
-    wellTemperedTitle(text, opus) ??
-    withNumberInPlace({
-      work: work || title,
-      opus,
-      part: part ? partOf(part, IN_MOVEMENTS.test(work)) : undefined,
-    })
-  );
-}
+export const ROMAN = 'I II III IV V VI VII VIII IX X XI XII XIII XIV XV XVI'.split(' ');
 
 function printPart({ isMovement, number, name }: Part): string {
   if (!number) return name ?? '';
@@ -114,7 +24,25 @@ function printPart({ isMovement, number, name }: Part): string {
   return name ? `No. ${number}, ${name}` : `No. ${number}`;
 }
 
+/** "Étude, Op. 10 No. 2 in A minor" sorts by its number, and "Étude in A minor, Op. 10 No. 2" does not. */
+const BEFORE_ITS_NUMBER = /(?<=^\D+)((?: in \S+ m(?:aj|in)or| “[^”]+”)+)(, Op\. \d+ No\. \d+)/;
+
 export function printTitle({ work, opus, part }: Title): string {
   const whole = opus ? `${work}, ${opus}`.replace(BEFORE_ITS_NUMBER, '$2$1') : work;
   return part ? `${whole}: ${printPart(part)}` : whole;
 }
+
+/** Splits a printed title into that of the whole work and, if it has one, the part. */
+export function splitTitle(title: string): { whole: string; part?: Part } {
+  const [, whole = title, rest] = /^(.+?): (.+)$/.exec(title) ?? [];
+  if (!rest) return { whole };
+  const [, digits, numeral, name] =
+    /^(?:No\. (\d+)\b,?|(?:Movement )?([IVX]+)(?:\.|$))? ?(.*)$/.exec(rest)!;
+  const number = digits ? Number(digits) : ROMAN.indexOf(numeral ?? '') + 1;
+  const isMovement = numeral !== undefined;
+  return { whole, part: { isMovement, number: number || undefined, name: name || undefined } };
+}
+
+/** Tells whether a title has these whole words in a row, whatever the case, accents and punctuation. */
+export const isNamedBy = (title: string, words: string): boolean =>
+  ` ${plainText(title)} `.includes(` ${plainText(words)} `);

@@ -9,6 +9,7 @@ import { CatalogOrder } from '../../src/catalog/order';
 import { entrySchema } from '../../src/catalog/schemas';
 import { artworkOf } from '../../src/music/artwork';
 import { readScore } from '../../src/music/read-score';
+import { pieceDetailsSchema } from '../../src/storage/piece-details';
 
 type Measured = 'durationMs' | 'fileUrl' | 'sizeBytes' | 'version' | 'sha256' | 'artwork';
 
@@ -24,7 +25,10 @@ export interface Published {
   readonly removed: number;
 }
 
-async function publishedEntries(backendDir: string): Promise<Map<string, CatalogEntry>> {
+const sha256Of = (bytes: Uint8Array): string => createHash('sha256').update(bytes).digest('hex');
+
+/** What an earlier run published under `backendDir`, by id. */
+export async function publishedEntries(backendDir: string): Promise<Map<string, CatalogEntry>> {
   const file = path.join(backendDir, INDEX_PATH);
   if (!existsSync(file)) return new Map();
   try {
@@ -37,9 +41,28 @@ async function publishedEntries(backendDir: string): Promise<Map<string, Catalog
   }
 }
 
+/** Reads published entries back with their files, so that they can be published again. */
+export async function publishedPieces(
+  backendDir: string,
+  entries: readonly CatalogEntry[],
+): Promise<CatalogPiece[]> {
+  const pieces: CatalogPiece[] = [];
+  for (const entry of entries) {
+    const file = path.join(backendDir, entry.fileUrl);
+    const midi = existsSync(file) ? await readFile(file) : undefined;
+    if (!midi || (entry.sha256 && sha256Of(midi) !== entry.sha256)) {
+      throw new Error(
+        `${file} is missing or damaged. Restore it, or name its source to read it again.`,
+      );
+    }
+    pieces.push({ ...v.parse(pieceDetailsSchema, entry), midi });
+  }
+  return pieces;
+}
+
 function entryOf({ midi, ...piece }: CatalogPiece, before?: CatalogEntry): CatalogEntry {
   const score = readScore(midi);
-  const sha256 = createHash('sha256').update(midi).digest('hex');
+  const sha256 = sha256Of(midi);
   const entry = v.safeParse(entrySchema, {
     ...piece,
     durationMs: Math.round(score.durationMs),

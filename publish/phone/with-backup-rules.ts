@@ -12,12 +12,15 @@ const REPLACEABLE = ['catalog', 'downloads', 'grand', 'sounds', 'scratch'];
 const EXCLUDED = REPLACEABLE.map((folder) => `<exclude domain="file" path="${folder}" />`).join('');
 
 const RULES = {
-  // Up to Android 11, and from Android 12.
+  // The first file is read up to Android 11, and the second from Android 12 on.
   full_backup: `<full-backup-content>${EXCLUDED}</full-backup-content>`,
   data_extraction: `<data-extraction-rules><cloud-backup>${EXCLUDED}</cloud-backup></data-extraction-rules>`,
 };
 
-/** Android backs up nothing of an app that holds over 25 MB, which the Concert Grand alone is. */
+/**
+ * Android backs up nothing of an app that holds over 25 MB. The Concert Grand alone is larger than
+ * that, so whatever can be downloaded again is left out.
+ */
 const withBackupRules: ConfigPlugin = (config) => {
   const withFiles = withDangerousMod(config, [
     'android',

@@ -26,11 +26,10 @@ const METHODS = `
 `;
 
 /**
- * Has Android's activity do two things that JavaScript cannot.
- *
- * - It passes "open in" on as a share, since only expo-sharing asks a content URI for its file name.
- * - It drops the file from a launch that Android replays, from Recents or after ending the process,
- *   which would otherwise import it again.
+ * Makes Android's main activity do two things that JavaScript cannot. It passes "open in" on as a
+ * share, since only expo-sharing asks a content URI for its file name. It also drops the file from
+ * a launch that Android replays, from Recents or after ending the process, which would otherwise
+ * import the file again.
  */
 const withOpenedFiles: ConfigPlugin = (config) =>
   withMainActivity(config, (mod) => {

@@ -13,7 +13,7 @@ import {
 } from './recipes';
 import { writePack, type Recording } from './write-pack';
 
-/** So long a fade passes for the string's own decay. */
+/** A fade over this share of a sample sounds like the string's own decay. */
 const FADE_SHARE = 0.35;
 /** Some decoders keep back the last packet or two. */
 const SPARE_PACKETS = 2;

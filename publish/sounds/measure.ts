@@ -3,7 +3,7 @@ import type { Stereo } from '../../src/sampler/trim';
 
 /** The hammer lands where the sound first reaches this share of its peak. */
 const ONSET_SHARE = 0.1;
-/** Kept before the onset, so that the fade-in leaves the attack alone. */
+/** These frames are kept before the onset, so that the fade-in does not soften the attack. */
 const FRAMES_BEFORE_ONSET = 80;
 const LOUDNESS_FRAMES = 0.3 * SAMPLE_RATE;
 const DECAY_SECONDS = 1.5;
@@ -22,8 +22,8 @@ function loudnessAt(sound: Stereo, from: number): number {
 }
 
 /**
- * The frame that stands highest above all before it, and a level halfway up that step: decoders
- * round differently, but not by enough to reach that level at any other frame.
+ * Finds the frame that rises furthest above all the frames before it, and a level halfway up that
+ * rise. Decoders round differently, but not by enough to reach that level first at any other frame.
  */
 function clearestMark(levels: Float32Array, from: number): { frame: number; level: number } {
   let best = { frame: from, level: 0, step: 0 };

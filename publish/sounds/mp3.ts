@@ -2,7 +2,10 @@ import CodecParser from 'codec-parser';
 import { MPEGDecoder } from 'mpg123-decoder';
 import type { Stereo } from '../../src/sampler/trim';
 
-/** An MP3 is a row of packets (its own word is "frames"), and can be cut short between any two. */
+/**
+ * An MP3 is a sequence of packets, and can be cut short between any two. The format calls them
+ * frames, but here a frame is one instant of sound.
+ */
 export const FRAMES_PER_PACKET = 1152;
 
 /** Leaves out the Xing packet that comes first, which has no sound and states the uncut length. */

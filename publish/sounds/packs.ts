@@ -17,7 +17,7 @@ interface Listing extends SoundPackListing {
 
 const ATTRIBUTION = 'Salamander Grand Piano by Alexander Holm, CC BY 3.0. The notes are cut short.';
 
-/** Changes with this job's code and with the recordings' version. */
+/** A hash that changes whenever this job's code or the version of the recordings does. */
 function fingerprintOf(recipe: Recipe): string {
   const hash = createHash('sha256').update(`${PACK_FORMAT}`);
   const sources = readdirSync(__dirname)

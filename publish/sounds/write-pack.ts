@@ -10,7 +10,7 @@ export interface Recording extends Omit<Sample, 'offset' | 'sizeBytes'> {
   readonly mp3: Uint8Array;
 }
 
-/** The reverse of `readPack`, beside which the format is set out. */
+/** Writes the format that `readPack` reads, which is described in src/sampler/pack.ts. */
 export function writePack(recordings: readonly Recording[]): Buffer {
   const table = Buffer.alloc(HEADER_BYTES + recordings.length * ROW_BYTES);
   let at = table.writeUInt32LE(PACK_MAGIC);

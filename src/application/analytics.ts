@@ -10,7 +10,8 @@ export function createAnalytics(
   settings: State<Settings>,
 ): Track {
   return (event) => {
-    if (!url || !settings.getState().analytics) return;
+    const { analytics, analyticsNoticeSeen } = settings.getState();
+    if (!url || !analytics || !analyticsNoticeSeen) return;
     fetch(`${url}?${new URLSearchParams({ install: installId, event })}`, {
       method: 'POST',
       credentials: 'omit',

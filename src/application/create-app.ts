@@ -8,7 +8,13 @@ import type { Ports } from './ports';
 export function createApp(ports: Ports): State<Launch> {
   const store = createStore<Launch>(() => ({ status: 'opening' }));
   const enter = (launch: Launch): void => store.setState(launch, true);
-  const alone = ports.system.runAlone((takeOver) => enter({ status: 'open-elsewhere', takeOver }));
+  const alone = ports.system.runAlone((askToMakeWay) => {
+    function takeOver(): void {
+      enter({ status: 'opening' });
+      askToMakeWay();
+    }
+    enter({ status: 'open-elsewhere', takeOver });
+  });
 
   async function open(): Promise<void> {
     try {

@@ -1,15 +1,15 @@
 import type { Catalog } from '../catalog/catalog';
-import type { Player } from '../playback/player';
 import type { Cancel } from '../runtime/clock';
 import { follow } from '../runtime/state';
+import type { PlayerControls } from './app';
 import type { System } from './ports';
 
 /** Pauses when the app ends or the computer has slept, and keeps the catalog fresh. */
-export function followLifecycle(system: System, player: Player, catalog: Catalog): Cancel {
+export function followLifecycle(system: System, player: PlayerControls, catalog: Catalog): Cancel {
   let stopWatching: Cancel | undefined;
-  follow(player.state, 'wanted', (wanted) => {
+  follow(player.state, 'playWhenReady', (playWhenReady) => {
     stopWatching?.();
-    stopWatching = wanted ? system.watchForSleep?.(() => player.pause()) : undefined;
+    stopWatching = playWhenReady ? system.watchForSleep?.(() => player.pause()) : undefined;
   });
   return system.onLifecycle((event) => {
     if (event === 'terminating') player.pause();

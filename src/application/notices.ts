@@ -6,15 +6,18 @@ const MOST_WAITING = 3;
 
 export function createNotices(): Notices {
   const listeners = new Set<(notice: Notice) => void>();
-  let waiting: Notice[] = [];
+  const waiting: Notice[] = [];
 
   function post(notice: Notice): void {
-    if (listeners.size === 0) waiting = [...waiting, notice].slice(-MOST_WAITING);
+    if (listeners.size === 0) waiting.push(notice);
+    if (waiting.length > MOST_WAITING) waiting.shift()?.onGone?.();
     for (const listener of listeners) listener(notice);
   }
 
   return {
     post,
+    tell: (text, undo) =>
+      post({ tone: 'info', text, action: undo && { label: 'Undo', run: undo } }),
     report(work) {
       work.catch((error: unknown) =>
         post({ tone: 'error', text: asFailure(error, 'save-failed').message }),

@@ -2,19 +2,18 @@ import { createStore } from 'zustand/vanilla';
 import type { InstrumentLink } from '../instruments/instrument-link';
 import type { MidiPort, WirelessTransport } from '../instruments/midi-port';
 import type { Remembered } from '../instruments/remembered';
-import { keepRouted } from '../instruments/routing';
-import { testNotes } from '../instruments/test-notes';
-import { PIANO_VOLUME_LIMITS } from '../music/profile';
+import { bandTestNotes, testNotes } from '../instruments/test-notes';
+import { PIANO_VOLUME_LIMITS, withSafeBand } from '../music/profile';
 import { clamp } from '../runtime/clamp';
 import type { Clock } from '../runtime/clock';
 import { derive } from '../runtime/state';
-import type { DeviceSound } from '../sampler/device-sound';
 import type { DeviceSoundId } from '../storage/records';
 import type { Track } from './analytics';
-import type { App, Notices, OutputControls, OutputsState } from './app';
-import type { Conductor } from './conductor';
+import type { Notices, OutputControls, OutputsState } from './app';
+import type { PlaybackSession } from './session/playback-session';
 
 const SEARCH_FOR_MS = 20_000;
+const BAND_BACK_ON_KEYS = 'The band is back on the keys until the speakers are tested again';
 
 export const DEVICE_SOUND_NAMES: Record<DeviceSoundId, string> = {
   builtin: 'This device (Built-in)',
@@ -24,40 +23,32 @@ export const DEVICE_SOUND_NAMES: Record<DeviceSoundId, string> = {
 export interface OutputParts {
   readonly midi: MidiPort;
   readonly clock: Clock;
-  readonly conductor: Conductor;
+  readonly session: PlaybackSession;
   readonly link: InstrumentLink;
   readonly remembered: Remembered;
-  readonly deviceSound: DeviceSound;
-  readonly settings: App['settings'];
   readonly notices: Notices;
   readonly track: Track;
 }
 
 export function createOutputControls(parts: OutputParts): OutputControls {
-  const { midi, clock, conductor, link, remembered, deviceSound, settings, notices, track } = parts;
-  const { player } = conductor;
-  const grand = deviceSound.grand.state;
+  const { midi, clock, session, link, remembered, notices, track } = parts;
+  const { router } = session;
   const searches = createStore<{ searching: readonly WirelessTransport[] }>(() => ({
     searching: [],
   }));
 
-  const sources = [midi.discovery, searches, remembered.state, link.state, settings.state, grand];
+  const sources = [midi.discovery, searches, remembered.state, router.state];
   const state = derive<OutputsState>(sources, () => {
-    const now = link.state.getState();
-    const sound =
-      grand.getState().state === 'installed' ? settings.state.getState().deviceSound : 'builtin';
+    const { link: now, deviceSound } = router.route;
     return {
       ...midi.discovery.getState(),
       ...searches.getState(),
       remembered: remembered.all(),
       link: now,
-      deviceSound: sound,
-      outputName: now.status === 'none' ? DEVICE_SOUND_NAMES[sound] : now.instrument.name,
+      deviceSound,
+      outputName: now.status === 'none' ? DEVICE_SOUND_NAMES[deviceSound] : now.instrument.name,
     };
   });
-  state.subscribe(
-    keepRouted(player, link, remembered, () => deviceSound.output(state.getState().deviceSound)),
-  );
   link.state.subscribe(({ status }) => status === 'connected' && track('output_connected'));
 
   return {
@@ -75,29 +66,31 @@ export function createOutputControls(parts: OutputParts): OutputControls {
       });
     },
     async connect(destination) {
+      remembered.matchWithBackup(destination);
       const outcome = remembered.get(destination.id) ? 'known' : 'new';
-      const connecting = link.connect(destination);
+      const connecting = router.chooseInstrument(destination);
       notices.report(connecting);
       return (await connecting.catch(() => false)) ? outcome : 'failed';
     },
-    selectDeviceSound(sound) {
-      settings.update({ deviceSound: sound });
-      link.disconnect();
-    },
+    finishSetup: () => session.resumeAfter('instrument-setup'),
+    selectDeviceSound: (sound) => router.chooseDeviceSound(sound),
     continueOnDevice() {
-      link.stopWaiting();
-      if (conductor.state.getState().status !== 'stopped') conductor.play();
+      router.useWhatIsPresent();
+      session.resumeAfter('instrument-lost');
     },
-    forget: (deviceId) => link.forget(deviceId),
+    forget: (deviceId) => session.forgetInstrument(deviceId),
     setPianoVolume(deviceId, pct) {
       const { min, max } = PIANO_VOLUME_LIMITS;
       remembered.update(deviceId, { pianoVolumePct: clamp(Math.round(pct), min, max) });
     },
-    setProfile: (deviceId, profile) => remembered.update(deviceId, { profile }),
-    playTestNotes(velocity) {
-      const now = link.state.getState();
-      const device = now.status === 'connected' && remembered.get(now.instrument.id);
-      if (device) player.audition(testNotes(device.profile.channel, velocity));
+    setProfile(deviceId, wanted) {
+      const profile = withSafeBand(wanted);
+      remembered.update(deviceId, { profile });
+      if (profile !== wanted) notices.tell(BAND_BACK_ON_KEYS);
     },
+    setSoftestStep: (deviceId, softestStep) => remembered.update(deviceId, { softestStep }),
+    playTestNotes: (velocity, channel = router.route.profile.channel) =>
+      session.playTestNotes(testNotes(channel, velocity)),
+    playBandTest: () => session.playTestNotes(bandTestNotes(router.route.profile)),
   };
 }

@@ -1,49 +1,40 @@
-import type { InstrumentLink } from '../instruments/instrument-link';
 import type { Library } from '../library/library';
-import { AS_WRITTEN, speedOf, type Part } from '../music/arrangement';
-import type { Playback } from '../playback/player';
-import { derive, type State } from '../runtime/state';
-import type { OutputsState, PlayerControls, PlayerState } from './app';
-import type { Conductor, Cue } from './conductor';
+import { speedOf } from '../music/adjustments';
+import type { Part } from '../music/score';
+import { lengthWithVersesMs } from '../music/verses/verse-choice';
+import { derive } from '../runtime/state';
+import type { Link, PlayerControls, PlayerState } from './app';
+import type { PlaybackSession } from './session/playback-session';
+import type { Phase } from './session/session-state';
 
-/** Later into a piece than this, Previous restarts it. */
-const RESTART_AFTER_MS = 3000;
 const NO_PARTS: readonly Part[] = [];
 
-/** The listener picks a piece: `move` makes it current, and it plays on what is there to play on. */
-export function startPiece(conductor: Conductor, link: InstrumentLink, move: () => void): void {
-  conductor.change(move);
-  link.takeUp();
-  play(conductor, link);
-}
-
-function play(conductor: Conductor, link: InstrumentLink): void {
-  if (link.state.getState().status === 'lost') link.stopWaiting();
-  conductor.play();
-}
-
+/** Shows the session to the screens, whose times are as heard and not those of the file. */
 export function createPlayerControls(
-  conductor: Conductor,
-  link: InstrumentLink,
-  outputs: State<OutputsState>,
+  session: PlaybackSession,
   library: Library,
+  playList: PlayerControls['playList'],
 ): PlayerControls {
-  const { player, queue } = conductor;
-  const sources = [player.state, conductor.state, queue.state, outputs, library.changes];
+  const sources = [session.state, session.router.state, library.changes];
   const state = derive<PlayerState>(sources, () => {
-    const playback = player.state.getState();
-    const { piece } = playback;
-    const songId = queue.current()?.songId;
-    const song = songId === undefined ? undefined : library.song(songId);
-    const adjustments = piece?.adjustments ?? (song ? library.adjustments.of(song.id) : AS_WRITTEN);
+    const now = session.state.getState();
+    const { phase, entry, piece, positionMs, downloadPct } = now;
+    const song = entry && library.song(entry.songId);
+    const adjustments = now.adjustments ?? piece?.adjustments ?? session.current.adjustments();
     const speed = speedOf(adjustments);
+    const listedMs = song ? lengthWithVersesMs(song, adjustments) : 0;
     return {
-      ...statusOf(playback, songId ? conductor.state.getState() : undefined, outputs.getState()),
-      wantsToPlay: playback.wanted,
-      songId,
-      durationMs: (piece?.arrangement.durationMs ?? song?.durationMs ?? 0) / speed,
-      positionMs: playback.positionMs / speed,
+      status: statusOf(phase, session.router.route.link),
+      phase,
+      downloadPct,
+      playWhenReady: session.playWhenReady,
+      songId: entry?.songId,
+      durationMs: (piece?.arrangement.durationMs ?? listedMs) / speed,
+      positionMs: positionMs / speed,
       arrangement: piece?.arrangement,
+      score: piece?.performed,
+      expression: piece?.expression ?? 'as-written',
+      isPerformed: piece !== undefined && piece.performed !== piece.written,
       parts: piece?.score.parts ?? NO_PARTS,
       adjustments,
     };
@@ -52,53 +43,24 @@ export function createPlayerControls(
 
   return {
     state,
-    positionMs: () => player.positionMs() / speedNow(),
-    // A queue that is asked the time commits whatever has fallen due.
-    keepTime: () => void player.positionMs(),
-    play: () => play(conductor, link),
-    pause: () => player.pause(),
-    toggle: () => (player.state.getState().wanted ? player.pause() : play(conductor, link)),
-    stop: () => conductor.stop(),
-    seek: (positionMs) => conductor.seek(positionMs * speedNow()),
-    next() {
-      conductor.next();
-      link.takeUp();
-    },
-    previous() {
-      if (player.playedMs() / speedNow() > RESTART_AFTER_MS) conductor.seek(0);
-      else conductor.previous();
-      link.takeUp();
-    },
-    playList(songIds, how) {
-      if (songIds.length === 0) return;
-      startPiece(conductor, link, () => {
-        if ('startIndex' in how) {
-          return queue.replace(songIds, queue.state.getState().shuffle, how.startIndex);
-        }
-        queue.replace(songIds, how.shuffle);
-        conductor.passOverMissing();
-      });
-    },
-    adjust: (change) => conductor.adjust(change),
+    positionMs: () => session.positionMs() / speedNow(),
+    sendDueNotes: () => session.router.route.output?.sendDue?.(),
+    play: () => session.play(),
+    pause: () => session.pause(),
+    toggle: () => (session.playWhenReady ? session.pause() : session.play()),
+    stop: () => session.stop(),
+    seek: (positionMs) => session.seek(positionMs * speedNow()),
+    next: () => session.next(),
+    previous: () => session.previous(),
+    playList,
+    adjust: (change) => session.adjust(change),
+    resetAdjustments: () => session.adjust(),
   };
 }
 
-/** `cue` is undefined while the queue is empty. */
-function statusOf(
-  { sounding, wanted }: Playback,
-  cue: Cue | undefined,
-  { link, outputName }: OutputsState,
-): Pick<PlayerState, 'status' | 'statusLine'> {
-  const is = (status: PlayerState['status'], statusLine: string) => ({ status, statusLine });
-  if (link.status === 'reconnecting') return is('reconnecting', 'Reconnecting…');
-  if (link.status === 'lost') return is(cue ? 'paused' : 'idle', `${outputName} is not connected`);
-  if (!cue) return is('idle', outputName);
-  if (sounding) return is('playing', `Playing on ${outputName}`);
-  if (cue.status === 'failed') return is('error', cue.message);
-  if (cue.status === 'stopped') return is('stopped', `Stopped on ${outputName}`);
-  if (!wanted) return is('paused', `Paused on ${outputName}`);
-  if (cue.status === 'downloading') return is('loading', `Downloading ${cue.pct}%`);
-  if (cue.status === 'between-pieces') return is('loading', 'Pausing between pieces');
-  if (link.status === 'connecting') return is('loading', `Connecting to ${outputName}…`);
-  return is('loading', `Starting on ${outputName}`);
+function statusOf({ status }: Phase, link: Link): PlayerState['status'] {
+  if (link.status === 'reconnecting') return 'reconnecting';
+  if (link.status === 'lost' && status !== 'idle') return 'paused';
+  if (status === 'starting' || status === 'between-pieces') return 'loading';
+  return status === 'failed' ? 'error' : status;
 }

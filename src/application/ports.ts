@@ -1,8 +1,9 @@
 import type { CatalogClient } from '../catalog/catalog-client';
 import type { MidiPort } from '../instruments/midi-port';
-import type { OutgoingFile } from '../library/exports';
-import type { IncomingFile } from '../library/importer';
+import type { OutgoingFile } from '../library/backup/exports';
+import type { IncomingFile } from '../library/import/importer';
 import type { Cancel, Clock } from '../runtime/clock';
+import type { State } from '../runtime/state';
 import type { Mixer } from '../sampler/mixer';
 import type { DatabasePorts } from '../storage/database';
 import type { FileStore } from '../storage/file-store';
@@ -33,7 +34,7 @@ export interface MediaControls {
 
 /** Files that come from and go to other apps. */
 export interface Documents {
-  /** Empty if the listener backs out. */
+  /** Resolves to an empty list if the listener cancels. */
   pick(): Promise<IncomingFile[]>;
   /** Shares, "open in" and drops, including those that launched the app. */
   onIncoming(listener: (files: IncomingFile[]) => void): Cancel;
@@ -43,7 +44,16 @@ export interface Documents {
 /** `terminating` is the last chance to lift the keys: the app is being closed or frozen. */
 export type LifecycleEvent = 'foreground' | 'network-changed' | 'terminating';
 
+/** A browser may clear a site's storage unless it has promised not to. */
+export interface StorageRisk {
+  readonly mayBeCleared: boolean;
+  readonly isInstalled: boolean;
+  /** Shows the browser's own offer to install the app, where it has one. */
+  readonly install?: () => void;
+}
+
 export interface System {
+  readonly storageRisk?: State<StorageRisk>;
   /**
    * Resolves once no other copy of the app, such as another tab, is running. If one is, `onWait` is
    * first handed a function that asks it to make way.
@@ -51,13 +61,18 @@ export interface System {
   runAlone(onWait: (takeOver: () => void) => void): Promise<void>;
   onLifecycle(listener: (event: LifecycleEvent) => void): Cancel;
   /**
-   * Where the whole computer can fall asleep in mid-piece. `onWoke` runs before any task of the
-   * clock does. Watching costs wake-ups.
+   * Only a platform whose whole computer can fall asleep in mid-piece has this. `onWoke` runs
+   * before any task of the clock does. Watching costs wake-ups, so it is done only while playing.
    */
   readonly watchForSleep?: (onWoke: () => void) => Cancel;
   /** Keeps the screen from locking itself, until cancelled. */
   readonly stayAwake?: () => Cancel;
-  /** Starts the app afresh, where only that gives a database that would not open another try. */
+  /**
+   * Hides a browser's own bars, until cancelled. `onLeft` is called if the listener brings them back
+   * first, as with Escape.
+   */
+  readonly enterFullScreen?: (onLeft: () => void) => Cancel;
+  /** Restarts the app. A platform has this if only a restart can try again to open the database. */
   readonly restart?: () => void;
   /** Opens the app's page in the system's settings, where there is one. */
   readonly openSettings?: () => void;

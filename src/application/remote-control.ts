@@ -13,12 +13,12 @@ export function connectRemoteControl(
   let shown: NowPlayingInfo | undefined;
 
   function currentInfo(): NowPlayingInfo | undefined {
-    const { songId, status, wantsToPlay, durationMs, positionMs } = player.state.getState();
+    const { songId, status, playWhenReady, durationMs, positionMs } = player.state.getState();
     const song = songId === undefined ? undefined : library.song(songId);
     // A queue restored at launch must not take the controls from whatever else is playing.
-    if (!song || (!shown && !wantsToPlay)) return undefined;
+    if (!song || (!shown && !playWhenReady)) return undefined;
     const { title, composer } = song;
-    const activity = status === 'playing' ? 'playing' : wantsToPlay ? 'waiting' : 'paused';
+    const activity = status === 'playing' ? 'playing' : playWhenReady ? 'waiting' : 'paused';
     return { title, composer, durationMs, positionMs, activity };
   }
 

@@ -1,18 +1,22 @@
 import { Remembered } from '../instruments/remembered';
-import type { RememberedInstruments } from '../library/backup';
+import type { RememberedInstruments } from '../library/backup/backup';
 import { coalesce } from '../runtime/coalesce';
 import type { State } from '../runtime/state';
 import type { Database } from '../storage/database';
 import type { Settings } from '../storage/records';
 import type { Notices } from './app';
 
-/** The remembered instruments, saved on every change, and a backup's way to them. */
+/**
+ * Loads the remembered instruments and saves them on every change. `instruments` is the interface
+ * through which a backup reads and restores them.
+ */
 export async function openRemembered(
   database: Database,
   settings: State<Settings>,
   notices: Notices,
 ): Promise<{ remembered: Remembered; instruments: RememberedInstruments }> {
-  const remembered = new Remembered(() => settings.getState().defaultPianoVolumePct);
+  const defaultVolumePct = () => settings.getState().defaultPianoVolumePct;
+  const remembered = new Remembered(defaultVolumePct);
   remembered.merge(await database.devices.all());
 
   let saved = remembered.all();
@@ -26,10 +30,11 @@ export async function openRemembered(
   remembered.state.subscribe(() => notices.report(save()));
   const instruments: RememberedInstruments = {
     all: () => remembered.all(),
+    defaultVolumePct,
     async merge(devices) {
-      const addedCount = remembered.merge(devices);
+      remembered.merge(devices);
+      for (const device of devices) remembered.update(device.id, device);
       await save();
-      return addedCount;
     },
   };
   return { remembered, instruments };

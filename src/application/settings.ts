@@ -5,14 +5,21 @@ import type { Database } from '../storage/database';
 import type { SavedSettings, Settings } from '../storage/records';
 import type { App, Notices } from './app';
 
-const DEFAULTS: Settings = {
+export const DEFAULT_SETTINGS: Settings = {
   defaultPianoVolumePct: 100,
   autoReconnect: true,
   analytics: true,
+  analyticsNoticeSeen: false,
   deviceSound: 'builtin',
+  prefersDeviceSound: false,
   pauseBetweenMs: 0,
   evenOutLoudness: false,
+  defaultExpression: 'full',
+  performImports: false,
   myMidiOrder: 'title',
+  recentSearches: [],
+  showWords: true,
+  pianoInvitationDismissed: false,
 };
 
 export async function openSettings(
@@ -20,9 +27,13 @@ export async function openSettings(
   notices: Notices,
 ): Promise<App['settings'] & { readonly installId: string }> {
   const saved = await database.settings.get('settings');
-  const store = createStore<SavedSettings>(
-    () => saved ?? { id: 'settings', installId: nanoid(), ...DEFAULTS },
-  );
+  // Settings that an earlier version saved take the defaults for the fields that they lack.
+  const store = createStore<SavedSettings>(() => ({
+    id: 'settings',
+    installId: nanoid(),
+    ...DEFAULT_SETTINGS,
+    ...saved,
+  }));
   const save = coalesce(() => database.settings.put([store.getState()]));
   if (!saved) notices.report(save());
   return {

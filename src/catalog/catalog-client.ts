@@ -1,15 +1,21 @@
+/** A request is given up when the backend has sent nothing for this long. */
+export const SILENCE_LIMIT_MS = 15_000;
+
 export interface Transfer {
   readonly signal?: AbortSignal;
-  /** From 0 to 1. */
+  /** `fraction` runs from 0 to 1. */
   onProgress?(fraction: number): void;
 }
 
-/** What a transfer rejects with once its signal is aborted. It is no `Failure`: show nothing. */
+/**
+ * A transfer rejects with this once its signal is aborted. It is not a `Failure`, and is never
+ * shown.
+ */
 export function cancelled(): Error {
   return Object.assign(new Error('The download was cancelled'), { name: 'AbortError' });
 }
 
-/** Stops waiting for `work`, and leaves it running. */
+/** Rejects as soon as `signal` aborts. `work` itself is left running. */
 export function unlessCancelled<T>(work: Promise<T>, signal?: AbortSignal): Promise<T> {
   return new Promise((resolve, reject) => {
     const giveUp = (): void => reject(cancelled());
@@ -27,7 +33,7 @@ export type IndexReply =
 export interface SoundPackListing {
   readonly version: number;
   readonly sizeBytes: number;
-  /** As 16-bit PCM, which phones keep beside the pack. */
+  /** The size of the pack as 16-bit PCM, which phones keep beside the pack. */
   readonly decodedBytes: number;
   readonly sha256: string;
 }

@@ -1,30 +1,19 @@
+import type { InferOutput } from 'valibot';
+import type { Cancel } from '../runtime/clock';
 import type { State } from '../runtime/state';
 import type { Transfer } from './catalog-client';
+import type { entrySchema } from './schemas';
 
-export interface CatalogEntry {
-  readonly catalogId: string;
-  readonly title: string;
-  readonly composer: string;
-  readonly genre: string;
-  readonly durationMs: number;
-  readonly fileUrl: string;
-  readonly sizeBytes: number;
-  readonly license: string;
-  readonly version: number;
-  readonly sha256?: string;
-  readonly attribution?: string;
-  readonly sourceUrl?: string;
-  readonly artwork?: string;
-  readonly workId?: string;
-  readonly movement?: number;
-  /** For a file whose own tempo is wrong. `durationMs` is still that of the file. */
-  readonly suggestedTempoPct?: number;
-}
+/** One record of the backend's index. */
+export type CatalogEntry = Readonly<InferOutput<typeof entrySchema>>;
 
 export interface CatalogState {
-  /** By composer's surname, then title. Empty until an index has been fetched once. */
+  /** The entries by composer's surname, then title. It is empty until an index has been fetched. */
   readonly entries: readonly CatalogEntry[];
-  /** True, with no entries yet, while a cached index too large to wait for at launch is read. */
+  /**
+   * This is true, and there are no entries yet, while a cached index that is too large to wait for
+   * at launch is being read.
+   */
   readonly restoring: boolean;
   /** Whether the backend answered when it was last asked. `unknown` until the first try ends. */
   readonly backend: 'unknown' | 'online' | 'offline';
@@ -32,7 +21,7 @@ export interface CatalogState {
 }
 
 export interface DownloadedPiece {
-  /** Newer than the entry asked for if the index changed meanwhile. */
+  /** This is newer than the entry that was asked for if the index changed meanwhile. */
   readonly entry: CatalogEntry;
   readonly bytes: Uint8Array;
   readonly sha256: string;
@@ -42,6 +31,13 @@ export interface Catalog {
   readonly state: State<CatalogState>;
   /** Asks for a newer index. Never rejects: on any fault the cached one stays. */
   refresh(): Promise<void>;
+  /**
+   * Calls `listener` whenever the backend answers a refresh, after which pieces that had failed are
+   * worth trying again. The catalog refreshes by itself a while after a piece has failed.
+   */
+  onAnswer(listener: () => void): Cancel;
+  /** The index's record of a piece. */
+  entry(catalogId: string): CatalogEntry | undefined;
   /** Checks free space, fetches and verifies, with one retry. Stores nothing. Rejects with a `Failure`. */
   download(catalogId: string, transfer?: Transfer): Promise<DownloadedPiece>;
   /** Stops asking an unreachable backend whether it is back. */

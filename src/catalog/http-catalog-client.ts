@@ -5,17 +5,16 @@ import { inSlices } from '../runtime/pacer';
 import { BACKEND_PATH, INDEX_PATH } from './backend-path';
 import {
   cancelled,
+  SILENCE_LIMIT_MS,
   unlessCancelled,
   type CatalogClient,
   type IndexReply,
   type SoundPackListing,
   type Transfer,
 } from './catalog-client';
-import { JsonReader } from './json-reader';
 import { soundPackListingSchema } from './schemas';
 
-const SILENCE_LIMIT_MS = 15_000;
-/** Room for about 100,000 records. */
+/** This leaves room for about 100,000 records. */
 const MAX_JSON_BYTES = 64 * 1024 * 1024;
 const DECODED_AT_ONCE_BYTES = 64 * 1024;
 const PARTIAL_CONTENT = 206;
@@ -26,13 +25,16 @@ type RequestHeaders = Readonly<Record<string, string>>;
 interface Reply {
   readonly status: number;
   readonly etag?: string;
-  /** A Wi-Fi network's sign-in page, say, or a web host's page for every unknown address. */
+  /**
+   * The reply is HTML, such as a Wi-Fi network's sign-in page or the page that a web host serves
+   * for every unknown address.
+   */
   readonly isWebPage: boolean;
-  /** Undefined at the end of the body. */
+  /** Resolves to undefined at the end of the body. */
   nextChunk(): Promise<Uint8Array | undefined>;
 }
 
-/** A busy server and a proxy with nothing behind it are as good as out of reach. */
+/** A busy server, or a proxy with no server behind it, counts as being offline. */
 const refusalOf = (status: number): Failure =>
   new Failure(status >= 500 || status === 408 || status === 429 ? 'offline' : 'piece-unavailable');
 
@@ -44,33 +46,42 @@ function* partsOf(chunk: Uint8Array): Iterable<Uint8Array> {
 
 async function readJson(reply: Reply, clock: Clock): Promise<unknown> {
   if (reply.isWebPage) throw new Failure('offline');
-  const json = new JsonReader();
+  const decoder = new TextDecoder();
+  const texts: string[] = [];
   let receivedBytes = 0;
   for (let chunk = await reply.nextChunk(); chunk; chunk = await reply.nextChunk()) {
     receivedBytes += chunk.length;
     if (receivedBytes > MAX_JSON_BYTES) throw new Failure('download-damaged');
     // A phone decodes text in JavaScript, and may be handed the whole body as one chunk.
-    await inSlices(clock, partsOf(chunk), (part) => json.add(part));
+    await inSlices(clock, partsOf(chunk), (part) =>
+      texts.push(decoder.decode(part, { stream: true })),
+    );
   }
-  return json.finish();
+  return JSON.parse(texts.join(''));
 }
 
 /** A file, of the size that its record states, and how much of it has come. */
-interface Arrival {
+interface PartialDownload {
   readonly bytes: Uint8Array;
   receivedBytes: number;
 }
 
-const awaited = (sizeBytes: number): Arrival => ({
+const emptyDownload = (sizeBytes: number): PartialDownload => ({
   bytes: new Uint8Array(sizeBytes),
   receivedBytes: 0,
 });
 
-/** Progress goes by the stated size: Content-Length counts compressed bytes. */
-async function readFile(reply: Reply, file: Arrival, transfer?: Transfer): Promise<Uint8Array> {
+/**
+ * Progress is measured against the record's size, because Content-Length counts compressed bytes.
+ */
+async function readFile(
+  reply: Reply,
+  file: PartialDownload,
+  transfer?: Transfer,
+): Promise<Uint8Array> {
   if (reply.isWebPage) throw new Failure('download-damaged');
   const { bytes } = file;
-  // A server may ignore a range, and send the whole.
+  // A server may ignore the Range header and send the whole file.
   if (reply.status !== PARTIAL_CONTENT) file.receivedBytes = 0;
   let reportedPct = 0;
   for (let chunk = await reply.nextChunk(); chunk; chunk = await reply.nextChunk()) {
@@ -94,32 +105,35 @@ export function httpCatalogClient(
   clock: Clock,
   commonHeaders: RequestHeaders = {},
 ): CatalogClient {
-  /** What a failed download of the sound pack got, for the next one to go on from. */
-  let cutOff: { readonly sha256: string; readonly pack: Arrival } | undefined;
+  /** The part of the sound pack that a failed download received. The next download resumes it. */
+  let cutOff: { readonly sha256: string; readonly pack: PartialDownload } | undefined;
 
   async function get<Result>(
     path: string,
-    { asking, signal }: { readonly asking?: RequestHeaders; readonly signal?: AbortSignal },
+    {
+      requestHeaders,
+      signal,
+    }: { readonly requestHeaders?: RequestHeaders; readonly signal?: AbortSignal },
     read: (reply: Reply) => Promise<Result>,
   ): Promise<Result> {
     if (!BACKEND_PATH.test(path)) throw new Failure('piece-unavailable');
     if (signal?.aborted) throw cancelled();
     const connection = new AbortController();
-    const hangUp = (): void => connection.abort();
-    let stopWaiting = clock.after(SILENCE_LIMIT_MS, hangUp);
+    const abort = (): void => connection.abort();
+    let stopWaiting = clock.after(SILENCE_LIMIT_MS, abort);
     let answered = false;
-    signal?.addEventListener('abort', hangUp);
+    signal?.addEventListener('abort', abort);
     try {
       const request = fetch(`${baseUrl.replace(/\/$/, '')}/${path}`, {
-        headers: { ...commonHeaders, ...asking },
+        headers: { ...commonHeaders, ...requestHeaders },
         // The app keeps its own copies, and a retry must not be handed the same damaged one.
         cache: 'no-store',
         credentials: 'omit',
         redirect: 'error',
         signal: connection.signal,
       });
-      // On iOS, a connection that ends right after its headers can leave this or the first read
-      // waiting for ever, deaf to the signal.
+      // On iOS, a connection that ends right after its headers can leave the request or the first
+      // read waiting for ever, even once the signal has aborted.
       const response = await unlessCancelled(request, connection.signal);
       answered = true;
       const { status, headers } = response;
@@ -131,34 +145,38 @@ export function httpCatalogClient(
         isWebPage: /^text\/html/i.test(headers.get('Content-Type') ?? ''),
         async nextChunk() {
           stopWaiting();
-          stopWaiting = clock.after(SILENCE_LIMIT_MS, hangUp);
+          stopWaiting = clock.after(SILENCE_LIMIT_MS, abort);
           return body && (await unlessCancelled(body.read(), connection.signal)).value;
         },
       });
     } catch (error) {
       const reachable = answered && !connection.signal.aborted;
-      hangUp();
+      abort();
       if (signal?.aborted) throw cancelled();
       throw asFailure(error, reachable ? 'download-damaged' : 'offline');
     } finally {
       stopWaiting();
-      signal?.removeEventListener('abort', hangUp);
+      signal?.removeEventListener('abort', abort);
     }
   }
 
-  function getRest(path: string, file: Arrival, transfer?: Transfer): Promise<Uint8Array> {
-    const asking = file.receivedBytes > 0 ? { Range: `bytes=${file.receivedBytes}-` } : undefined;
-    return get(path, { asking, signal: transfer?.signal }, (reply) =>
+  function getRest(path: string, file: PartialDownload, transfer?: Transfer): Promise<Uint8Array> {
+    const requestHeaders =
+      file.receivedBytes > 0 ? { Range: `bytes=${file.receivedBytes}-` } : undefined;
+    return get(path, { requestHeaders, signal: transfer?.signal }, (reply) =>
       readFile(reply, file, transfer),
     );
   }
 
-  /** Goes on at once from a cut, for as long as each try gets further. The caller checks the hash. */
+  /**
+   * Resumes a download that is cut off at once, for as long as each try receives more bytes. The
+   * caller checks the hash.
+   */
   async function getSoundPack(
     { version, sizeBytes, sha256 }: SoundPackListing,
     transfer?: Transfer,
   ): Promise<Uint8Array> {
-    const pack = cutOff?.sha256 === sha256 ? cutOff.pack : awaited(sizeBytes);
+    const pack = cutOff?.sha256 === sha256 ? cutOff.pack : emptyDownload(sizeBytes);
     cutOff = undefined;
     while (pack.receivedBytes < pack.bytes.length) {
       const fromByte = pack.receivedBytes;
@@ -174,13 +192,13 @@ export function httpCatalogClient(
 
   return {
     getIndex(etag) {
-      const asking = etag ? { 'If-None-Match': etag } : undefined;
-      return get(INDEX_PATH, { asking }, async (reply): Promise<IndexReply> => {
+      const requestHeaders = etag ? { 'If-None-Match': etag } : undefined;
+      return get(INDEX_PATH, { requestHeaders }, async (reply): Promise<IndexReply> => {
         if (reply.status === NOT_MODIFIED) return { status: 'unchanged' };
         return { status: 'changed', body: await readJson(reply, clock), etag: reply.etag };
       });
     },
-    getPiece: (piece, transfer) => getRest(piece.fileUrl, awaited(piece.sizeBytes), transfer),
+    getPiece: (piece, transfer) => getRest(piece.fileUrl, emptyDownload(piece.sizeBytes), transfer),
     getSoundPackListing: (version) =>
       get(`sounds/grand-v${version}.json`, {}, async (reply) =>
         v.parse(soundPackListingSchema, await readJson(reply, clock)),

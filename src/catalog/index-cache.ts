@@ -1,18 +1,23 @@
 import type { Clock } from '../runtime/clock';
 import { jsonLine, linesOf } from '../runtime/lines';
 import { inSlices } from '../runtime/pacer';
+import { slicesOf } from '../runtime/slices';
 import type { FileStore } from '../storage/file-store';
 import type { CatalogEntry } from './catalog';
 import { entrySchema } from './schemas';
 
 /**
- * A line of `Heading`, then a line for each page of entries. They were checked and sorted before
- * they were saved, so a launch only parses them, and can pause between pages.
+ * The cache holds a line of JSON for the `Heading`, then a line for each page of entries. The
+ * entries were checked and sorted before they were saved, so a launch only parses them, and can
+ * pause between pages.
  */
 const CACHE_PATH = 'catalog/index.jsonl';
 const FORMAT = 1;
 const ENTRIES_A_PAGE = 100;
-/** A version that knew other fields saved only those, so its ETag stands for more than it kept. */
+/**
+ * The cache keeps only the fields that the app knows. If another version of the app saved it, its
+ * ETag is ignored, so that the index is fetched again with this version's fields.
+ */
 const KNOWN_FIELDS = Object.keys(entrySchema.entries).join();
 
 interface Heading {
@@ -27,7 +32,9 @@ export interface CachedIndex {
   readonly etag?: string;
 }
 
-/** Undefined if there is none or it is damaged; the backend then sends the whole index again. */
+/**
+ * Resolves to undefined if the cache is missing or damaged. The whole index is then fetched again.
+ */
 export async function loadIndex(files: FileStore, clock: Clock): Promise<CachedIndex | undefined> {
   try {
     const bytes = await files.read(CACHE_PATH);
@@ -54,9 +61,7 @@ export async function saveIndex(files: FileStore, clock: Clock, index: CachedInd
     fields: KNOWN_FIELDS,
     etag,
   };
-  const pages = Array.from({ length: Math.ceil(entries.length / ENTRIES_A_PAGE) }, (_, page) =>
-    entries.slice(page * ENTRIES_A_PAGE, (page + 1) * ENTRIES_A_PAGE),
-  );
+  const pages = slicesOf(entries, ENTRIES_A_PAGE);
   const lines: Uint8Array[] = [];
   await inSlices(clock, [heading, ...pages], (line) => lines.push(jsonLine(line)));
   const bytes = new Uint8Array(lines.reduce((sizeBytes, line) => sizeBytes + line.length, 0));

@@ -9,7 +9,10 @@ const PLAIN_LETTERS: Record<string, string> = {
 };
 const APOSTROPHES = /['’‘ʼ´`]/g;
 const PUNCTUATION = /[\s!-/:-@[-`{-~¡«»¿\u2010-\u2027]+/g;
-/** Only where it numbers something: "Fugue IX", "Suite: IV. Gigue", but not "When I Survey". */
+/**
+ * This matches a Roman numeral only where it numbers something, as in "Fugue IX" and "Suite: IV.
+ * Gigue", but not in "When I Survey".
+ */
 const ROMAN_NUMERAL = /\s(?=[IVX])(X{0,3})(IX|IV|V?I{0,3})(?=[.,:)]|$|\sin\s|\s[-–(])/g;
 const ROMAN_UNITS = ['', 'I', 'II', 'III', 'IV', 'V', 'VI', 'VII', 'VIII', 'IX'];
 
@@ -34,8 +37,9 @@ export function plainText(text: string): string {
 }
 
 /**
- * Keys that `<` puts in a listener's order: No. 2 before No. 10, whatever the case, accents and
- * punctuation. Make one for each item and sort by it; `Intl.Collator` is far too slow on phones.
+ * Makes a key that `<` puts in the order that a listener expects: No. 2 before No. 10, whatever the
+ * case, accents and punctuation. Callers make one key for each item and sort by it, because
+ * `Intl.Collator` is far too slow on phones.
  */
 export function sortKey(text: string): string {
   return plainText(text.replace(ROMAN_NUMERAL, inDigits)).replace(/0*(\d+)/g, withLength);
@@ -44,7 +48,10 @@ export function sortKey(text: string): string {
 const AFTER_THE_NAME = /(,.*| \(.*| (Jr|Sr)\.?| II?)$/;
 const INITIALS = /^(\S{1,2}\.[ -]?)+((van|von|de|di|du) )?/;
 
-/** "R. Vaughan Williams", "L. van Beethoven", "Scott Joplin" and "Bach, J. S." all work. */
+/**
+ * Finds the surname in names such as "R. Vaughan Williams", "L. van Beethoven", "Scott Joplin" and
+ * "Bach, J. S.".
+ */
 export function surnameOf(composer: string): string {
   const name = composer.trim().replace(/\s+/g, ' ').replace(AFTER_THE_NAME, '');
   return INITIALS.test(name) ? name.replace(INITIALS, '') : name.slice(name.lastIndexOf(' ') + 1);

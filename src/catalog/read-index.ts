@@ -6,7 +6,7 @@ import type { CatalogEntry } from './catalog';
 import { CatalogOrder } from './order';
 import { entrySchema } from './schemas';
 
-/** The sound records of an index, in order. Rejects what is no list, or has only bad records. */
+/** The valid records of an index, in order. An index with none is rejected, even an empty one. */
 export async function readIndex(body: unknown, clock: Clock): Promise<CatalogEntry[]> {
   if (!Array.isArray(body)) throw new Failure('download-damaged');
   const order = new CatalogOrder<CatalogEntry>();
@@ -17,6 +17,6 @@ export async function readIndex(body: unknown, clock: Clock): Promise<CatalogEnt
     catalogIds.add(entry.catalogId);
     order.add(entry);
   });
-  if (catalogIds.size === 0 && body.length > 0) throw new Failure('download-damaged');
+  if (catalogIds.size === 0) throw new Failure('download-damaged');
   return order.sorted();
 }

@@ -4,7 +4,7 @@ import type { State } from '../runtime/state';
 import type { Transport } from '../storage/records';
 
 export interface Destination {
-  /** The same after a replug and a relaunch. */
+  /** The id stays the same after a replug and after a relaunch. */
   readonly id: string;
   readonly name: string;
   readonly transport: Transport;
@@ -15,6 +15,7 @@ export type WirelessTransport = 'bluetooth' | 'network';
 export type MidiProblem =
   | 'midi-unsupported'
   | 'midi-denied'
+  | 'midi-not-asked'
   | 'bluetooth-denied'
   | 'bluetooth-off'
   | 'location-off'
@@ -26,7 +27,7 @@ export interface Discovery {
   readonly problems: readonly MidiProblem[];
 }
 
-export type Sight = State<{ readonly inSight: boolean }>;
+export type AppState = State<{ readonly inForeground: boolean }>;
 
 export interface Connection {
   readonly queue: TimedQueue;
@@ -48,8 +49,8 @@ export interface MidiPort {
   /** The transports whose destinations are listed only while `search` runs. None in a browser. */
   readonly searchable: readonly WirelessTransport[];
   readonly discovery: State<Discovery>;
-  /** On a phone, which has a battery to spare, and stops an idle app that is out of sight. */
-  readonly sight?: Sight;
+  /** Only a phone has this. It must save its battery, and it suspends an idle background app. */
+  readonly appState?: AppState;
   /** Starts listing what is plugged in. May ask for permission. Safe to repeat; never rejects. */
   open(): Promise<void>;
   /** Asks for permission, then adds what it finds to `discovery` until cancelled. */

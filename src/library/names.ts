@@ -3,11 +3,11 @@ import { sortKey } from '../catalog/order';
 import { Failure } from '../runtime/failure';
 import { ascending } from '../runtime/grouping';
 
-function nameOfAtMost(limit: number) {
+function nameOfAtMost(limit: number, shortest = 1) {
   return v.pipe(
     v.string(),
     v.trim(),
-    v.minLength(1, 'Enter a name'),
+    v.minLength(shortest, 'Enter a name'),
     // Counted in characters, as an emoji takes two of a string's units.
     v.check((name) => [...name].length <= limit, `Use at most ${limit} characters`),
   );
@@ -16,8 +16,13 @@ function nameOfAtMost(limit: number) {
 export const playlistName = nameOfAtMost(60);
 export const LONGEST_TITLE = 200;
 export const songTitle = nameOfAtMost(LONGEST_TITLE);
+export const composerName = nameOfAtMost(100, 0);
+export const folderName = v.pipe(
+  nameOfAtMost(LONGEST_TITLE),
+  v.excludes('/', 'A folder’s name can’t have a slash in it'),
+);
 
-export type NameRule = typeof songTitle;
+export type NameRule = v.GenericSchema<string>;
 
 /** What to tell someone who typed this, if it will not do. */
 export const problemWith = (rule: NameRule, typed: string): string | undefined =>
@@ -30,7 +35,10 @@ export function checkedName(rule: NameRule, typed: string): string {
   return checked.output;
 }
 
-/** In a listener's order. `tieOf` decides between names that differ only in case or accents. */
+/**
+ * Sorts by name as a listener would. `tieOf` decides between names that differ only in case or
+ * accents.
+ */
 export function byName<Item extends { readonly name: string }>(
   items: Iterable<Item>,
   tieOf: (item: Item) => string = (item) => item.name,

@@ -6,25 +6,28 @@ import type { Clock } from '../runtime/clock';
 import { pacer } from '../runtime/pacer';
 import type { Database, Sha256 } from '../storage/database';
 import type { FileStore } from '../storage/file-store';
-import { openAdjustments } from './adjustments';
-import type { RememberedInstruments } from './backup';
-import { CatalogSongs } from './catalog-songs';
-import { createImporter } from './create-importer';
-import { createDownloads } from './downloads';
-import { createExports, type Exports } from './exports';
-import { openFavorites } from './favorites';
-import { openHistory } from './history';
-import { ImportedSongs } from './imported-songs';
-import type { Importer } from './importer';
+import { openAdjustments } from './lists/adjustments';
+import type { RememberedInstruments } from './backup/backup';
+import { CatalogSongs } from './songs/catalog-songs';
+import { createImporter } from './import/create-importer';
+import { Deletes } from './songs/deletes';
+import { createDownloadAll } from './songs/download-all';
+import { createDownloads } from './songs/downloads';
+import { createExports, type Exports } from './backup/exports';
+import { openFavorites } from './lists/favorites';
+import { openHistory } from './lists/history';
+import { ImportedSongs } from './songs/imported-songs';
+import type { Importer } from './import/importer';
 import type { Library } from './library';
-import { MyMidi } from './my-midi';
-import { openPlaylists } from './playlists';
-import { SavedSongs, type SongChange } from './saved-songs';
-import { Search } from './search';
-import { catalogIdOf } from './song-id';
-import { Songs } from './songs';
-
-const SHORTEST_QUERY = 2;
+import { LongJobs } from './long-jobs';
+import { MyMidi } from './browse/my-midi';
+import { createStationPicker } from './browse/station-picker';
+import { openNeverPlay } from './lists/never-play';
+import { openPlaylists } from './lists/playlists';
+import { SavedSongs, type SongChange } from './songs/saved-songs';
+import { createSearch } from './search/search';
+import { catalogIdOf } from './songs/song-id';
+import { Songs } from './songs/songs';
 
 export interface LibraryPorts {
   readonly database: Database;
@@ -39,7 +42,10 @@ export interface OpenLibrary {
   readonly library: Library;
   readonly importer: Importer;
   readonly exports: Exports;
-  /** Cancels imports and downloads, and waits for the writes under way. Call before the database's. */
+  /**
+   * Cancels imports and downloads, and waits for the writes under way. Call it before closing the
+   * database.
+   */
   close(): Promise<void>;
 }
 
@@ -56,30 +62,39 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
       loaded: recovered && !catalog.state.getState().restoring,
     }));
 
-  const saved = new SavedSongs(database.songs, await database.songs.all(), (songChanges) => {
+  const jobs = new LongJobs(clock, [() => myMidi.listed(), () => myMidi.folders()], changed);
+  const [pages, pendingWork] = await Promise.all([database.songs.all(), database.arrivals.all()]);
+  const saved = new SavedSongs(database.songs, pages, (songChanges) => {
     for (const change of songChanges) {
-      songs.recordChanged(change.id);
+      songs.apply(change);
       catalogSongs.apply(change);
       myMidi.apply(change);
     }
-    // An import tells of the rest of its songs when it ends.
+    // Redrawing a long list is slow, so a long job or an import reports the rest when it ends.
+    if (jobs.isBusy()) return;
     if (!songChanges.every(isNewImport) || myMidi.hasManyUnlisted()) changed();
   });
   const catalogSongs: CatalogSongs = new CatalogSongs(saved);
   const songs: Songs = new Songs(saved, catalogSongs, changed);
   const myMidi: MyMidi = new MyMidi(() => saved.all('imported'));
 
-  const context = { database, files, sha256, saved, songs, changed, inTurn: pLimit(1) };
-  const lists = await Promise.all([
+  // These are two locks. `inFilesTurn` is held while files and records may disagree, and `inTurn`
+  // while a list changes. Whoever needs both takes `inFilesTurn` first.
+  const turns = { inFilesTurn: pLimit(1), inTurn: pLimit(1) };
+  const context = { database, files, sha256, saved, songs, jobs, changed, ...turns };
+  const [stationPlays, neverPlay, ...lists] = await Promise.all([
+    database.history.get('station-plays'),
+    openNeverPlay(context, (songId) => catalogSongs.browse().versions.of(songId)),
     openPlaylists(context),
     openFavorites(context),
     openHistory(context),
     openAdjustments(context),
   ]);
   const [playlists, favorites, history, adjustments] = lists;
-  const imports = new ImportedSongs(context, lists);
-  const downloads = createDownloads(context, catalog);
-  await imports.finishCutOffDeletes();
+  const deletes = new Deletes(context, lists);
+  const imports = new ImportedSongs(context, deletes);
+  const downloads = createDownloads(context, catalog, clock);
+  const finishCutOffDeletes = deletes.resume(pendingWork.filter((work) => 'songIds' in work));
 
   catalogSongs.setEntries(catalog.state.getState().entries);
   const stopFollowingCatalog = catalog.state.subscribe(({ entries, restoring }, before) => {
@@ -93,27 +108,27 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
   void Promise.allSettled([imports.recover(pacer(clock)), downloads.recover()]).then(() => {
     recovered = true;
     changed();
+    return myMidi.prepare(clock);
   });
+  void finishCutOffDeletes();
 
-  const catalogSearch = new Search(() => catalogSongs.listed(), clock, changed);
-  const myMidiSearch = new Search(() => myMidi.listed(), clock, changed);
-
-  const library: Library = {
-    changes,
-    song: (songId) => songs.get(songId),
-    genres: () => catalogSongs.genres(),
-    myMidi: (order, folder) => myMidi.folder(order, folder),
-    myMidiWithin: (order, folder) => myMidi.within(order, folder),
-    downloaded: () => catalogSongs.downloaded(),
-    search(query) {
-      const upToDate = [catalogSearch.prepare(), myMidiSearch.prepare()].every(Boolean);
-      if ([...query.trim()].length < SHORTEST_QUERY) return undefined;
-      const stillThere = (ids: string[]) => (upToDate ? ids : ids.filter((id) => songs.get(id)));
-      return {
-        catalog: stillThere(catalogSearch.find(query)),
-        myMidi: stillThere(myMidiSearch.find(query)),
-      };
+  const isOffline = (): boolean => catalog.state.getState().backend === 'offline';
+  const search = createSearch(
+    {
+      pieces: () => catalogSongs.listed(),
+      versions: () => catalogSongs.browse().versions,
+      imports: () => myMidi.listed(),
+      exists: (songId) => songs.get(songId) !== undefined,
+      downloadedWhileOffline: () => (isOffline() ? catalogSongs.downloaded().songIds : undefined),
     },
+    clock,
+    changed,
+  );
+
+  const access: Pick<Library, 'song' | 'isDownloaded' | 'browse' | 'fetch'> = {
+    song: (songId) => songs.get(songId),
+    isDownloaded: (songId) => saved.get(songId)?.downloadState === 'downloaded',
+    browse: () => catalogSongs.browse(),
     async fetch(songId, transfer = {}) {
       if (transfer.signal?.aborted) throw cancelled();
       const catalogId = catalogIdOf(songId);
@@ -121,25 +136,56 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
       if (transfer.signal?.aborted) throw cancelled();
       return bytes;
     },
-    renameSong: (songId, title) => imports.rename(songId, title),
-    deleteSong: (songId) => imports.delete(songId),
-    clearDownloads: downloads.clear,
+  };
+  const downloadAll = createDownloadAll(access);
+
+  const library: Library = {
+    ...access,
+    isReachable: (songId) => !isOffline() || access.isDownloaded(songId),
+    isGone: (songId) =>
+      (!catalogIdOf(songId) || catalog.state.getState().entries.length > 0) && !songs.get(songId),
+    stationPicker: createStationPicker({ ...access, neverPlay }, isOffline, database, stationPlays),
+    changes,
+    jobs: jobs.state,
+    importsAmong: (songIds) => saved.importsAmong(songIds).map(({ id }) => songs.get(id)!),
+    genres: () => catalogSongs.browse().genres(),
+    myMidi: (order, folder) => myMidi.folders().folder(order, folder),
+    myMidiWithin: (order, folder) => myMidi.folders().within(order, folder),
+    recentlyAdded: () => myMidi.folders().recentlyAdded(),
+    downloaded: () => catalogSongs.downloaded(),
+    search,
+    editSong: (songId, edit) => imports.edit(songId, edit),
+    moveSongs: (songIds, folder, from) => imports.move(songIds, folder, from),
+    moveFolder: (path, newPath) =>
+      imports.move(myMidi.folders().within('title', path), newPath, path),
+    deleteSongs: (songIds) => deletes.begin(songIds),
+    downloadAll,
+    clearDownloads() {
+      downloadAll.cancel();
+      return downloads.clear();
+    },
     adjustments,
     favorites,
+    neverPlay,
     playlists,
     history,
   };
 
-  const backedUp = { ...context, imports, playlists, favorites, adjustments, instruments };
-  const importer = createImporter(backedUp, clock);
+  const choices = { playlists, favorites, neverPlay, adjustments };
+  const backedUp = { ...context, ...choices, imports, deletes, instruments };
+  const importer = createImporter(
+    backedUp,
+    clock,
+    pendingWork.filter((work) => 'isRestore' in work),
+  );
   return {
     library,
     importer,
     exports: createExports(backedUp, clock),
     async close() {
       stopFollowingCatalog();
-      importer.cancel();
-      await Promise.all([importer.settled(), downloads.close()]);
+      downloadAll.cancel();
+      await Promise.all([importer.close(), downloads.close()]);
       await imports.settled();
     },
   };

@@ -27,7 +27,7 @@ export function artworkOf(score: Score): string {
   const rowAt = (timeMs: number): number =>
     Math.min(Math.round(((timeMs - firstMs) / (spanMs || 1)) * (INNER_CELLS - 1)), INNER_CELLS);
 
-  // From the last note back, so that each slot stops short of the one above it.
+  // The notes are drawn from the last one back, so that each slot stops short of the one above it.
   const ceilings = new Map<number, number>();
   let artwork = '';
   for (const { key, startMs, endMs } of notes.reverse()) {
@@ -51,7 +51,10 @@ export function slotsOf(artwork: string): Slot[] {
     .filter(({ y, height }) => height > 0 && y + height <= ARTWORK_CELLS);
 }
 
-/** The first notes, without the drums unless there is nothing else. Those still held never end. */
+/**
+ * The piece's first notes, without the drums unless it has nothing else. A note that is still held
+ * after the last of them has an infinite `endMs`.
+ */
 function openingOf({ timesMs, messages, tracks, parts }: Score): Note[] {
   const pitched = parts.filter((part) => part.kind !== 'drums');
   const shown = new Set((pitched.length > 0 ? pitched : parts).map((part) => part.id));

@@ -11,12 +11,23 @@ export const PROGRAM_CHANGE = 0xc0;
 export const CHANNEL_PRESSURE = 0xd0;
 export const PITCH_BEND = 0xe0;
 
+export const BANK_SELECT = 0;
+export const MODULATION = 1;
+export const CHANNEL_VOLUME = 7;
+export const EXPRESSION = 11;
+export const BANK_SELECT_FINE = 32;
+/** Where General MIDI starts each channel's volume and expression. */
+export const DEFAULT_VOLUME = 100;
+export const DEFAULT_EXPRESSION = 127;
+
 export const SUSTAIN_PEDAL = 64;
 export const SOSTENUTO_PEDAL = 66;
 export const SOFT_PEDAL = 67;
 export const PEDALS: readonly number[] = [SUSTAIN_PEDAL, SOSTENUTO_PEDAL, SOFT_PEDAL];
 /** An on/off pedal is down from this value up. */
 export const PEDAL_DOWN_FROM = 64;
+/** A recorded pedal seldom comes back to 0. Below a quarter of its travel it holds nothing. */
+export const PEDAL_HOLDS_FROM = 32;
 export const ALL_SOUND_OFF = 120;
 export const RESET_CONTROLLERS = 121;
 export const ALL_NOTES_OFF = 123;
@@ -28,6 +39,8 @@ export const endsAllNotes = (controller: number): boolean =>
 export const CHANNEL_COUNT = 16;
 export const DRUM_CHANNEL = 9;
 export const KEY_COUNT = 128;
+/** Lower notes are keyswitches, which tell a sample library how to play and make no sound. */
+export const LOWEST_MUSICAL_KEY = 12;
 export const LOWEST_PIANO_KEY = 21;
 export const HIGHEST_PIANO_KEY = 108;
 
@@ -47,6 +60,9 @@ export const keyOf = (message: Message): number => (message >> 8) & 0x7f;
 export const valueOf = (message: Message): number => message & 0x7f;
 export const withValue = (message: Message, value: number): Message => (message & ~0xff) | value;
 
+/** The note-off for a note's key and channel. */
+export const liftOf = (note: Message): Message => noteOff(channelOf(note), keyOf(note));
+
 export const isStrike = (message: Message): boolean =>
   kindOf(message) === NOTE_ON && valueOf(message) > 0;
 export const isNoteOff = (message: Message): boolean =>
@@ -61,6 +77,3 @@ export function bytesOf(message: Message): number[] {
     ? [status, keyOf(message)]
     : [status, keyOf(message), valueOf(message)];
 }
-
-/** A MIDI cable carries 3,125 bytes a second. */
-export const CABLE_MS_PER_MESSAGE = 3 / 3.125;

@@ -3,6 +3,10 @@ import { HIGHEST_PIANO_KEY, LOWEST_PIANO_KEY } from './message';
 export type InstrumentKind =
   'player-piano' | 'disklavier' | 'pianodisc' | 'qrs' | 'digital-piano' | 'general-midi';
 
+/** Where a part is played: on a piano's keys, nowhere, or by the instrument's own speakers. */
+export const BANDS = ['keys', 'off', 'speakers'] as const;
+export type Band = (typeof BANDS)[number];
+
 /** What one instrument can take. */
 export interface InstrumentProfile {
   readonly kind: InstrumentKind;
@@ -12,6 +16,10 @@ export interface InstrumentProfile {
   readonly softest: number;
   readonly loudest: number;
   readonly pedal: 'half' | 'on-off';
+  /** Where the parts other than the piano's go. Without it, they go to the keys. */
+  readonly band?: Band;
+  /** The make and keys' channel with which each of the band's channels was heard and moved no key. */
+  readonly bandTest?: { readonly kind: InstrumentKind; readonly channel: number };
   /** How long the piano waits before it plays what it receives. */
   readonly delayMs: number;
   /** Notes beyond these keys are folded in by octaves. */
@@ -25,6 +33,16 @@ export interface InstrumentProfile {
 
 export function hasMechanism(kind: InstrumentKind): boolean {
   return kind !== 'digital-piano' && kind !== 'general-midi';
+}
+
+export function hasTestedSpeakers({ kind, channel, bandTest }: InstrumentProfile): boolean {
+  return bandTest?.kind === kind && bandTest.channel === channel;
+}
+
+/** Some pianos send every channel to their keys, drums too, so untested speakers are never used. */
+export function withSafeBand(profile: InstrumentProfile): InstrumentProfile {
+  const isUntested = profile.band === 'speakers' && !hasTestedSpeakers(profile);
+  return isUntested ? { ...profile, band: 'keys' } : profile;
 }
 
 /** A new instrument counts as a player piano. */
@@ -65,6 +83,9 @@ export const PROFILE_LIMITS = {
   repeatGapMs: { min: 0, max: 500, step: 10 },
   keysAtOnce: { min: 1, max: 88, step: 1 },
   longestHoldMs: { min: 1000, max: 120_000, step: 1000 },
-} satisfies Record<Exclude<keyof InstrumentProfile, 'kind' | 'pedal'>, Limits>;
+} satisfies Record<
+  Exclude<keyof InstrumentProfile, 'kind' | 'pedal' | 'band' | 'bandTest'>,
+  Limits
+>;
 
 export const PIANO_VOLUME_LIMITS: Limits = { min: 10, max: 150, step: 5 };

@@ -5,16 +5,22 @@ export interface StartingPoint {
   readonly profile: InstrumentProfile;
 }
 
-/** From manuals and owners' reports. None has been tried on the instrument that it names. */
+/** Player pianos are reported to stay silent below this velocity. */
+export const FIRST_SOFTEST = 25;
+
+const PLAYER_PIANO: InstrumentProfile = { ...DEFAULT_PROFILE, softest: FIRST_SOFTEST };
+
+/**
+ * These settings come from manuals and owners' reports. None has been tried on the instrument that
+ * it names.
+ */
 export const STARTING_POINTS: Record<InstrumentKind, StartingPoint> = {
-  'player-piano': { label: 'Player piano', profile: DEFAULT_PROFILE },
   disklavier: {
     label: 'Disklavier',
-    // Early models may stay silent below velocity 25, and move 16 keys at once.
+    // Early models move 16 keys at once.
     profile: {
-      ...DEFAULT_PROFILE,
+      ...PLAYER_PIANO,
       kind: 'disklavier',
-      softest: 25,
       loudest: 105,
       delayMs: 500,
       repeatGapMs: 100,
@@ -24,13 +30,13 @@ export const STARTING_POINTS: Record<InstrumentKind, StartingPoint> = {
   pianodisc: {
     label: 'PianoDisc',
     // A Prodigy II plays worse under a stream of controllers.
-    profile: { ...DEFAULT_PROFILE, kind: 'pianodisc', pedal: 'on-off' },
+    profile: { ...PLAYER_PIANO, kind: 'pianodisc', pedal: 'on-off' },
   },
   qrs: {
     label: 'QRS',
     // The settings of one PNOmation 3.
     profile: {
-      ...DEFAULT_PROFILE,
+      ...PLAYER_PIANO,
       kind: 'qrs',
       delayMs: 500,
       lowestKey: 25,
@@ -39,6 +45,7 @@ export const STARTING_POINTS: Record<InstrumentKind, StartingPoint> = {
       longestHoldMs: 16_000,
     },
   },
+  'player-piano': { label: 'Player piano', profile: PLAYER_PIANO },
   'digital-piano': {
     label: 'Digital piano',
     profile: { ...DEFAULT_PROFILE, kind: 'digital-piano' },

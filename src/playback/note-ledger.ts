@@ -1,17 +1,19 @@
 import {
   ALL_NOTES_OFF,
   CHANNEL_COUNT,
-  channelOf,
   controlChange,
   isNoteOff,
   isPedal,
   isStrike,
+  KEY_COUNT,
   keyOf,
+  liftOf,
+  type Message,
   noteOff,
+  PEDALS,
   SUSTAIN_PEDAL,
   valueOf,
   withValue,
-  type Message,
 } from '../music/message';
 
 const onEveryChannel = (controller: number): Message[] =>
@@ -20,20 +22,26 @@ const onEveryChannel = (controller: number): Message[] =>
 const SUSTAIN_OFF = onEveryChannel(SUSTAIN_PEDAL);
 const NOTES_OFF = onEveryChannel(ALL_NOTES_OFF);
 
-/** Each key is named, because many player pianos ignore All Notes Off. */
-export function releaseOf(noteOffs: Iterable<Message>, pedalsUp: readonly Message[]): Message[] {
-  const otherPedalsUp = pedalsUp.filter((message) => keyOf(message) !== SUSTAIN_PEDAL);
-  return [...noteOffs, ...SUSTAIN_OFF, ...otherPedalsUp, ...NOTES_OFF];
-}
+export const everyKeyUp = (channel: number): Message[] =>
+  Array.from({ length: KEY_COUNT }, (_, key) => noteOff(channel, key));
 
-/** The note-off for a note's key and channel. */
-export const liftOf = (note: Message): Message => noteOff(channelOf(note), keyOf(note));
+export const everyPedalUp = (channel: number): Message[] =>
+  PEDALS.map((pedal) => controlChange(channel, pedal, 0));
+
+/** `lifts` are note-offs and pedal-ups. Each key is named, as many pianos ignore All Notes Off. */
+export function releaseOf(lifts: readonly Message[]): Message[] {
+  const otherPedalsUp = lifts.filter((lift) => isPedal(lift) && keyOf(lift) !== SUSTAIN_PEDAL);
+  return [...lifts.filter(isNoteOff), ...SUSTAIN_OFF, ...otherPedalsUp, ...NOTES_OFF];
+}
 
 /** Which keys and pedals a run of messages has left down. */
 export class NoteLedger {
-  /** By the note-off that lifts the key. General MIDI files strike keys that are already down. */
+  /**
+   * How many strikes hold each key, keyed by the note-off that lifts it. There may be several, as
+   * General MIDI files strike keys that are already down.
+   */
   private strikes = new Map<Message, number>();
-  /** By the message that lifts the pedal. */
+  /** How far down each pedal is, keyed by the message that lifts it. */
   private depths = new Map<Message, number>();
 
   record(message: Message): void {
@@ -62,7 +70,7 @@ export class NoteLedger {
   }
 
   release(): Message[] {
-    return releaseOf(this.strikes.keys(), this.pedalsUp());
+    return releaseOf([...this.noteOffs(), ...this.pedalsUp()]);
   }
 
   copy(): NoteLedger {

@@ -9,15 +9,15 @@ export const LATE_LIMIT_MS = 30;
 export const LONGEST_STALL_MS = 30_000;
 
 export interface TimedMessage {
-  /** On the queue's own clock. */
+  /** The time at which the message is due, on the queue's own clock. */
   readonly atMs: number;
   readonly message: Message;
 }
 
 export interface Batch {
-  /** In time order, and no earlier than those already queued. Empty during a rest. */
+  /** The events are in time order, and no earlier than those already queued. A rest has none. */
   readonly events: readonly TimedMessage[];
-  /** The feeder promises another call before this time. */
+  /** The scheduler promises another call before this time. */
   readonly fedUntilMs: number;
   /**
    * The release for everything that is sounding or queued. The queue sends it by itself, once, if
@@ -29,12 +29,14 @@ export interface Batch {
 /** Holds seconds of music that can still be taken back, and commits it just ahead of time. */
 export interface TimedQueue {
   /**
-   * The time of what is heard now. A queue that wakes to find its next event over `LATE_LIMIT_MS`
-   * late sets this clock back to that event, so the music resumes in time and not in a burst. So
-   * every event due more than `LATE_LIMIT_MS` before this time has been committed.
+   * The time of what is heard now. A queue whose next strike is over `LATE_LIMIT_MS` late sets this
+   * clock back, so the music resumes in time and not in a burst. Every event that is due earlier
+   * than that has been committed, or will be by the next `enqueue`.
    */
   nowMs(): number;
   enqueue(batch: Batch): void;
+  /** Commits what is due without waiting for a wake-up. A queue with its own thread needs none. */
+  sendDue?(): void;
   /**
    * Drops the uncommitted events. Returns how many of those enqueued since the last `cancel` were
    * committed. Events of one batch that are due at the same time are committed together.
@@ -54,10 +56,13 @@ export interface Output extends TimedQueue {
   /** How long a piece's last notes need to die away, where the release would cut them short. */
   readonly ringOutMs?: number;
   /**
-   * Resolves when the clock runs and the music from event `fromIndex` on can be fed. Called before
+   * Resolves when the clock runs and the music from `fromMs` on can be enqueued. Called before
    * every start, seek and change of arrangement, so it is quick when there is nothing to do.
    */
-  prepare(arrangement: Arrangement, fromIndex: number): Promise<void>;
-  /** The music is paused there. A chance to shorten the next `prepare`, without starting anything. */
-  anticipate?(arrangement: Arrangement, fromIndex: number): void;
+  prepare(arrangement: Arrangement, fromMs: number): Promise<void>;
+  /**
+   * Called when the music is paused at `fromMs`. The output may do work that shortens the next
+   * `prepare`, but starts nothing.
+   */
+  preload?(arrangement: Arrangement, fromMs: number): void;
 }

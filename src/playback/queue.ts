@@ -1,23 +1,28 @@
 import { createStore } from 'zustand/vanilla';
 import { groupBy } from '../runtime/grouping';
+import { RemovedItems } from '../runtime/removed-items';
 import type { State } from '../runtime/state';
 import type { Repeat } from '../storage/records';
 
 export interface QueueEntry {
-  /** Unique in the queue, which may hold a song twice. */
+  /** It is unique in the queue, which may hold a song twice. */
   readonly key: number;
   readonly songId: string;
 }
 
 export interface QueueState {
-  /** In playing order. */
+  /** The entries, in playing order. */
   readonly entries: readonly QueueEntry[];
-  /** -1 when the queue is empty. */
+  /** It is -1 when the queue is empty. */
   readonly currentIndex: number;
   readonly shuffle: boolean;
-  /** While shuffled, the order to go back to; otherwise empty. */
+  /** While shuffled, this is the order to go back to. Otherwise it is empty. */
   readonly unshuffled: readonly QueueEntry[];
   readonly repeat: Repeat;
+  /** The listener has added or moved entries since the queue was last replaced. */
+  readonly isHandBuilt: boolean;
+  /** The station that keeps the queue topped up, if one does. */
+  readonly station?: string;
 }
 
 export const EMPTY_QUEUE: QueueState = {
@@ -26,6 +31,7 @@ export const EMPTY_QUEUE: QueueState = {
   shuffle: false,
   unshuffled: [],
   repeat: 'off',
+  isHandBuilt: false,
 };
 
 /** What plays next. It holds the order and the cursor, and plays nothing itself. */
@@ -33,11 +39,16 @@ export class Queue {
   private readonly store = createStore<QueueState>(() => EMPTY_QUEUE);
   readonly state: State<QueueState> = this.store;
   private nextKey = 0;
+  private readonly removed = new RemovedItems<QueueEntry>();
+  private readonly removedFromShuffled = new RemovedItems<QueueEntry>();
 
-  /** `workOf` names the work that a song is a movement of, so that shuffling keeps it whole. */
+  /**
+   * `workOf` names the work that a song is a movement of, so that shuffling keeps it whole.
+   * `isReachable` is false for a song that needs a download while the app is offline.
+   */
   constructor(
     private readonly workOf: (songId: string) => string | undefined,
-    private readonly random: () => number = Math.random,
+    private readonly isReachable: (songId: string) => boolean = () => true,
   ) {}
 
   current(): QueueEntry | undefined {
@@ -45,25 +56,47 @@ export class Queue {
     return entries[currentIndex];
   }
 
+  /** The index of the next or previous entry. A farther one is preferred if only that is reachable. */
+  neighbour(step: 1 | -1): number | undefined {
+    const { entries, currentIndex, repeat } = this.store.getState();
+    const toEdge = step === 1 ? entries.length - 1 - currentIndex : currentIndex;
+    const farthest = repeat === 'off' ? toEdge : entries.length;
+    const indexAt = (distance: number): number =>
+      (currentIndex + step * distance + entries.length) % entries.length;
+    for (let distance = 1; distance <= farthest; distance++) {
+      if (this.isReachable(entries[indexAt(distance)]!.songId)) return indexAt(distance);
+    }
+    return farthest > 0 ? indexAt(1) : undefined;
+  }
+
+  newEntries(songIds: readonly string[]): QueueEntry[] {
+    return songIds.map((songId) => ({ key: this.nextKey++, songId }));
+  }
+
   restore(state: QueueState): void {
     for (const { key } of state.entries) this.nextKey = Math.max(this.nextKey, key + 1);
-    this.store.setState(state);
+    this.store.setState(state, true);
   }
 
   /** With no `startIndex`, a shuffled queue starts anywhere. */
   replace(songIds: readonly string[], shuffle: boolean, startIndex?: number): void {
-    const entries = songIds.map((songId) => this.entryOf(songId));
-    this.order(entries, shuffle, startIndex === undefined ? undefined : entries[startIndex]);
+    const entries = this.newEntries(songIds);
+    this.store.setState({ isHandBuilt: false, station: undefined });
+    this.order(entries, shuffle, entries[startIndex ?? -1]);
+    if (startIndex === undefined) this.skipUnreachable();
   }
 
   setShuffle(shuffle: boolean): void {
-    const state = this.store.getState();
-    if (shuffle === state.shuffle) return;
-    this.order(shuffle ? state.entries : state.unshuffled, shuffle, this.current());
+    if (shuffle === this.store.getState().shuffle) return;
+    this.order(this.listOrder(), shuffle, this.current());
   }
 
   setRepeat(repeat: Repeat): void {
     this.store.setState({ repeat });
+  }
+
+  setStation(station: string | undefined): void {
+    this.store.setState({ station });
   }
 
   /** An index past either end wraps around. */
@@ -72,14 +105,23 @@ export class Queue {
     if (length > 0) this.store.setState({ currentIndex: (index + length) % length });
   }
 
-  insert(songId: string, index: number): void {
-    const { entries, unshuffled, shuffle } = this.store.getState();
-    const entry = this.entryOf(songId);
-    // Unshuffled, it stays last if it was put last, and otherwise follows the same neighbour.
-    const home =
-      index >= entries.length ? unshuffled.length : unshuffled.indexOf(entries[index - 1]!) + 1;
-    this.put(inserted(entries, index, [entry]), this.current(), {
-      unshuffled: shuffle ? inserted(unshuffled, home, [entry]) : unshuffled,
+  /**
+   * Adds new entries, or moves ones other than the current. At `current` they go just before the
+   * current entry, and the cursor moves to the first of them.
+   */
+  place(placed: readonly QueueEntry[], where: 'current' | 'next' | 'last', byHand = true): void {
+    const { entries, unshuffled, shuffle, isHandBuilt } = this.store.getState();
+    const current = this.current();
+    const moved = new Set(placed);
+    const withPlaced = (list: readonly QueueEntry[]): QueueEntry[] => {
+      const others = list.filter((entry) => !moved.has(entry));
+      const index = current ? others.indexOf(current) : 0;
+      const indexes = { current: index, next: index + 1, last: others.length };
+      return inserted(others, indexes[where], placed);
+    };
+    this.put(withPlaced(entries), where === 'current' ? placed[0] : current, {
+      unshuffled: shuffle ? withPlaced(unshuffled) : unshuffled,
+      isHandBuilt: isHandBuilt || byHand,
     });
   }
 
@@ -88,35 +130,40 @@ export class Queue {
     const moved = entries[from];
     if (!moved || !entries[to]) return;
     const others = entries.filter((entry) => entry !== moved);
-    this.put(inserted(others, to, [moved]), this.current());
+    this.put(inserted(others, to, [moved]), this.current(), { isHandBuilt: true });
   }
 
-  /** The cursor moves on from a removed entry. Returns whether that took it past the end. */
-  remove(goes: (entry: QueueEntry) => boolean): boolean {
-    const { entries, currentIndex, unshuffled } = this.store.getState();
-    const stays = (entry: QueueEntry): boolean => !goes(entry);
-    if (entries.every(stays)) return false;
-    const current = entries.slice(currentIndex).find(stays);
-    this.put(entries.filter(stays), current, { unshuffled: unshuffled.filter(stays) });
-    return current === undefined;
+  /** The cursor moves on from a removed entry. Returns true if nothing was left to move on to. */
+  remove(leaving: readonly QueueEntry[]): boolean {
+    const { entries, currentIndex, shuffle, repeat } = this.store.getState();
+    const gone = new Set(leaving);
+    const before = this.current();
+    const current = entries.slice(currentIndex).find((entry) => !gone.has(entry));
+    // Both orders remember the entries, as shuffle may be switched before they are put back.
+    const listed = this.removed.remove(this.listOrder(), leaving);
+    const playing = this.removedFromShuffled.remove(entries, leaving);
+    this.put(playing, current, { unshuffled: shuffle ? listed : [] });
+    if (current !== before) this.skipUnreachable();
+    return playing.length === 0 || (!current && repeat === 'off');
   }
 
-  /** Returns removed entries to the places that they had in `before`. The cursor stays where it is. */
-  putBack(before: QueueState, returns: (entry: QueueEntry) => boolean): void {
+  /** Returns removed entries to their places. The cursor stays on its entry. */
+  putBack(returning: readonly QueueEntry[]): void {
+    const { entries, shuffle } = this.store.getState();
+    const listed = this.removed.putBack(this.listOrder(), returning);
+    const shuffled = this.removedFromShuffled.putBack(entries, returning);
+    this.put(shuffle ? shuffled : listed, this.current(), { unshuffled: shuffle ? listed : [] });
+  }
+
+  private listOrder(): readonly QueueEntry[] {
     const { entries, unshuffled, shuffle } = this.store.getState();
-    const present = new Set(entries);
-    const isMissing = (entry: QueueEntry): boolean => returns(entry) && !present.has(entry);
-    const mended = (now: readonly QueueEntry[], then: readonly QueueEntry[]): QueueEntry[] =>
-      inserted(now, then.findIndex(isMissing), then.filter(isMissing));
-    this.put(mended(entries, before.entries), this.current(), {
-      unshuffled: shuffle
-        ? mended(unshuffled, before.shuffle ? before.unshuffled : before.entries)
-        : [],
-    });
+    return shuffle ? unshuffled : entries;
   }
 
-  private entryOf(songId: string): QueueEntry {
-    return { key: this.nextKey++, songId };
+  private skipUnreachable(): void {
+    const canPlay = (entry?: QueueEntry): boolean => !!entry && this.isReachable(entry.songId);
+    const index = canPlay(this.current()) ? -1 : (this.neighbour(1) ?? -1);
+    if (canPlay(this.store.getState().entries[index])) this.goTo(index);
   }
 
   private order(entries: readonly QueueEntry[], shuffle: boolean, current?: QueueEntry): void {
@@ -132,14 +179,14 @@ export class Queue {
     this.store.setState({ entries, currentIndex, ...rest });
   }
 
-  /** Works in random order, that of `first` leading. */
+  /** Puts the works in random order, with that of `first` leading. */
   private shuffled(entries: readonly QueueEntry[], first?: QueueEntry): QueueEntry[] {
     const workOf = ({ songId, key }: QueueEntry) => this.workOf(songId) ?? key;
     const byWork = groupBy(entries, workOf);
     const leading = (first && byWork.get(workOf(first))) ?? [];
     const works = [...byWork.values()].filter((work) => work !== leading);
     for (let last = works.length - 1; last > 0; last--) {
-      const pick = Math.floor(this.random() * (last + 1));
+      const pick = Math.floor(Math.random() * (last + 1));
       [works[last], works[pick]] = [works[pick]!, works[last]!];
     }
     return [leading, ...works].flat();

@@ -1,16 +1,26 @@
 import type { Arrangement } from '../music/arrangement';
-import { isNoteOff, isPedal, isStrike, valueOf, withValue, type Message } from '../music/message';
-import { liftOf, type NoteLedger } from './note-ledger';
+import { dependsOnOrder } from '../music/arranging/parameters';
+import {
+  channelOf,
+  isNoteOff,
+  isPedal,
+  isStrike,
+  liftOf,
+  type Message,
+  valueOf,
+  withValue,
+} from '../music/message';
+import type { NoteLedger } from './note-ledger';
 
-export type Music = Pick<
-  Arrangement,
-  'timesMs' | 'messages' | 'durationMs' | 'unfinishedFromMs' | 'controlsAt'
->;
+export type Music = Pick<Arrangement, 'timesMs' | 'messages' | 'durationMs' | 'controlsAt'>;
 
-/** A key that these do not mention is lifted now, rather than hours of music searched for it. */
+/**
+ * Only this many events are searched for a held key's note-off, as a piece may last for hours. A
+ * key that they do not mention is lifted at once.
+ */
 const EVENTS_SEARCHED = 10_000;
 
-export interface Place {
+interface Cursor {
   readonly music: Music;
   /** The next event to play. */
   readonly index: number;
@@ -20,20 +30,23 @@ export interface Place {
  * What to send so that an instrument can go on from one arrangement with another. A key that the
  * new one will lift stays down, so the change is not heard as a break.
  */
-export function splice(down: NoteLedger, from: Place, to: Place): Message[] {
+export function splice(down: NoteLedger, from: Cursor, to: Cursor): Message[] {
   const inForce = new Set(from.music.controlsAt(from.index));
-  const wanted = to.music.controlsAt(to.index);
-  const pedalsKept = new Set(wanted.map((control) => withValue(control, 0)));
+  const needed = to.music.controlsAt(to.index);
+  const pedalsKept = new Set(needed.map((control) => withValue(control, 0)));
+  const isNew = (control: Message): boolean =>
+    isPedal(control) ? down.depthOf(control) !== valueOf(control) : !inForce.has(control);
+  const setUpAnew = new Set(
+    needed.filter((one) => dependsOnOrder(one) && isNew(one)).map(channelOf),
+  );
   return [
     ...neverLifted(down.noteOffs(), to),
     ...down.pedalsUp().filter((pedalUp) => !pedalsKept.has(pedalUp)),
-    ...wanted.filter((control) =>
-      isPedal(control) ? down.depthOf(control) !== valueOf(control) : !inForce.has(control),
-    ),
+    ...needed.filter((control) => isNew(control) || setUpAnew.has(channelOf(control))),
   ];
 }
 
-function neverLifted(noteOffs: Message[], { music: { messages }, index }: Place): Message[] {
+function neverLifted(noteOffs: Message[], { music: { messages }, index }: Cursor): Message[] {
   const unseen = new Set(noteOffs);
   const struckFirst: Message[] = [];
   const end = Math.min(messages.length, index + EVENTS_SEARCHED);

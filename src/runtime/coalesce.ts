@@ -1,6 +1,6 @@
 /**
- * Runs `save` at once, and once more after it if asked again meanwhile, however often. So a drag
- * costs few writes, and no timer stands between a change and the disk.
+ * Returns a function that runs `save` at once. All calls that come while it runs share one further
+ * run. So a drag costs few writes, and no timer delays a change on its way to the disk.
  */
 export function coalesce(save: () => Promise<void>): () => Promise<void> {
   let running: Promise<void> | undefined;

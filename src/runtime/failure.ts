@@ -10,7 +10,9 @@ const WORDING = {
   'no-midi-inside': 'There are no MIDI files in it',
   'zip-damaged': 'This zip is damaged',
   'zip-too-large': 'This zip is larger than 1 GB, packed or unpacked. Split it into smaller ones',
-  'zip-too-many': 'This zip holds more than 50,000 files. Split it into smaller ones',
+  'zip-too-many': 'This zip holds more than 50,000 MIDI files. Split it into smaller ones',
+  'zip-too-many-entries':
+    'This zip holds more than 200,000 files and folders. Split it into smaller ones',
   'zip-encrypted': 'This zip has a password. Unpack it first',
   'zip-method': 'This zip uses an unusual compression. Unpack it first',
   'zip-in-zip': 'This zip is inside another. Unpack the outer one first',
@@ -23,17 +25,22 @@ const WORDING = {
   'save-failed': "That change couldn't be saved",
   'piece-unavailable': 'Piece unavailable',
   offline: "Can't download right now. Check your connection",
+  'download-failed': "The catalog couldn't send this piece. Try again later",
   'download-damaged': 'The download arrived damaged. Try again later',
   'sound-unavailable': "The Concert Grand isn't available right now. Try again later",
   'sound-failed': "The piano sound couldn't be loaded",
+  'no-speaker': 'No speakers or headphones were found. Connect some, then press Play again',
   'midi-unsupported': "MIDI instruments can't be reached from here. The device sound still works",
   'midi-denied':
     'This browser has not allowed MIDI access. To use your piano, allow it in the site settings',
+  'midi-not-asked':
+    'Firefox offers MIDI access only while an instrument is plugged in and switched on. If yours is, and Firefox still does not ask, restart Firefox',
   'bluetooth-denied': 'Bluetooth access needed to find MIDI adapters',
   'bluetooth-off': 'Turn on Bluetooth to find MIDI adapters',
   'location-off': 'Turn on Location to find MIDI adapters',
   'network-denied': 'Local network access needed to find MIDI instruments',
   'instrument-unreachable': "The instrument didn't answer. Check that it is on and in range",
+  'instrument-busy': "The instrument couldn't be opened. Close any other program that is using it",
 } as const;
 
 export type FailureReason = keyof typeof WORDING;

@@ -17,7 +17,7 @@ export function pacer(clock: Clock): Pace {
   return () => (clock.nowMs() < pauseAtMs ? undefined : pause());
 }
 
-/** `pace`, but it throws once `signal` has aborted, which ends the job. */
+/** Wraps `pace` so that it throws once `signal` has aborted, which ends the job. */
 export function untilAborted(signal: AbortSignal, pace: Pace): Pace {
   function check(): undefined {
     if (signal.aborted) throw new Error('Cancelled');
@@ -25,7 +25,7 @@ export function untilAborted(signal: AbortSignal, pace: Pace): Pace {
   return () => pace()?.then(check) ?? check();
 }
 
-/** Visits each item at that pace. The first slice has run by the time that this returns. */
+/** Visits each item, pausing every few milliseconds. The first slice runs before this returns. */
 export async function inSlices<Item>(
   clock: Clock,
   items: Iterable<Item>,

@@ -4,7 +4,7 @@ import { shallow } from 'zustand/vanilla/shallow';
 /** The reading half of a zustand store. Its owner alone writes; screens follow it with `useStore`. */
 export type State<T> = Pick<StoreApi<T>, 'getState' | 'getInitialState' | 'subscribe'>;
 
-/** State worked out from other state. Its followers hear only of real changes. */
+/** State that is computed from other state. Its subscribers are told only of real changes. */
 export function derive<T extends object>(
   sources: readonly State<unknown>[],
   compute: () => T,

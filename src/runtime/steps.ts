@@ -6,8 +6,8 @@ export type Steps<Result = void> = Generator<void, Result>;
 export const ITEMS_PER_STEP = 8192;
 
 /**
- * Hands `visit` the indexes below `count`, a run at a time. The runs are shorter if it passes
- * `otherCount` other items on the way.
+ * Calls `visit` with successive ranges of the indexes below `count`, and yields after each. If the
+ * work also passes over `otherCount` other items, the ranges are shorter to make up for it.
  */
 export function* inSteps(
   count: number,
@@ -28,7 +28,7 @@ export function atOnce<Result>(steps: Steps<Result>): Result {
   }
 }
 
-/** The first slice has run by the time that this returns. */
+/** Runs the steps, pausing whenever `pace` asks. The first slice runs before this returns. */
 export async function atPace<Result>(steps: Steps<Result>, pace: Pace): Promise<Result> {
   for (;;) {
     const step = steps.next();

@@ -37,7 +37,10 @@ export async function openConcertGrand({
   let download: { readonly controller: AbortController; readonly done: Promise<void> } | undefined;
   let lastChange: Promise<unknown> = Promise.resolve();
 
-  /** One at a time, so that clearing up after one download cannot take the next one's files. */
+  /**
+   * Changes run one at a time, so that clearing up after one download cannot remove the next one's
+   * files.
+   */
   function changeFiles<T>(change: () => Promise<T>): Promise<T> {
     const done = lastChange.then(change);
     lastChange = done.catch(() => {});
@@ -62,7 +65,7 @@ export async function openConcertGrand({
       shownPct = pct;
     };
     onProgress(0);
-    // What is still being cleared away counts as free.
+    // Files that are still being cleared away must be gone before free space is measured.
     await lastChange;
     if ((await files.freeBytes()) < storedBytesOf(listing)) throw new Failure('not-enough-storage');
     if (signal.aborted) return undefined;

@@ -23,7 +23,7 @@ export interface ConcertGrand {
 }
 
 export interface DeviceSound {
-  /** The same object for the same sound each time. Only one plays at once. */
+  /** Returns the same object for the same sound each time. Only one of them plays at a time. */
   output(sound: DeviceSoundId): Output;
   readonly grand: ConcertGrand;
 }

@@ -36,13 +36,16 @@ export const SILENCE_FRAMES = 11_025;
 export interface StartVoice {
   readonly kind: 'start';
   readonly atFrame: number;
-  /** From 0 to 2³¹ - 1. Not that of any voice that is sounding or queued. */
+  /** A number from 0 to 2³¹ - 1 that no sounding or queued voice has. */
   readonly voice: number;
   /** A loaded sample of the open sound. */
   readonly sample: number;
-  /** Sample frames for each frame of output: nearly always 0.93 to 1.07, but up to 2048 either way. */
+  /**
+   * How many frames of the sample pass for each frame of output. It is nearly always between 0.93
+   * and 1.07, but may be as high as 2048 or as low as 1/2048.
+   */
   readonly rate: number;
-  /** May be well over 1. */
+  /** The gain may be well over 1. */
   readonly gain: number;
 }
 
@@ -53,7 +56,7 @@ export interface DampVoice {
   readonly voice: number;
   /** At 0 the envelope stays where it has got to. */
   readonly dampingPerS: number;
-  /** Not before `atFrame`. The voice cannot be heard by then, so it just stops. */
+  /** This is never before `atFrame`. The voice cannot be heard by then, so it simply stops. */
   readonly endFrame: number;
 }
 
@@ -71,8 +74,8 @@ export interface GrandStorage {
    */
   installGrand(pack: Uint8Array, signal: AbortSignal): Promise<void>;
   /**
-   * Safe when there is none, or half of one. Safe too while it is the open sound: its loaded
-   * samples play on until the next `open`, which must not take it for still open.
+   * This is safe when the Grand is absent or half installed. It is also safe while the Grand is the
+   * open sound. Its loaded samples then play on until the next `open`, which must open it afresh.
    */
   removeGrand(): Promise<void>;
 }
@@ -91,7 +94,7 @@ export interface Mixer extends GrandStorage {
 
   /**
    * Resolves once the clock runs; quick if it does. It then runs until at least a second after the
-   * mixer has next fallen silent. After that the mixer may rest, and its clock stand still.
+   * mixer has next fallen silent. After that the mixer may stop, and its clock stand still.
    */
   start(): Promise<void>;
   /** The frame that is heard now, as nearly as the platform can tell. Never runs backwards. */

@@ -4,7 +4,7 @@ import type { DeviceSound } from './device-sound';
 import type { Mixer } from './mixer';
 import { createSampler } from './sampler';
 
-/** After the first screen has drawn, and before anyone has picked a piece. */
+/** The sound warms up after the first screen has drawn, and before anyone has picked a piece. */
 const WARM_UP_AFTER_MS = 500;
 
 export interface DeviceSoundPorts extends GrandPorts {

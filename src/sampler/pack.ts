@@ -7,11 +7,11 @@
  *                     22 i16 cents       24 f32 loudness    28 f32 decayPerS
  *
  * Each MP3 is whole MPEG-1 Layer III frames, 44.1 kHz stereo at a variable bit rate, with no tags
- * and no Xing frame. A decoder can only guess its length, so it must be read to its end.
+ * and no Xing frame. A mixer adds one before it decodes the sample: see `withXingFrame`.
  */
 import { Failure } from '../runtime/failure';
 
-/** Of the samples, of the mixer's clock and of its output. */
+/** The samples, the mixer's clock and its output all run at this rate. */
 export const SAMPLE_RATE = 44_100;
 
 /** The n of `sounds/grand-v<n>.pack` on the backend. Raise it whenever the pack's bytes change. */
@@ -27,15 +27,15 @@ export const MAX_SAMPLE_FRAMES = 30 * SAMPLE_RATE;
 export const MAX_TABLE_BYTES = HEADER_BYTES + MAX_SAMPLES * ROW_BYTES;
 
 export interface Sample {
-  /** Of the MP3, from the start of the pack. */
+  /** Where the sample's MP3 begins, counted from the start of the pack. */
   readonly offset: number;
   readonly sizeBytes: number;
-  // How to cut the decoded sound: see `trim`.
+  // These four say how to cut the decoded sound: see `trim`.
   readonly frameCount: number;
   readonly fadeFrames: number;
   readonly markLevel: number;
   readonly markFrame: number;
-  // What was recorded. Only the sampler reads these.
+  // The fields from here on describe what was recorded. The sampler reads them, and mixers do not.
   readonly key: number;
   readonly velocity: number;
   /** How far above its due pitch the recording sounds. */
@@ -52,7 +52,7 @@ export interface Pack {
   readonly tableBytes: number;
   /** The size that the whole pack must have. */
   readonly sizeBytes: number;
-  /** Of all samples, trimmed, as 16-bit stereo. */
+  /** The size of all the samples once they are decoded to 16-bit stereo and trimmed. */
   readonly decodedBytes: number;
 }
 

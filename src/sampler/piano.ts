@@ -20,7 +20,7 @@ import { damperContactOf, fullDampingOf, loudnessOf, rateOf, toneVelocityOf } fr
 
 /** A string that is struck again loses its old sound under the new one, not before it. */
 const RESTRUCK_DAMPING_PER_S = 12;
-/** Gone in some 50 ms: quick, but no click. */
+/** A stolen voice fades in about 50 ms, which is quick but makes no click. */
 const STOLEN_DAMPING_PER_S = 150;
 /**
  * Some files hold thousands of notes a second, which would choke a mixer. Beyond a burst that is
@@ -30,7 +30,7 @@ const STRIKES_AT_ONCE = 100;
 const STRIKES_PER_S = 200;
 
 /** The voice and the sample that a strike is given. */
-export interface Casting {
+export interface VoiceAssignment {
   readonly voice: number;
   readonly sampleNumber: number;
   readonly sample: Sample;
@@ -39,7 +39,7 @@ export interface Casting {
 export interface PianoEvent {
   readonly frame: number;
   readonly message: Message;
-  readonly casting?: Casting;
+  readonly assignment?: VoiceAssignment;
 }
 
 /**
@@ -69,12 +69,12 @@ export class Piano {
   }
 
   /** Adds what the mixer must do to `commands`. */
-  play({ frame, message, casting }: PianoEvent, commands?: VoiceCommand[]): void {
+  play({ frame, message, assignment }: PianoEvent, commands?: VoiceCommand[]): void {
     const key = keyOf(message);
     if (isStrike(message)) {
       this.keysDown[key] = 1;
-      if (casting && this.admits(frame))
-        this.strike(frame, key, valueOf(message), casting, commands);
+      if (assignment && this.admits(frame))
+        this.strike(frame, key, valueOf(message), assignment, commands);
     } else if (isNoteOff(message)) {
       this.keysDown[key] = 0;
       this.moveDampers(frame, commands, key);
@@ -123,7 +123,7 @@ export class Piano {
     frame: number,
     key: number,
     velocity: number,
-    casting: Casting,
+    assignment: VoiceAssignment,
     commands?: VoiceCommand[],
   ): void {
     this.dropEnded(frame);
@@ -137,12 +137,12 @@ export class Piano {
       this.replace(index, dampedVoice(voice, frame, dampingPerS, true), commands);
     }
 
-    const { sample } = casting;
+    const { sample } = assignment;
     const start: StartVoice = {
       kind: 'start',
       atFrame: frame,
-      voice: casting.voice,
-      sample: casting.sampleNumber,
+      voice: assignment.voice,
+      sample: assignment.sampleNumber,
       rate: rateOf(sample, key),
       gain: loudnessOf(key, velocity, this.softPedal) / sample.loudness,
     };

@@ -6,7 +6,7 @@ import { nearestSample } from './voicing';
 /** Beyond this much sound in memory, samples that have fallen silent make way for new ones. */
 export const KEPT_FRAMES = 480 * SAMPLE_RATE;
 
-/** The samples of the open sound: loads those that the music asks for, and lets others go. */
+/** Holds the samples of the open sound. It loads those that the music needs, and unloads others. */
 export class SampleBank {
   readonly samples: readonly Sample[];
   private readonly mixer: Mixer;
@@ -84,7 +84,7 @@ export class SampleBank {
     await Promise.allSettled(this.loading.values());
   }
 
-  /** Lets idle samples go while too much is in memory, and says whether that was enough. */
+  /** Unloads idle samples while too much is in memory, and says whether that was enough. */
   makeRoom(): boolean {
     const nowFrame = this.mixer.nowFrame();
     const longestIdleFirst = [...this.neededUntil].sort((a, b) => a[1] - b[1]);

@@ -2,22 +2,28 @@ import type { Arrangement } from '../music/arrangement';
 import { isStrike, keyOf, valueOf } from '../music/message';
 import type { Output } from '../playback/output';
 import { asFailure } from '../runtime/failure';
+import { indexAt } from '../runtime/index-at';
 import type { DeviceSoundId } from '../storage/records';
 import type { Mixer } from './mixer';
 import { Piano } from './piano';
 import { SampleBank } from './sample-bank';
 import { VoiceQueue } from './voice-queue';
 
-/** The music waits for the samples of this much of it. The rest load as they are fed. */
+/**
+ * Playing waits only for the samples that this much of the music needs. The rest load as their
+ * notes are enqueued.
+ */
 const OPENING_MS = 250;
 const MIDDLE_C = 60;
 const MEZZO_FORTE = 64;
 
 /** The device's pianos on one mixer. Its promises reject with a `Failure`. */
 export interface Sampler {
-  /** The same object each time. Preparing one silences the other. */
+  /**
+   * Returns the same object for the same sound each time. Preparing one sound silences the other.
+   */
   output(sound: DeviceSoundId): Output;
-  /** In place of `Output.prepare` when the music is not known in advance: loads every sample. */
+  /** Loads every sample. It replaces `Output.prepare` when the music is not known in advance. */
   prepareAll(sound: DeviceSoundId): Promise<void>;
   /**
    * Opens a sound ahead of the first Play. From then on, music that is paused has its sound opened
@@ -28,9 +34,12 @@ export interface Sampler {
   forget(sound: DeviceSoundId): void;
 }
 
-/** Never empty, so that there is always a sample to stand in for one that is still loading. */
-function openingSamples(bank: SampleBank, arrangement: Arrangement, fromIndex: number): number[] {
+/**
+ * The result is never empty, so that there is always a sample to stand in for one that is loading.
+ */
+function openingSamples(bank: SampleBank, arrangement: Arrangement, fromMs: number): number[] {
   const { messages, timesMs } = arrangement;
+  const fromIndex = indexAt(timesMs, fromMs);
   const piano = new Piano();
   for (const message of arrangement.controlsAt(fromIndex)) piano.play({ frame: 0, message });
 
@@ -57,14 +66,14 @@ export function createSampler(mixer: Mixer): Sampler {
 
   function outputFor(sound: DeviceSoundId): VoiceQueue & Output {
     return Object.assign(new VoiceQueue(mixer), {
-      prepare: (arrangement: Arrangement, fromIndex: number) =>
-        prepare(sound, (bank) => openingSamples(bank, arrangement, fromIndex)),
-      anticipate(arrangement: Arrangement, fromIndex: number) {
-        // A resting mixer's clock stands still, so what is loaded now may never come to be idle.
+      prepare: (arrangement: Arrangement, fromMs: number) =>
+        prepare(sound, (bank) => openingSamples(bank, arrangement, fromMs)),
+      preload(arrangement: Arrangement, fromMs: number) {
+        // A stopped mixer's clock stands still, so what is loaded now may never come to be idle.
         const needs: Needs = (bank) =>
-          bank.makeRoom() ? openingSamples(bank, arrangement, fromIndex) : [];
+          bank.makeRoom() ? openingSamples(bank, arrangement, fromMs) : [];
         if (waiting) waiting = [sound, needs];
-        // Should it fail, Play tries again and reports it.
+        // If loading fails, Play tries again and reports it.
         else load(sound, needs).catch(() => {});
       },
     });
@@ -103,9 +112,9 @@ export function createSampler(mixer: Mixer): Sampler {
 
   async function prepare(sound: DeviceSoundId, needs: Needs): Promise<void> {
     try {
-      // Started before any wait, while a browser still counts this as part of the tap.
+      // The mixer is started before any wait, while a browser still counts this as part of the tap.
       await Promise.all([mixer.start(), load(sound, needs)]);
-      // A slow first load may have outlasted the mixer's patience.
+      // A mixer stops when it is idle, which it may have done during a slow first load.
       await mixer.start();
     } catch (error) {
       throw asFailure(error, 'sound-failed');

@@ -12,7 +12,8 @@ export type Stereo = readonly [Float32Array, Float32Array];
  *
  * Each decoder puts its own amount of silence first, so the cut is made from a mark in the sound:
  * the first frame where either channel reaches ±`markLevel` (of 32,768) becomes frame `markFrame`.
- * Frames that the decoder did not give are 0. Both ends then fade along a straight line.
+ * Frames that the decoder left out before the mark are 0, but a decode that ends too early is
+ * refused. Both ends then fade along a straight line.
  *
  * `trimmed` may be `decoded` itself. Whatever it holds beyond `frameCount` becomes silence.
  */
@@ -26,6 +27,9 @@ export function trim(sample: Sample, decoded: Stereo, trimmed: Stereo): void {
   if (mark < 0) throw new Failure('sound-failed', { cause: new Error('A sample is silent') });
 
   const first = mark - markFrame;
+  if (first + frameCount > left.length) {
+    throw new Failure('sound-failed', { cause: new Error('A sample was decoded only in part') });
+  }
   trimmed.forEach((frames, channel) => {
     const length = Math.min(frameCount, frames.length);
     const missing = clamp(-first, 0, length);

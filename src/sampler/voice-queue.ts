@@ -2,31 +2,37 @@ import { isStrike, keyOf, valueOf } from '../music/message';
 import { LATE_LIMIT_MS, type Batch, type TimedQueue } from '../playback/output';
 import type { Mixer, VoiceCommand } from './mixer';
 import { MAX_SAMPLE_FRAMES, SAMPLE_RATE } from './pack';
-import { Piano, type Casting, type PianoEvent } from './piano';
+import { Piano, type VoiceAssignment, type PianoEvent } from './piano';
 import type { SampleBank } from './sample-bank';
 
 const FRAMES_PER_MS = SAMPLE_RATE / 1000;
-/** Time for the feeder to build its first batch. */
-const FEEDING_MS = 5;
-/** A stand-in that is due later than this waits for the loads under way, to be replaced with theirs. */
+/** The time for the scheduler to build its first batch. */
+const FIRST_BATCH_MS = 5;
+/**
+ * If the first strike with a stand-in sample is due later than this, it is replaced only once all
+ * the loads under way have finished, together with the strikes that wait for those.
+ */
 const URGENT_FRAMES = SAMPLE_RATE;
 
 interface QueuedEvent extends PianoEvent {
-  casting?: Casting;
+  assignment?: VoiceAssignment;
   /** The sample that this strike should have, while another stands in for it. */
   awaits?: number;
 }
 
-/** Shared by all queues, as one sound's voices are still fading when the next one's start. */
+/**
+ * Voice numbers are shared by all queues, as one sound's voices are still fading when the next
+ * sound starts.
+ */
 let lastVoice = 0;
 
 /**
- * Turns timed notes and pedals into voice commands as soon as they are fed, so the mixer keeps time
+ * Turns timed notes and pedals into voice commands as soon as they are enqueued, so the mixer keeps time
  * by itself. A strike whose sample is not in memory is given the nearest that is, at the right
- * pitch, and is cast again when its own has loaded: as a rule seconds before it is due.
+ * pitch, and gets its own when that has loaded: as a rule seconds before it is due.
  */
 export class VoiceQueue implements TimedQueue {
-  /** About as long as the dampers take to still a bass string. */
+  /** This is about as long as the dampers take to stop a bass string. */
   readonly ringOutMs = 800;
   /** Set while this queue's sound is the open one. */
   bank: SampleBank | undefined;
@@ -38,7 +44,7 @@ export class VoiceQueue implements TimedQueue {
   private committedCount = 0;
   private committedFrame = 0;
   private setBackMs = 0;
-  /** Undefined while the mixer has nothing of ours. */
+  /** This is undefined while the mixer holds no commands from this queue. */
   private failsafe: { readonly frame: number; readonly releases: boolean } | undefined;
 
   constructor(mixer: Mixer) {
@@ -46,7 +52,7 @@ export class VoiceQueue implements TimedQueue {
   }
 
   get leadMs(): number {
-    return this.mixer.leadFrames() / FRAMES_PER_MS + FEEDING_MS;
+    return this.mixer.leadFrames() / FRAMES_PER_MS + FIRST_BATCH_MS;
   }
 
   nowMs(): number {
@@ -65,7 +71,7 @@ export class VoiceQueue implements TimedQueue {
     let frame = this.queued[this.queued.length - 1]?.frame ?? this.committedFrame;
     for (const { atMs, message } of events) {
       frame = Math.max(frame, this.frameAt(atMs));
-      const event = { frame, message, casting: undefined, awaits: undefined };
+      const event = { frame, message, assignment: undefined, awaits: undefined };
       this.queued.push(event);
       this.plan(event, commands);
     }
@@ -90,7 +96,10 @@ export class VoiceQueue implements TimedQueue {
     return count;
   }
 
-  /** Needs no messages: it stops even the top strings, which no key or pedal could. */
+  /**
+   * This needs no messages. It silences every voice, even the undamped top strings, which no key or
+   * pedal could stop.
+   */
   release(): number {
     if (!this.failsafe) return this.nowMs();
     const frame = this.mixer.silence();
@@ -102,7 +111,7 @@ export class VoiceQueue implements TimedQueue {
     return this.msAt(frame);
   }
 
-  /** Gives strikes the samples that have loaded since they were fed. */
+  /** Gives strikes the samples that have loaded since they were enqueued. */
   replaceStandIns(): void {
     const { bank, failsafe, mixer } = this;
     if (!bank || !failsafe) return;
@@ -123,24 +132,24 @@ export class VoiceQueue implements TimedQueue {
   }
 
   private plan(event: QueuedEvent, commands: VoiceCommand[]): void {
-    if (this.bank && isStrike(event.message)) this.cast(event, this.bank);
+    if (this.bank && isStrike(event.message)) this.assignVoice(event, this.bank);
     this.planned.play(event, commands);
   }
 
-  private cast(strike: QueuedEvent, bank: SampleBank): void {
+  private assignVoice(strike: QueuedEvent, bank: SampleBank): void {
     const key = keyOf(strike.message);
     const toneVelocity = this.planned.toneVelocity(valueOf(strike.message));
     const best = bank.best(key, toneVelocity);
     const isReady = bank.has(best);
     strike.awaits = isReady ? undefined : best;
-    // Should it fail, the stand-in plays, and the next strike that needs it tries again.
+    // If loading fails, the stand-in plays, and the next strike that needs the sample tries again.
     if (!isReady) bank.load(best).catch(() => {});
 
     const sampleNumber = isReady ? best : bank.nearestLoaded(key, toneVelocity);
     if (sampleNumber === undefined) return;
     bank.reserve(sampleNumber, strike.frame);
     lastVoice = (lastVoice + 1) % 2 ** 31;
-    strike.casting = { voice: lastVoice, sampleNumber, sample: bank.samples[sampleNumber]! };
+    strike.assignment = { voice: lastVoice, sampleNumber, sample: bank.samples[sampleNumber]! };
   }
 
   private commitBefore(frame: number): void {

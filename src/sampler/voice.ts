@@ -1,19 +1,21 @@
 import type { DampVoice, StartVoice } from './mixer';
 import { SAMPLE_RATE, type Sample } from './pack';
 
-/** 86 dB below full scale: a voice that stops here makes no click. */
+/** This is 86 dB below full scale, so a voice that stops at this level makes no click. */
 const INAUDIBLE = 5e-5;
 
-/** What the mixer is doing with one strike. Never changed, so a piano's copies can share it. */
+/**
+ * What the mixer is doing with one strike. A voice is immutable, so copies of a piano can share it.
+ */
 export interface Voice {
   readonly key: number;
   readonly start: StartVoice;
   readonly sample: Sample;
-  /** Its key has been struck again, so no pedal can save it. */
+  /** The voice's key has been struck again, so the voice fades whatever the pedals do. */
   readonly restruck: boolean;
   readonly dampingPerS: number;
   readonly dampedAtFrame: number;
-  /** At `dampedAtFrame`. */
+  /** The level of the envelope at `dampedAtFrame`. */
   readonly envelope: number;
   readonly endFrame: number;
 }
@@ -55,7 +57,7 @@ export function dampCommandOf({ start, dampedAtFrame, dampingPerS, endFrame }: V
   return { kind: 'damp', atFrame: dampedAtFrame, voice: start.voice, dampingPerS, endFrame };
 }
 
-/** Close enough to tell which voice will be missed least. */
+/** This estimate is close enough to choose the voice that will be missed least. */
 export function roughLoudnessAt(voice: Voice, frame: number): number {
   const { start, sample } = voice;
   const decay = Math.exp((-sample.decayPerS * (frame - start.atFrame)) / SAMPLE_RATE);

@@ -2,7 +2,10 @@
 import { LOWEST_PIANO_KEY, PEDAL_DOWN_FROM } from '../music/message';
 import type { Sample } from './pack';
 
-/** Of one note at velocity 127. Only a fortissimo chord then reaches the mixer's limiter. */
+/**
+ * The loudness of one note at velocity 127. Only a fortissimo chord then reaches the mixer's
+ * limiter.
+ */
 const FULL_LOUDNESS = 0.17;
 /** Keeps velocity 1 audible, 42 dB below the loudest. */
 const LIGHTEST_TOUCH = 0.08;
@@ -18,7 +21,10 @@ const HIGHEST_DAMPED_KEY = 88;
 const BASS_DAMPING_PER_S = 8;
 const TREBLE_DAMPING_PER_S = 17;
 
-/** Does not depend on the sample that plays it, so neither layers nor neighbouring keys jump. */
+/**
+ * A note's loudness does not depend on the sample that plays it, so it does not jump between layers
+ * or between neighbouring keys.
+ */
 export function loudnessOf(key: number, velocity: number, softPedal: number): number {
   const touch = LIGHTEST_TOUCH + ((1 - LIGHTEST_TOUCH) * velocity) / 127;
   const register = 10 ** ((Math.max(0, key - TREBLE_FROM_KEY) * TREBLE_DB_PER_KEY) / 20);
@@ -29,7 +35,9 @@ export function toneVelocityOf(velocity: number, softPedal: number): number {
   return Math.round(velocity * (1 - (SOFT_PEDAL_MELLOWS * softPedal) / 127));
 }
 
-/** Of those numbered in `among`: the nearest in pitch and, of these, the nearest in tone. */
+/**
+ * Chooses, from the sample numbers in `among`, the nearest in pitch and then the nearest in tone.
+ */
 export function nearestSample(
   samples: readonly Sample[],
   among: Iterable<number>,

@@ -1,8 +1,8 @@
 import type { RxStorage } from 'rxdb';
 import type {
-  Arrivals,
   Favorite,
   OutputDevice,
+  PendingWork,
   Playlist,
   SavedAdjustments,
   SavedCursor,
@@ -11,6 +11,10 @@ import type {
   SavedSettings,
   SongPage,
 } from './records';
+import type { SavedNeverPlay, SavedStationPlays } from './station-records';
+
+/** Writing more rows at once would block a browser's main thread long enough to delay a note. */
+export const ROWS_AT_ONCE = 100;
 
 /** Lower-case hexadecimal SHA-256. */
 export type Sha256 = (bytes: Uint8Array) => Promise<string>;
@@ -26,7 +30,7 @@ export interface DatabasePorts {
  */
 export interface Table<Row extends { readonly id: string }> {
   all(): Promise<Row[]>;
-  get(id: Row['id']): Promise<Row | undefined>;
+  get<Id extends Row['id']>(id: Id): Promise<(Row & { readonly id: Id }) | undefined>;
   /** Adds or replaces. */
   put(rows: readonly Row[]): Promise<void>;
   remove(ids: readonly Row['id'][]): Promise<void>;
@@ -39,10 +43,10 @@ export interface Database {
   readonly settings: Table<SavedSettings>;
   readonly adjustments: Table<SavedAdjustments>;
   readonly songs: Table<SongPage>;
-  readonly arrivals: Table<Arrivals>;
+  readonly arrivals: Table<PendingWork>;
   readonly playlists: Table<Playlist>;
   readonly favorites: Table<Favorite>;
-  readonly history: Table<SavedHistory>;
+  readonly history: Table<SavedHistory | SavedNeverPlay | SavedStationPlays>;
   /** Lets the writes already asked for land first. */
   close(): Promise<void>;
 }

@@ -1,11 +1,9 @@
 import pLimit from 'p-limit';
 import { createRxDatabase, type RxCollection, type RxJsonSchema } from 'rxdb';
-import type { Database, DatabasePorts, Table } from './database';
+import { slicesOf } from '../runtime/slices';
+import { type Database, type DatabasePorts, ROWS_AT_ONCE, type Table } from './database';
 import { withoutOldVersions } from './without-old-versions';
 import { writeFailure } from './write-failure';
-
-/** More would hold a browser's main thread long enough to delay a note. */
-const ROWS_AT_ONCE = 100;
 
 type TableName = Exclude<keyof Database, 'close'>;
 
@@ -50,8 +48,8 @@ function tableOf(collection: RxCollection<StoredRow>): Table<Row> & { drain(): P
     writeSome: (some: Item[]) => Promise<{ error: unknown[] }>,
   ): Promise<void> =>
     inTurn(async () => {
-      for (let start = 0; start < items.length; start += ROWS_AT_ONCE) {
-        const { error } = await writeSome(items.slice(start, start + ROWS_AT_ONCE));
+      for (const some of slicesOf(items, ROWS_AT_ONCE)) {
+        const { error } = await writeSome(some);
         if (error.length > 0) throw error[0];
       }
     }).catch((error: unknown) => {
@@ -60,7 +58,10 @@ function tableOf(collection: RxCollection<StoredRow>): Table<Row> & { drain(): P
 
   return {
     all: () => inTurn(async () => (await collection.find().exec()).map((doc) => doc.toJSON().row)),
-    get: (id) => inTurn(async () => (await collection.findOne(id).exec())?.toJSON().row),
+    get: <Id extends string>(id: Id) =>
+      inTurn(
+        async () => (await collection.findOne(id).exec())?.toJSON().row as { id: Id } | undefined,
+      ),
     put: (rows) =>
       write(rows, (some) => collection.bulkUpsert(some.map((row) => ({ id: row.id, row })))),
     remove: (ids) => write(ids, (some) => collection.bulkRemove(some)),

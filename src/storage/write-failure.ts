@@ -1,6 +1,9 @@
 import { asFailure, type Failure } from '../runtime/failure';
 
-/** IndexedDB's and SQLite's words. Dexie and expo-sqlite wrap the error, but keep its text. */
+/**
+ * These are the words in which IndexedDB and SQLite report a full disk. Dexie and expo-sqlite wrap
+ * the error, but keep its text.
+ */
 const DISK_FULL = /QuotaExceeded|disk is full/;
 
 export function writeFailure(error: unknown): Failure {

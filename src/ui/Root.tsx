@@ -28,7 +28,7 @@ void SplashScreen.preventAutoHideAsync();
 export function Root({ launch: launchState }: { launch: State<Launch> }) {
   const launch = useStore(launchState);
   const [fontsLoaded, fontError] = useFonts(FACES);
-  // Without its own faces the app still works, in the system's.
+  // If its own fonts fail to load, the app still works with the system's.
   const fontsSettled = fontsLoaded || !!fontError;
   const settled = fontsSettled && launch.status !== 'opening';
 

@@ -2,7 +2,8 @@ import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { App } from '../application/app';
 import type { Library } from '../library/library';
-import type { Song } from '../storage/records';
+import type { Song } from '../library/songs/song';
+import type { Settings } from '../storage/records';
 
 export const AppContext = createContext<App | undefined>(undefined);
 
@@ -28,4 +29,8 @@ export function useSong(songId: string | undefined): Song | undefined {
 
 export function useOffline(): boolean {
   return useStore(useApp().catalog.state, (catalog) => catalog.backend === 'offline');
+}
+
+export function useSetting<Name extends keyof Settings>(name: Name): Settings[Name] {
+  return useStore(useApp().settings.state, (settings) => settings[name]);
 }

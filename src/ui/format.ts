@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import duration from 'dayjs/plugin/duration';
 import relativeTime from 'dayjs/plugin/relativeTime';
 import updateLocale from 'dayjs/plugin/updateLocale';
+import { formatCount, formatNumber } from '../runtime/counting';
 
 dayjs.extend(duration);
 dayjs.extend(relativeTime);
@@ -22,26 +23,27 @@ dayjs.updateLocale('en', {
   },
 });
 
-const numbers = new Intl.NumberFormat('en-US', { maximumFractionDigits: 1 });
-
-/** "10,000" */
-export function formatNumber(value: number): string {
-  return numbers.format(value);
-}
-
-/** "1 piece", "1,024 pieces" */
-export function formatCount(count: number, noun: string): string {
-  return `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
-}
-
-/** "1:26", "1:02:03" */
+/** For example, "1:26" or "1:02:03". */
 export function formatDuration(durationMs: number): string {
   const time = dayjs.duration(Math.max(0, durationMs));
   const hours = Math.floor(time.asHours());
   return hours > 0 ? `${hours}:${time.format('mm:ss')}` : time.format('m:ss');
 }
 
-/** "1 minute 26 seconds", since a screen reader takes "1:26" for a time of day. */
+/** For example, "45 min", "3 h" or "3 h 20 min". It never reads as zero. */
+export function formatMinutes(wholeMinutes: number): string {
+  const total = Math.max(1, wholeMinutes);
+  const [hours, minutes] = [Math.floor(total / 60), total % 60];
+  const parts = [hours && `${formatNumber(hours)} h`, minutes && `${minutes} min`];
+  return parts.filter(Boolean).join(' ');
+}
+
+/** The time is rounded to the nearest minute, and never breaks across lines. */
+export function formatTotalTime(totalMs: number): string {
+  return formatMinutes(Math.round(totalMs / 60_000)).replaceAll(' ', '\u00A0');
+}
+
+/** Gives "1 minute 26 seconds", since a screen reader takes "1:26" for a time of day. */
 export function spokenDuration(durationMs: number): string {
   const time = dayjs.duration(Math.max(0, durationMs));
   const minutes = Math.floor(time.asMinutes());
@@ -49,12 +51,17 @@ export function spokenDuration(durationMs: number): string {
   return minutes > 0 ? `${formatCount(minutes, 'minute')} ${seconds}` : seconds;
 }
 
-/** "played 2 h ago" */
+/** For example, "played 2 h ago". */
 export function formatPlayedAt(playedAt: string, nowMs: number): string {
   return `played ${dayjs(playedAt).from(nowMs, true)} ago`;
 }
 
-/** "4 KB", "38.2 MB", in the decimal units that phones use for their own storage. */
+/** For example, "January 8, 2027". */
+export function formatDate(date: string): string {
+  return dayjs(date).format('MMMM D, YYYY');
+}
+
+/** For example, "4 KB" or "38.2 MB". The units are decimal, as phones use for their own storage. */
 export function formatSize(sizeBytes: number): string {
   const kilobytes = Math.ceil(sizeBytes / 1e3);
   if (kilobytes < 1e3) return `${kilobytes} KB`;
@@ -69,7 +76,21 @@ export function formatTitle(title: string): string {
 
 const LONG_TITLE_LETTERS = 44;
 
-/** As a heading it would take over two lines of a phone, so it is set in a smaller face. */
+/** A long title would take over two lines of a phone as a heading, so it is set smaller. */
 export function isLongTitle(title: string): boolean {
   return title.length > LONG_TITLE_LETTERS;
+}
+
+/** A title of up to this many letters fits on one line of the mini-player. */
+const SHORT_TITLE_LETTERS = 22;
+
+/**
+ * Divides a long title at its colon or dash, for places where it would be cut short. The `name` is
+ * then that of the movement, which is what tells it from its neighbours.
+ */
+export function splitTitle(title: string): { work?: string; name: string } {
+  const formatted = formatTitle(title);
+  const parts = /^(.+?): (.+)$/.exec(formatted) ?? /^(.+) [-–—] (.+)$/.exec(formatted);
+  if (!parts || title.length <= SHORT_TITLE_LETTERS) return { name: formatted };
+  return { work: parts[1], name: parts[2]! };
 }

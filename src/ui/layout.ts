@@ -22,7 +22,7 @@ export function useLayout(): Layout {
   return use(LayoutContext);
 }
 
-/** As on a phone on its side, where there is no height to spare for decoration. */
+/** Whether the window has no height to spare for decoration, as on a phone on its side. */
 export function useLowWindow(): boolean {
   return useWindowDimensions().height < LOW_WINDOW;
 }

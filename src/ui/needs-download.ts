@@ -1,4 +1,4 @@
-import type { Song } from '../storage/records';
+import type { Song } from '../library/songs/song';
 
 export function needsDownload(song: Song | undefined): boolean {
   return song?.source === 'catalog' && song.downloadState !== 'downloaded';

@@ -13,14 +13,21 @@ export type Routes = {
   Playlists: undefined;
   Playlist: { playlistId: string };
   RecentlyPlayed: undefined;
+  RecentlyAdded: undefined;
   Downloaded: undefined;
   Catalog: undefined;
   Genre: { genre: string };
+  Composers: undefined;
+  /** An address typed by hand may lack the name. */
+  Composer: { name: string } | undefined;
+  NeverPlay: undefined;
   Search: undefined;
   Output: undefined;
   Instrument: { deviceId: string };
-  Setup: { deviceId: string };
+  /** `on` is set for the set-up that an instrument's first connection opens. */
+  Setup: { deviceId: string; only?: 'softest'; on?: 'connect' };
   Settings: undefined;
+  Privacy: undefined;
   Licenses: undefined;
 };
 
@@ -31,6 +38,7 @@ export type TabRoutes = Record<`${Section}Tab`, NavigatorScreenParams<Routes> | 
 export type RootRoutes = {
   Home: NavigatorScreenParams<TabRoutes> | undefined;
   NowPlaying: undefined;
+  Room: undefined;
 };
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
@@ -57,4 +65,14 @@ export function useOpenSection(section: Section): () => void {
       ),
     [root, section],
   );
+}
+
+/** Returns a function that opens a composer's page from anywhere, closing the player if it is open. */
+export function useOpenComposer(): (name: string) => void {
+  const root = useRootStack();
+  return (name) => {
+    // With `initial` false, Back has the Catalog to go to even if its tab has not been opened yet.
+    const params = { screen: 'Composer', params: { name }, initial: false } as const;
+    root.navigate('Home', { screen: 'CatalogTab', params }, { pop: true });
+  };
 }

@@ -34,7 +34,7 @@ const dark: Palette = {
 
 export const palettes = { light, dark } as const;
 
-/** The same in light and dark. */
+/** These colours are the same in the light and dark palettes. */
 export const materials = {
   ivory: '#F5EFE2',
   ebony: '#12100E',
@@ -113,7 +113,8 @@ export const typography = StyleSheet.create({
   tab: face(fonts.semibold, TAB_TEXT.fontSize, TAB_TEXT.lineHeight),
 });
 
-export const PaletteContext = createContext<Palette>(light);
+const PaletteContext = createContext<Palette>(light);
+const AlwaysDarkContext = createContext(false);
 
 export function usePalette(): Palette {
   return use(PaletteContext);
@@ -126,7 +127,13 @@ export function SystemPalette({ children }: { children: ReactNode }) {
 
 /** The player stands for the instrument, and is dark whatever the system's setting. */
 export function DarkPalette({ children }: { children: ReactNode }) {
-  return createElement(PaletteContext, { value: dark }, children);
+  const darkened = createElement(PaletteContext, { value: dark }, children);
+  return createElement(AlwaysDarkContext, { value: true }, darkened);
+}
+
+/** Whether the caller is inside a `DarkPalette`. */
+export function useAlwaysDark(): boolean {
+  return use(AlwaysDarkContext);
 }
 
 /** Builds a style sheet once for each palette, and returns the hook that picks between them. */

@@ -63,7 +63,7 @@ test('the last chord rings out on the device sound before the release', async ()
 test('Previous does not count a skipped opening silence as time played', async () => {
   const device = await playingThreePieces();
   await device.share('Late.mid', midiFile(melody('A4 B4', { atMs: 8000 })));
-  device.app.queue.playNext(device.app.library.myMidiWithin('title', '')[0]);
+  device.app.queue.playNext([device.app.library.myMidiWithin('title', '')[0]]);
   device.app.player.next();
   await device.wait(700);
   device.app.player.previous();
@@ -97,4 +97,24 @@ test('offline, a repeating queue tries its one broken song only once', async () 
   device.app.player.playList(songIds, { startIndex: 0 });
   await device.wait(1000);
   expect([device.nowPlaying().status, read.mock.calls.length]).toEqual(['error', 1]);
+});
+
+test('Pause and Play during the next download start the piece as soon as it is there', async () => {
+  const device = await playingThreePieces();
+  device.app.settings.update({ pauseBetweenMs: 30_000 });
+  device.backend.downloadMs = 2000;
+  await device.wait(9500);
+  device.app.player.pause();
+  device.app.player.play();
+  await device.wait(1400);
+  expect(device.nowPlaying()).toMatchObject({ status: 'playing', title: 'D' });
+});
+
+test('the pause is kept when the next piece fails and is skipped', async () => {
+  const device = await playingThreePieces();
+  device.app.settings.update({ pauseBetweenMs: 5000 });
+  device.backend.files.delete('catalog/midi/d.mid');
+  await device.wait(15_000);
+  const [last, first] = device.piano.strikes().slice(19);
+  expect([first.key, Math.round((first.atMs - last.atMs) / 100)]).toEqual(['E4', 54]);
 });

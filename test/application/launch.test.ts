@@ -1,5 +1,6 @@
 import { afterEach, expect, test, vi } from 'vitest';
 import { createApp } from '../../src/application/create-app';
+import { openDatabase } from '../../src/storage/open-database';
 import { TestDevice } from '../support/test-app';
 import { playingThreePieces, tune, withThreePieces } from './three-pieces';
 
@@ -55,7 +56,11 @@ test('a database that will not open is reported, and can be tried again', async 
 test('analytics carry the install id and an event name, and stop at once on opting out', async () => {
   const fetch = vi.fn().mockRejectedValue(new TypeError('Network down'));
   vi.stubGlobal('fetch', fetch);
-  const device = await playingThreePieces({ analyticsUrl: '/analytics' });
+  const device = await withThreePieces({ analyticsUrl: '/analytics' });
+  device.app.settings.update({ analyticsNoticeSeen: true });
+  await device.connectPiano();
+  device.app.player.playList(device.catalogIds(), { startIndex: 0 });
+  await device.wait(1210);
   await device.share('Private title.mid', tune('A4'));
   device.app.settings.update({ analytics: false });
   await device.wait(30_000);
@@ -68,6 +73,21 @@ test('analytics carry the install id and an event name, and stop at once on opti
     ]),
   );
   expect(device.toasts).toEqual([{ tone: 'info', text: 'Imported Private title' }]);
+});
+
+test('nothing is sent until the listener has seen the notice, also with settings from 1.1.0', async () => {
+  const fetch = vi.fn();
+  vi.stubGlobal('fetch', fetch);
+  const device = await playingThreePieces({ analyticsUrl: '/analytics' });
+  await device.finish(device.app.close());
+  const database = await device.finish(openDatabase(device.ports));
+  await device.finish(
+    database.settings.put([{ id: 'settings', installId: 'old', analytics: true }]),
+  );
+  await device.finish(database.close());
+  await device.launch();
+  await device.share('Private title.mid', tune('A4'));
+  expect([device.app.settings.installId, fetch.mock.calls]).toEqual(['old', []]);
 });
 
 test('with no address for analytics, nothing is sent', async () => {
@@ -85,4 +105,15 @@ test('the queue outlasts a launch with no cached catalog', async () => {
   device.backend.offline = false;
   await device.finish(app.catalog.refresh());
   expect(device.queued()).toEqual(['C', 'D', 'E']);
+});
+
+test.each([0, 2000])('resuming at %i ms after a relaunch is not another play', async (atMs) => {
+  const device = await playingThreePieces();
+  device.app.player.pause();
+  device.app.player.seek(atMs);
+  await device.wait(100);
+  const app = await device.launch();
+  app.player.play();
+  await device.wait(1000);
+  expect([device.nowPlaying().status, app.library.history.plays().length]).toEqual(['playing', 1]);
 });

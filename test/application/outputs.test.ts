@@ -7,8 +7,8 @@ const ON_DEVICE = 'Playing on This device (Built-in)';
 
 test('changing output in mid-piece lifts the keys, and loses and repeats no note', async () => {
   const device = await playingThreePieces();
-  device.app.queue.removeAt(1);
-  device.app.queue.removeAt(1);
+  device.unqueue(1);
+  device.unqueue(1);
   device.app.outputs.selectDeviceSound('builtin');
   await device.wait(2000);
   expect([device.nowPlaying().statusLine, device.piano.held()]).toEqual([ON_DEVICE, []]);

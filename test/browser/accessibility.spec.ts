@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright';
+import { expectNoViolations } from './support/axe';
 import { PRELUDE, songFile } from './support/music';
 import { expect, TABLET_LANDSCAPE, test } from './support/test';
 import { plugInPiano, USB_PIANO } from './support/usb-piano';
@@ -9,17 +9,7 @@ for (const colorScheme of ['light', 'dark']) {
     context,
     page,
   }) => {
-    async function check(name) {
-      const { violations } = await new AxeBuilder({ page })
-        // The app has no frames, and this mode spares a new tab for each run.
-        .setLegacyMode()
-        .options({ resultTypes: ['violations'] })
-        .analyze();
-      const found = violations.flatMap(({ id, nodes }) =>
-        nodes.map(({ html }) => `${id}: ${html}`),
-      );
-      expect.soft(found, name).toEqual([]);
-    }
+    const check = (name) => expectNoViolations(page, name);
     async function visit(...path) {
       await app.goTo(...path);
       await check(path.join(' > '));
@@ -73,6 +63,7 @@ for (const colorScheme of ['light', 'dark']) {
     await expect(app.songs.rows).toHaveCount(5);
     await check('Search');
     await visit('Settings');
+    await visit('Settings', 'Privacy');
     await visit('Settings', 'Licenses');
     await page.setViewportSize(TABLET_LANDSCAPE);
     await app.player.expectSong(PRELUDE, 'Paused');

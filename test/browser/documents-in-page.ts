@@ -1,2 +1,2 @@
-export { browserDocuments } from '../../src/platform/browser/documents';
+export { browserDocuments } from '../../src/platform/browser/files/documents';
 export { documentsContract } from '../contracts/documents';

@@ -57,7 +57,7 @@ test('a toast stays in reach while a sheet or the player opens and closes', asyn
 
   await player.miniPlayer.click();
   await player.press('Sleep timer');
-  await expect(dialog).toContainText('Removed from Favorites');
+  await expect(dialog).toContainText(`Removed ${PRELUDE} from Favorites`);
   await app.answer('Close');
   await player.press('Close Now Playing');
   await app.undo();
@@ -82,11 +82,10 @@ test('a menu acts on its own song, though Undo has moved that meanwhile', async 
     await list.choose(SARABANDE, remove);
     await list.expectTitles(PRELUDE, NOCTURNE);
     await list.openMenu(NOCTURNE);
-    await app.answer('Undo');
-    await expect(app.notices.getByRole('button', { name: 'Undo' })).toHaveCount(0);
+    await app.undo(`Removed ${SARABANDE}`);
     await app.answer(remove);
     await list.expectTitles(PRELUDE, SARABANDE);
-    await app.undo();
+    await app.undo(`Removed ${NOCTURNE}`);
     await list.expectTitles(PRELUDE, SARABANDE, NOCTURNE);
   }
 });

@@ -57,7 +57,7 @@ test('a playlist is made, renamed, reordered, thinned out and deleted', async ({
   await app.songs.expectTitles(NOCTURNE, SARABANDE, PRELUDE);
   await app.songs.choose(SARABANDE, 'Remove from Playlist');
   await app.songs.expectTitles(NOCTURNE, PRELUDE);
-  await app.undo();
+  await app.undo('Removed');
   await app.songs.expectTitles(NOCTURNE, SARABANDE, PRELUDE);
   await app.songs.choose('Evening', 'Rename');
   await app.giveName('Sunday');
@@ -85,7 +85,8 @@ test('songs are found, renamed, made favorites and listed once played', async ({
   await expect(app.screen).toContainText('Nothing matches “waltz”');
   await app.search('CHOPIN etude');
   await app.songs.expectTitles(etude);
-  await app.search('chopin');
+  await app.search('');
+  await app.button('Chopin').click();
   await app.songs.expectTitles(NOCTURNE, etude);
   for (const name of ['Catalog', 'My MIDI']) {
     await expect(app.screen.getByRole('heading', { name })).toBeVisible();
@@ -96,6 +97,12 @@ test('songs are found, renamed, made favorites and listed once played', async ({
     await app.songs.choose(title, 'Play');
     await expect(app.player.miniPlayer).toHaveAccessibleName(new RegExp(`${title}, Playing`));
   }
+  await app.search('noktern');
+  await expect(app.screen).toContainText('1 close result');
+  await app.search('');
+  await app.button('Search again for Chopin').click();
+  await app.songs.expectTitles(NOCTURNE, etude);
+
   await app.goTo('Library', 'Favorites');
   await app.songs.choose(NOCTURNE, 'Remove from Favorites');
   await expect(app.songs.rows).toHaveCount(0);
@@ -110,7 +117,7 @@ test('songs are found, renamed, made favorites and listed once played', async ({
   await expect(app.screen).toContainText('The last 100 songs that you play will be listed here');
 });
 
-test('analytics are an install id and an event, and opting out stops them', async ({
+test('analytics wait for their notice, are an id and an event, and can be stopped', async ({
   app,
   context,
   site,
@@ -133,6 +140,11 @@ test('analytics are an install id and an event, and opting out stops them', asyn
   }
   await plugInPiano(context);
   await app.open();
+  await importAndPlay('My March');
+  await app.goTo('Catalog');
+  await expect(app.switch('Share anonymous analytics')).toBeChecked();
+  await app.button('Got It').click();
+  await expect(app.button('Got It')).toBeHidden();
   await importAndPlay(WALTZ);
   await setSharing(false);
   await importAndPlay('My Polka');

@@ -31,12 +31,12 @@ test.describe(() => {
   );
   test.use({ catalog: { pieces } });
 
-  async function expectBothEnds(list, page) {
+  async function expectBothEnds(list, page, top = list.row(titleOf(1))) {
     await list.row(titleOf(1)).focus();
     await page.keyboard.press('End');
     await expect(list.row(titleOf(pieces.length))).toBeInViewport();
     await list.row(titleOf(pieces.length)).press('Home');
-    await expect(list.row(titleOf(1))).toBeInViewport();
+    await expect(top).toBeInViewport();
   }
 
   test('End and Home reach the two ends of a long list', async ({ app, page }) => {
@@ -47,6 +47,8 @@ test.describe(() => {
   test('a new search starts at its first result', async ({ app, page }) => {
     await app.open();
     await app.search('Variation');
+    // Results show while the index is still being built, and End would stop at the last of those.
+    await expect(app.screen).toContainText(`${pieces.length} results`);
     await app.songs.row(titleOf(1)).focus();
     await page.keyboard.press('End');
     await expect(app.songs.row(titleOf(pieces.length))).toBeInViewport();
@@ -58,6 +60,8 @@ test.describe(() => {
     app,
     page,
   }) => {
+    // It is tall enough for the first row of the queue to show under the controls.
+    await page.setViewportSize({ width: PHONE.width, height: 1150 });
     await app.open('/browse/Baroque');
     await app.button('Play All').click();
     await app.player.miniPlayer.click();
@@ -81,6 +85,7 @@ test.describe(() => {
     await app.player.press('Pause');
     await app.player.expectSong(titleOf(1), 'Paused');
     expect(await app.player.queue.rows.count()).toBeLessThan(10);
-    await expectBothEnds(app.player.queue, page);
+    // The queue scrolls together with the controls, so its top is the status line.
+    await expectBothEnds(app.player.queue, page, app.player.status);
   });
 });

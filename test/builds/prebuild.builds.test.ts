@@ -1,10 +1,11 @@
 import { cpSync, existsSync, readFileSync, symlinkSync } from 'node:fs';
 import path from 'node:path';
 import plist from '@expo/plist';
+import { IOSConfig } from 'expo/config-plugins';
 import { XMLParser } from 'fast-xml-parser';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { runExpo } from '../../publish/expo';
-import { IMPORTABLE_MIME_TYPES } from '../../src/library/file-types';
+import { IMPORTABLE_MIME_TYPES } from '../../src/library/import/file-types';
 import { DOWNLOADS_FOLDER, IMPORTS_FOLDER } from '../../src/storage/file-store';
 import { scratch } from '../support/scratch';
 import { filesIn, ROOT } from './project';
@@ -82,6 +83,33 @@ describe('iOS', () => {
     expect(filesIn(path.join(project, 'ios'), /\.entitlements$/).map(readPlist)).toEqual([
       group,
       group,
+    ]);
+  });
+
+  test('bundles one privacy manifest with the app, and another with its share extension', () => {
+    const { objects } = IOSConfig.XcodeUtils.getPbxproj(project).hash.project;
+    const recordsIn = (section) => Object.values(section).filter((record) => record.isa);
+    function pathOf(buildFile) {
+      const { fileRef } = objects.PBXBuildFile[buildFile.value];
+      const group = recordsIn(objects.PBXGroup).find(({ children }) =>
+        children.some(({ value }) => value === fileRef),
+      );
+      const parts = ['ios', group.path ?? '', objects.PBXFileReference[fileRef].path];
+      return path.join(...parts).replaceAll('"', '');
+    }
+    const reasonsIn = (file) =>
+      readPlist(file).NSPrivacyAccessedAPITypes.flatMap(
+        (api) => api.NSPrivacyAccessedAPITypeReasons,
+      );
+    const reasonsByTarget = recordsIn(objects.PBXNativeTarget).map(({ buildPhases }) =>
+      buildPhases
+        .flatMap(({ value }) => objects.PBXResourcesBuildPhase[value]?.files ?? [])
+        .filter(({ comment }) => comment.startsWith('PrivacyInfo'))
+        .flatMap((buildFile) => reasonsIn(pathOf(buildFile))),
+    );
+    expect(reasonsByTarget).toEqual([
+      ['CA92.1', '1C8F.1', 'C617.1', '3B52.1', '35F9.1', 'E174.1'],
+      ['1C8F.1', 'C617.1'],
     ]);
   });
 

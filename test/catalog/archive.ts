@@ -3,11 +3,15 @@ import { createServer } from 'node:http';
 import { zipSync } from 'fflate';
 import sirv from 'sirv';
 import { onTestFinished } from 'vitest';
+import { buildCatalog } from '../../publish/catalog/build-catalog';
+import { mutopia } from '../../publish/catalog/sources/mutopia';
 import { melody, midiFile } from '../support/midi-file';
 
 const COMPOSERS = {
   Early: 'A. Early (c.1680–1750)',
   Late: 'Z. Laté (1810–1849)',
+  BeethovenLv: 'L. V. Beethoven (1770–1827)',
+  MonkWH: 'W. H. Monk (1823–1889)',
   Rag: 'B. Rag (1868–1917)',
   Traditional: 'Traditional',
 };
@@ -18,38 +22,49 @@ export function tune(seed, options = {}) {
   return melody(Array.from({ length: 16 }, keyAt), { velocity: 127, ...options });
 }
 
-const rdfOf = (fields) => `<?xml version="1.0"?>
-<rdf:RDF xmlns:rdf="http://www.w3.org/1999/02/22-rdf-syntax-ns#"
-  xmlns:mp="http://www.mutopiaproject.org/piece-data/0.1/">
-<rdf:Description rdf:about=".">
-${Object.entries(fields)
-  .map(([name, text]) => `  <mp:${name}>${text}</mp:${name}>\n`)
-  .join('')}</rdf:Description>
-</rdf:RDF>
-`;
-
-/** The files of a site with these pieces, numbered from 1. `zip` holds MIDI files by name. */
-export function archiveFiles(pieces) {
-  const files = { 'datafiles/composers.dat': Object.entries(COMPOSERS).flat().join('\n') };
-  const records = pieces.map(({ midi, zip, ...fields }, index) => {
-    const name = `piece${index + 1}`;
-    const midFile = zip ? `${name}-mids.zip` : `${name}.mid`;
-    files[`ftp/All/${name}/${midFile}`] = zip ? zipSync(zip) : (midi ?? midiFile(tune(index + 1)));
-    files[`ftp/All/${name}/${name}.rdf`] = rdfOf({
-      title: `Air ${index + 1}`,
-      composer: 'Early',
-      for: 'Piano',
-      style: 'Baroque',
-      licence: 'Public Domain',
-      maintainer: 'Ty Setter',
-      maintainerEmail: 'ty@x.test',
-      midFile,
-      ...fields,
-    });
-    return `**********\n${index + 1}\nAll/\n${name}\n${name}.ly\n${'-\n'.repeat(26)}\n`;
-  });
-  return { ...files, 'datafiles/musiccache.dat': `0\n${records.join('')}` };
+function recordOf(number, piece) {
+  const { composer, title, opus, date, style, arranger, licence, maintainer } = piece;
+  const files = [`piece${number}.ly`, piece.midFile, ...Array(7).fill('-')];
+  const music = [
+    title,
+    COMPOSERS[composer],
+    opus,
+    '',
+    piece.for,
+    date,
+    style,
+    '',
+    arranger,
+    '',
+    licence,
+  ];
+  const edition = [`Mutopia-2020/01/01-${number}`, maintainer, 'ty@x.test', '', '', '2.24.0'];
+  const lines = [number, `${composer}/`, `piece${number}`, ...files, ...music, ...edition, '', ''];
+  return `**********\n${lines.join('\n')}\n`;
 }
+
+/** The files of a Mutopia site with these pieces, numbered from 1. `zip` holds MIDI files by name. */
+export function archiveFiles(pieces) {
+  const files = {};
+  let [offsets, records] = ['', ''];
+  pieces.forEach(({ midi, zip, ...fields }, index) => {
+    const number = index + 1;
+    const midFile = zip ? `piece${number}-mids.zip` : `piece${number}.mid`;
+    const piece = {
+      ...{ title: `Air ${number}`, composer: 'Early', for: 'Piano', style: 'Baroque' },
+      ...{ licence: 'Public Domain', maintainer: 'Ty Setter', midFile, ...fields },
+    };
+    const file = `ftp/${piece.composer}/piece${number}/${zip ? piece.midFile : midFile}`;
+    files[file] = zip ? zipSync(zip) : (midi ?? midiFile(tune(number)));
+    offsets += `${number}:${records.length}\n`;
+    records += recordOf(number, piece);
+  });
+  return { ...files, 'datafiles/musiccache.dat': `${offsets.length}\n${offsets}${records}` };
+}
+
+/** Runs the job with Mutopia as its only source. */
+export const buildMutopia = ({ from, ...options }) =>
+  buildCatalog({ sources: [mutopia], locations: { from }, ...options });
 
 /** Serves a folder on loopback until the test ends. `site.fault` may answer a request first. */
 export async function serveArchive(folder) {

@@ -7,10 +7,13 @@ import { contentsOf, scratch } from '../support/scratch';
 const PAGE = '<!doctype html><title>Midi Piano Player</title>';
 const BUNDLE = '_expo/static/js/web/index-0a1b.js';
 const FONT = 'assets/fonts/Literata.0a1b.ttf';
+const CHALLENGE = '.well-known/acme-challenge/a-token';
 
 const nginx = await startNginx({
   backendDir: scratch(BACKEND_FILES),
+  acmeDir: scratch({ [CHALLENGE]: 'the answer' }),
   appDir: scratch({
+    '.well-known/other': 'hidden',
     'index.html': PAGE,
     'sw.js': '',
     'manifest.json': '{}',
@@ -66,6 +69,14 @@ test('plain HTTP only points to HTTPS', async () => {
     status: 301,
     location: 'https://127.0.0.1/catalog/index.json',
   });
+});
+
+test("a certificate authority's challenge is answered, and other hidden files are not", async () => {
+  for (const url of [nginx.plainUrl, nginx.url]) {
+    expect(String((await ask(`${url}/${CHALLENGE}`)).body)).toBe('the answer');
+    expect((await ask(`${url}/${CHALLENGE}-gone`)).status).toBe(404);
+  }
+  expect((await ask(`${nginx.url}/.well-known/other`)).status).toBe(404);
 });
 
 test("no log holds a listener's address", async () => {

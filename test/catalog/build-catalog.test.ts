@@ -1,15 +1,15 @@
 import { readFileSync, rmSync, statSync } from 'node:fs';
 import { beforeEach, describe, expect, test } from 'vitest';
-import { buildCatalog } from '../../publish/catalog/build-catalog';
 import { midiFile } from '../support/midi-file';
-import { archiveFiles, serveArchive, tune } from './archive';
+import { archiveFiles, buildMutopia, serveArchive, tune } from './archive';
 import { contentsOf, scratch, writeFiles } from '../support/scratch';
 
 const PIECE_LIST = 'datafiles/musiccache.dat';
-const REVISION = { 'ftp/All/piece1/piece1.mid': midiFile(tune(50), tune(51)) };
+const REVISION = { 'ftp/Early/piece1/piece1.mid': midiFile(tune(50), tune(51)) };
 
 let folder, out, cacheDir;
-const build = (from = folder) => buildCatalog({ from, out, cacheDir, firstRetryMs: 1 });
+const build = (from = folder) => buildMutopia({ from, out, cacheDir, firstRetryMs: 1 });
+const failureOf = ({ notRead }) => notRead[0].failure;
 const versionsOf = ({ entries }) => entries.map((entry) => entry.version).join('');
 
 beforeEach(() => {
@@ -26,14 +26,15 @@ test('a second run touches nothing', async () => {
 
 test('a version rises with the bytes alone, and a piece that is gone takes its file', async () => {
   await build();
-  writeFiles(folder, { ...archiveFiles([{}, { title: 'Renamed' }]), ...REVISION });
+  writeFiles(folder, { ...archiveFiles([{}, { title: 'Renamed' }, {}]), ...REVISION });
   const second = await build();
-  expect(second).toMatchObject({ added: 0, changed: 1, removed: 6 });
-  expect(versionsOf(second)).toBe('21');
+  expect(second).toMatchObject({ added: 0, changed: 1, removed: 5 });
+  expect(versionsOf(second)).toBe('211');
   expect(Object.keys(contentsOf(out)).sort()).toEqual([
     'catalog/index.json',
     'catalog/midi/mutopia-1.mid',
     'catalog/midi/mutopia-2.mid',
+    'catalog/midi/mutopia-3.mid',
   ]);
 });
 
@@ -48,43 +49,92 @@ test('every id stays when the archive gains a namesake, an edition or a movement
   expect(idsOf(after)).toEqual(expect.arrayContaining(before));
 });
 
-test('pieces that are not for the piano do not hide how many of the rest are damaged', async () => {
-  const [damaged, unwanted] = [Array(6).fill({ midi: 'No' }), Array(60).fill({ for: 'Tuba' })];
-  writeFiles(folder, archiveFiles([{}, ...damaged, ...unwanted]));
-  await expect(build()).rejects.toThrow(/6 of 7 pieces/);
+test('a piece whose file is missing or damaged keeps its entries, and the rest go on', async () => {
+  const zip = { 'piece2.mid': midiFile(tune(20)), 'piece2-1.mid': midiFile(tune(21)) };
+  writeFiles(folder, archiveFiles([{}, { zip }, {}]));
+  await build();
+  writeFiles(folder, { ...REVISION, 'ftp/Early/piece2/piece2-mids.zip': 'Not a zip' });
+  rmSync(`${folder}/ftp/Early/piece3/piece3.mid`);
+  const second = await build();
+  expect(second).toMatchObject({ changed: 1, removed: 0, notRead: [] });
+  expect(second.leftOut.map(({ reason }) => reason)).toEqual(['unreadable-midi', 'no-midi']);
+  expect(Object.keys(contentsOf(out))).toHaveLength(5);
 });
 
+test('a file that is cut off, or that has another license now, does not replace its piece', async () => {
+  const whole = midiFile(tune(1), tune(2));
+  writeFiles(folder, archiveFiles([{ midi: whole }, {}, {}]));
+  await build();
+  const published = contentsOf(out);
+  editList((text) => text.replace(/Public Domain(?![^]*Public Domain)/, 'All rights reserved'));
+  for (const length of [whole.length - 1, whole.length - 20, midiFile(tune(1)).length]) {
+    writeFiles(folder, { 'ftp/Early/piece1/piece1.mid': whole.subarray(0, length) });
+    writeFiles(folder, { 'ftp/Early/piece3/piece3.mid': midiFile(tune(9)) });
+    const { leftOut } = await build();
+    expect(leftOut.map(({ reason }) => reason)).toEqual(['unreadable-midi', 'unknown-license']);
+    expect(contentsOf(out)).toEqual(published);
+  }
+});
+
+const editList = (edit) =>
+  writeFiles(folder, { [PIECE_LIST]: edit(readFileSync(`${folder}/${PIECE_LIST}`, 'utf8')) });
+
 test.each([
+  ['no folder', () => rmSync(folder, { recursive: true }), /There is no folder/],
   ['no piece list', () => rmSync(`${folder}/${PIECE_LIST}`), /has no datafiles/],
   [
-    'a piece list cut short',
-    () =>
-      writeFiles(folder, {
-        [PIECE_LIST]: readFileSync(`${folder}/${PIECE_LIST}`).subarray(0, -30),
-      }),
-    /Record 8 .* is damaged/,
+    'a list cut off in a record',
+    () => editList((text) => text.slice(0, -30)),
+    /Record 8 .* damaged/,
   ],
   [
-    'an empty composer list',
-    () => writeFiles(folder, { 'datafiles/composers.dat': '' }),
-    /lacks the composers of 8 pieces/,
+    'a list cut off between two records',
+    () => editList((text) => text.slice(0, text.lastIndexOf('**********'))),
+    /cut off after 7 of 8 records/,
   ],
   [
-    'most descriptions gone',
-    () => [2, 3, 4, 5, 6, 7].forEach((n) => rmSync(`${folder}/ftp/All/piece${n}/piece${n}.rdf`)),
-    /6 of 8 pieces/,
+    'a list with a new field',
+    () => editList((text) => text.replaceAll('\nBaroque\n', '\nBaroque\nEasy\n')),
+    /new layout/,
+  ],
+  ['a list in UTF-16', () => editList((text) => Buffer.from(text, 'utf16le')), /not in UTF-8/],
+  [
+    'most files gone',
+    () => [2, 3, 4, 5, 6, 7].forEach((n) => rmSync(`${folder}/ftp/Early/piece${n}/piece${n}.mid`)),
+    /6 of its 8 pieces are missing/,
   ],
   [
-    'an index that cannot be written',
-    () => writeFiles(out, { 'catalog/.staging/index.json/in-the-way': '' }),
-    /EISDIR/,
+    'licenses under new names',
+    () => editList((text) => text.replaceAll('Public Domain', 'PD')),
+    /no pieces to publish/,
   ],
-])('with %s the run fails and the catalog stays whole', async (_, harm, message) => {
+])('a source with %s is reported, and keeps its entries and files', async (_, harm, message) => {
   await build();
   const published = contentsOf(out);
   writeFiles(folder, REVISION);
   harm();
-  await expect(build()).rejects.toThrow(message);
+  expect((await build()).notRead).toEqual([
+    { notRead: 'The Mutopia Project', failure: expect.stringMatching(message), kept: 8 },
+  ]);
+  expect(contentsOf(out)).toEqual(published);
+});
+
+test.each([
+  ['Windows line ends', (text) => text.replaceAll('\n', '\r\n')],
+  ['a byte order mark', (text) => `\uFEFF${text}`],
+  ['no blank lines at its end', (text) => text.trimEnd()],
+])('a piece list saved with %s gives the same catalog', async (_, edit) => {
+  const { entries } = await build();
+  editList(edit);
+  expect(await build()).toMatchObject({ entries, notRead: [] });
+});
+
+test('if the index cannot be written, the run fails and the catalog stays whole', async () => {
+  await build();
+  const published = contentsOf(out);
+  writeFiles(folder, REVISION);
+  writeFiles(out, { 'catalog/.staging/index.json/in-the-way': '' });
+  await expect(build()).rejects.toThrow(/EISDIR/);
   expect(contentsOf(out)).toEqual(published);
 });
 
@@ -100,7 +150,7 @@ describe('over HTTP', () => {
     writeFiles(folder, REVISION);
     site.sent = [];
     expect(versionsOf(await build(site.url))).toBe('21111111');
-    expect(site.sent).toEqual(['/ftp/All/piece1/piece1.mid']);
+    expect(site.sent).toEqual(['/ftp/Early/piece1/piece1.mid']);
     expect(site.mostAtOnce).toBeLessThanOrEqual(4);
   });
 
@@ -119,7 +169,7 @@ describe('over HTTP', () => {
     const published = contentsOf(out);
     writeFiles(folder, REVISION);
     faultsLeft = Infinity;
-    await expect(build(site.url)).rejects.toThrow(/Could not fetch .*piece8.mid/);
+    expect(failureOf(await build(site.url))).toMatch(/Could not fetch .*piece8.mid/);
     expect(contentsOf(out)).toEqual(published);
   });
 });

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { adaptDynamics } from '../../publish/catalog/dynamics';
+import { adaptDynamics } from '../../publish/catalog/sources/mutopia/dynamics';
 import { controller, melody, midiFile, note, pedalDown, track } from '../support/midi-file';
 import { seeded } from '../support/seeded';
 import { allButDynamics, velocitiesOf } from './measure';
@@ -39,6 +39,17 @@ test('hands with marks of their own keep their balance', () => {
     track(volume(79, 0, 1), played([127], 1)),
   );
   expect(velocitiesOf(midi)).toEqual([72, 56]);
+});
+
+test('an introduction and an unmarked voice are as soft as the melody above them', () => {
+  const chords = [0, 1000, 3000].map((atMs) => note('G3', { atMs, velocity: 90 }));
+  const tune = note('F5', { atMs: 2000, velocity: 62 });
+  expect(velocitiesOf(adapted(chords, tune))).toEqual([44, 44, 44, 44]);
+});
+
+test('a long unmarked opening keeps the usual level', () => {
+  const midi = adapted(note('G3', { velocity: 90 }), note('F5', { atMs: 20_000, velocity: 62 }));
+  expect(velocitiesOf(midi)).toEqual([64, 44]);
 });
 
 test('no note fades to silence or is hammered', () => {

@@ -226,3 +226,17 @@ test('behind a sign-in page, a download says that the catalog is out of reach', 
   expect(catalog.state.getState()).toMatchObject({ backend: 'offline', entries: [PIECE] });
   catalog.close();
 });
+
+test.each([
+  ['the piece alone', PIECE.fileUrl, 'download-failed', 'online'],
+  ['everything', '*', 'offline', 'offline'],
+])('a server error for %s is told as such', async (_, path, reason, backend) => {
+  answer('catalog/index.json', () => HttpResponse.json([PIECE]));
+  const files = new MemoryFileStore();
+  const catalog = await openCatalog({ catalogClient: client, files, sha256, clock });
+  await catalog.refresh();
+  answer(path, status(500));
+  expect(await outcomeOf(catalog.download('air'))).toBe(reason);
+  expect(catalog.state.getState().backend).toBe(backend);
+  catalog.close();
+});

@@ -105,13 +105,16 @@ describe('the index', () => {
     expect(now().entries).toEqual([recordOf('gigue', AIR)]);
   });
 
-  test.each([[{ pieces: [] }], [null], [[{ id: 1 }]]])('outlasts the reply %j', async (body) => {
-    client.getIndex = async () => ({ status: 'changed', body });
-    await catalog.refresh();
-    expect(ids()).toEqual(['air']);
-    catalog = await launch();
-    expect(ids()).toEqual(['air']);
-  });
+  test.each([[{ pieces: [] }], [null], [[]], [[{ id: 1 }]]])(
+    'outlasts the reply %j',
+    async (body) => {
+      client.getIndex = async () => ({ status: 'changed', body });
+      await catalog.refresh();
+      expect(ids()).toEqual(['air']);
+      catalog = await launch();
+      expect(ids()).toEqual(['air']);
+    },
+  );
 
   test('yields no id or address that leaves its folder, whatever a record holds', async () => {
     const risky = fc.string({ unit: fc.constantFrom(...'a./\\%2e:?#@\n') });
@@ -148,7 +151,7 @@ describe('offline', () => {
     Object.assign(client, { offline: false, forbidden: true });
     await expect(catalog.download('air')).rejects.toThrow('Piece unavailable');
     expect(now().backend).toBe('online');
-    expect(client.requests).toEqual([AIR_FILE, AIR_FILE]);
+    expect(client.requests).toEqual([AIR_FILE, INDEX, AIR_FILE]);
   });
 
   test('asking slows to once a minute, and stops on closing', async () => {

@@ -1,5 +1,5 @@
 import { beforeEach, expect, test } from 'vitest';
-import { AS_WRITTEN } from '../../src/music/arrangement';
+import { AS_WRITTEN } from '../../src/music/adjustments';
 import { tune, withThreePieces } from '../application/three-pieces';
 import { Install, launched } from '../library/install';
 import { melody, midiFile } from '../support/midi-file';
@@ -81,17 +81,19 @@ test('an earlier download takes up a suggestion, and keeps it when the index dro
   expect(tempoPct()).toBe(250);
 });
 
-test('a download keeps its own suggestion when a new edition needs none', async () => {
+test('a download keeps its own suggestion until a new edition that needs none replaces it', async () => {
   await publish({ suggestedTempoPct: 250 });
   await play();
   await publish({ durationMs: 1000 }, midiFile(melody('C4 C4')));
+  device.backend.offline = true;
   await play();
   expect(tempoPct()).toBe(250);
-  await device.finish(device.app.library.clearDownloads());
-  expect(device.app.library.adjustments.heardMs(C)).toBe(1000);
+  device.backend.offline = false;
+  await device.finish(device.app.catalog.refresh());
   device.app.player.playList([C], { startIndex: 0 });
   await device.wait(100);
   expect(device.nowPlaying()).toMatchObject({ status: 'playing', adjustments: AS_WRITTEN });
+  expect(device.app.library.adjustments.heardMs(C)).toBe(1000);
 });
 
 test('a backup carries the suggestion, and a tempo of over 200%', async () => {

@@ -1,10 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { buildCatalog } from '../../publish/catalog/build-catalog';
-import { suggestedTempoPctOf } from '../../publish/catalog/tempo';
+import { suggestedTempoPctOf } from '../../publish/catalog/sources/mutopia/tempo';
 import { event, midiFile, note, tempo } from '../support/midi-file';
 import { scratch } from '../support/scratch';
-import { archiveFiles, tune } from './archive';
+import { archiveFiles, buildMutopia, tune } from './archive';
 
 const QUARTER = 500;
 
@@ -63,7 +62,7 @@ test('the suggestion is published beside the file, which keeps its own times', a
   const midi = music({});
   const out = scratch();
   const from = scratch(archiveFiles([{ title: 'Presto', midi }]));
-  const { entries } = await buildCatalog({ from, out });
+  const { entries } = await buildMutopia({ from, out });
   expect(entries).toMatchObject([{ suggestedTempoPct: 250, durationMs: 16_000 }]);
   expect(readFileSync(`${out}/${entries[0].fileUrl}`).equals(midi)).toBe(true);
 });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { printTitle, readTitle } from '../../publish/catalog/title';
+import { readTitle } from '../../publish/catalog/sources/mutopia/read-title';
+import { printTitle } from '../../publish/catalog/title';
 import { seeded } from '../support/seeded';
 
 // prettier-ignore

@@ -1,12 +1,22 @@
 import fc from 'fast-check';
 import { strFromU8, strToU8, unzipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
-import { MANIFEST_NAME } from '../../src/library/backup-manifest';
-import { ZipWriter } from '../../src/library/zip-writer';
+import { MANIFEST_NAME } from '../../src/library/backup/backup-manifest';
+import { ZipWriter } from '../../src/library/backup/zip-writer';
 import { STARTING_POINTS } from '../../src/music/starting-points';
 import { seeded } from '../support/seeded';
 import { damage } from './damage';
-import { bytesOf, failure, incoming, launched, livedIn, PIANO, tune, zipOf } from './install';
+import {
+  deleteForGood,
+  bytesOf,
+  failure,
+  incoming,
+  launched,
+  livedIn,
+  PIANO,
+  tune,
+  zipOf,
+} from './install';
 import { expectNoDanglingIds } from './whole';
 
 const unpackedBackup = async (install) => unzipSync(await bytesOf(install.exports.backup()));
@@ -47,16 +57,16 @@ test('merging keeps every later change, and brings back what has gone', async ()
   const backup = await install.backup();
   const [newer] = await install.importTitles('Newer');
   const morning = library.playlists.all()[1].id;
-  await library.playlists.add(morning, newer);
+  await library.playlists.add(morning, [newer]);
   await library.playlists.rename(morning, 'Noon');
-  await library.renameSong(air, 'Aria');
+  await library.editSong(air, { title: 'Aria' });
   await library.adjustments.set(air, { tempoPct: 120, transpose: 0, mutedParts: [] });
-  await library.deleteSong(twoStep);
+  await deleteForGood(library, twoStep);
 
   await install.import(backup);
   expect(library.playlists.all()[1]).toMatchObject({
     name: 'Noon',
-    songIds: [air, newer, twoStep],
+    songIds: [twoStep, air, newer],
   });
   expect(install.titles()).toEqual(['Aria', 'Étude 🎹', 'Newer', 'Two-Step "in F"']);
   expect(await database.adjustments.get(air)).toMatchObject({ tempoPct: 120 });
@@ -65,7 +75,7 @@ test('merging keeps every later change, and brings back what has gone', async ()
 test('a song deleted while the rest of a backup comes in stays deleted', async () => {
   const install = await livedIn();
   const others = Array.from({ length: 64 }, (_, at) => incoming('a.mid', tune(100 + at)));
-  const read = () => install.library.deleteSong(install.air).then(() => tune(200));
+  const read = () => deleteForGood(install.library, install.air).then(() => tune(200));
   await install.import(await install.backup(), ...others, incoming('z.mid', tune(200), { read }));
   expect(install.library.song(install.air)).toBeUndefined();
   await expectNoDanglingIds(install);
@@ -143,7 +153,7 @@ test('the settings of every kind of instrument travel', async () => {
   const backup = await old.backup();
   const fresh = await launched();
   await fresh.import(backup);
-  expect(fresh.instruments.all()).toEqual(devices);
+  expect((await fresh.contents()).instruments).toEqual(devices);
 });
 
 test('a song whose file is gone keeps its place in the lists of a backup', async () => {

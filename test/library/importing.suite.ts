@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { examineFile } from '../../src/library/examine-file';
+import { examineFile } from '../../src/library/import/examine-file';
 import { MAX_FILE_BYTES } from '../../src/music/read-score';
 import { midiFile, pedalDown } from '../support/midi-file';
 import { failure, incoming, launched, livedIn, tune, zipOf } from './install';

@@ -7,6 +7,7 @@ import { bytesOf, incoming, launchLibrary } from '../support/launch-library';
 import { memoryDatabase } from '../support/memory-database';
 import { MemoryFileStore, sha256 } from '../support/memory-file-store';
 import { midiFile, note, trackName } from '../support/midi-file';
+import { watched, watchedStorage } from '../support/watched-writes';
 
 export { bytesOf, incoming };
 
@@ -40,32 +41,14 @@ export class Install {
   async launch() {
     this.catalog?.close();
     const { clock, backend } = this;
-    const files = this.#watched(this.files, ['write', 'remove'], (path) => path);
-    const storage = {
-      ...this.storage,
-      createStorageInstance: async (params) =>
-        this.#watched(
-          await this.storage.createStorageInstance(params),
-          ['bulkWrite'],
-          () => params.collectionName,
-        ),
-    };
+    const files = watched(this.files, ['write', 'remove'], (path) => this.beforeWrite(path));
+    const storage = watchedStorage(this.storage, (table) => this.beforeWrite(table));
     const ports = { storage, sha256, files, clock, catalogClient: backend };
     Object.assign(this, await launchLibrary(ports));
     await this.settled;
+    // This waits its turn behind any delete that the launch is finishing.
+    await this.library.deleteSongs([]);
     return this;
-  }
-
-  #watched(target, methods, describe) {
-    return new Proxy(target, {
-      get: (_, name) =>
-        methods.includes(name)
-          ? async (...args) => {
-              await this.beforeWrite(describe(...args));
-              return target[name](...args);
-            }
-          : target[name],
-    });
   }
 
   import(...files) {
@@ -83,8 +66,11 @@ export class Install {
     return incoming('backup.zip', await bytesOf(this.exports.backup()));
   }
 
-  titles(ids = this.library.myMidiWithin('title', '')) {
-    return ids.map((id) => this.library.song(id).title);
+  /** Without `ids`, those of all imports, in alphabetical order whatever their folders. */
+  titles(ids) {
+    if (ids) return ids.map((id) => this.library.song(id).title);
+    const titles = this.titles(this.library.myMidiWithin('title', ''));
+    return titles.sort(new Intl.Collator('en', { numeric: true }).compare);
   }
 
   /** All that a backup is to carry. */
@@ -96,10 +82,14 @@ export class Install {
       playlists: library.playlists.all(),
       favorites: library.favorites.songIds(),
       adjustments: await this.database.adjustments.all(),
-      instruments: this.instruments.all(),
+      instruments: this.instruments.all().map((one) => ({ ...one, isFromBackup: undefined })),
     };
   }
 }
+
+/** As when a song is deleted and its toast leaves. */
+export const deleteForGood = async (library, ...songIds) =>
+  (await library.deleteSongs(songIds)).finish();
 
 export const launched = () => new Install().launch();
 
@@ -111,13 +101,23 @@ export async function livedIn(install = new Install()) {
   const [air] = await install.importTitles('Air');
   const zip = zipOf({ 'Rags/Slow/Étude 🎹.mid': tune(1), 'Rags/b.mid': tune(2, 'Two-Step') });
   const [etude, twoStep] = (await install.import(zip)).imported.map(({ id }) => id);
-  await library.renameSong(twoStep, 'Two-Step "in F"');
+  await library.editSong(twoStep, { title: 'Two-Step "in F"' });
   await library.fetch('catalog-study');
   await library.playlists.create('Evening', [air, 'catalog-study', etude, air]);
   await library.playlists.create('Morning', [twoStep, air]);
-  for (const id of [air, 'catalog-waltz', etude]) await library.favorites.set(id, true);
+  for (const id of [air, 'catalog-waltz', etude]) await library.favorites.setAll([id], true);
   for (const id of [air, 'catalog-study', air]) await library.history.record(id, 'usb');
-  await library.adjustments.set(air, { tempoPct: 80, transpose: -2, mutedParts: [1] });
+  await library.adjustments.set(air, {
+    tempoPct: 80,
+    transpose: -2,
+    expression: 'light',
+    verses: 2,
+    introduction: false,
+    mutedParts: [1],
+    keyParts: [2],
+    speakerParts: [3],
+    pianoPartsOnly: true,
+  });
   await instruments.merge([PIANO]);
   return Object.assign(install, { air, etude, twoStep });
 }

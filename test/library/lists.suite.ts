@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { failure, incoming, launched, livedIn, tune } from './install';
+import { deleteForGood, failure, incoming, launched, livedIn, tune } from './install';
 import { expectWhole } from './whole';
 
 describe('My MIDI', () => {
@@ -7,8 +7,14 @@ describe('My MIDI', () => {
     const install = await launched();
     const [, , zebra] = await install.importTitles('No. 10', 'no. 2', 'Zebra');
     await install.importTitles('Waltz', 'Étude');
-    expect(install.titles()).toEqual(['Étude', 'no. 2', 'No. 10', 'Waltz', 'Zebra']);
-    await install.library.renameSong(zebra, '  Air ');
+    expect(install.titles(install.library.myMidi('title', '').songIds)).toEqual([
+      'Étude',
+      'no. 2',
+      'No. 10',
+      'Waltz',
+      'Zebra',
+    ]);
+    await install.library.editSong(zebra, { title: '  Air ' });
     const orders = () =>
       ['title', 'date-added'].map((order) =>
         install.titles(install.library.myMidi(order, '').songIds),
@@ -26,8 +32,8 @@ describe('My MIDI', () => {
     const install = await launched();
     const numbers = Array.from({ length: 400 }, (_, at) => String(at));
     const ids = await install.importTitles(...numbers.slice(0, 300));
-    await install.library.deleteSong(ids[0]);
-    await install.library.renameSong(ids[200], '200 b');
+    await deleteForGood(install.library, ids[0]);
+    await install.library.editSong(ids[200], { title: '200 b' });
     await install.launch();
     await install.import(
       ...numbers.slice(300).map((at) => incoming(`${at}.mid`, tune(Number(at)))),
@@ -41,7 +47,7 @@ describe('My MIDI', () => {
   test('deleting a song takes it out of everything', async () => {
     const install = await livedIn();
     const { library, air, etude, twoStep } = install;
-    await library.deleteSong(air);
+    await deleteForGood(library, air);
     expect(library.song(air)).toBeUndefined();
     expect(library.playlists.all().map(({ songIds }) => songIds)).toEqual([
       ['catalog-study', etude],
@@ -60,9 +66,9 @@ describe('My MIDI', () => {
       const isFull = files.contents.size > fileCountWithRoom;
       if (isFull && !files.contents.has(target)) throw new Error('database or disk is full');
     };
-    await expect(library.deleteSong(air)).rejects.toEqual(failure('not-enough-storage'));
+    await expect(deleteForGood(library, air)).rejects.toEqual(failure('not-enough-storage'));
     expect(library.song(air).problem).toBe('file-missing');
-    for (const id of [twoStep, air]) await library.deleteSong(id);
+    for (const id of [twoStep, air]) await deleteForGood(library, id);
     expect((await install.launch()).titles()).toEqual(['Étude 🎹']);
     await expectWhole(install);
   });
@@ -71,12 +77,12 @@ describe('My MIDI', () => {
     const install = await livedIn();
     const { library, air, twoStep } = install;
     await Promise.allSettled([
-      library.deleteSong(twoStep),
-      library.favorites.set(twoStep, true),
+      deleteForGood(library, twoStep),
+      library.favorites.setAll([twoStep], true),
       library.playlists.create('Late', [twoStep]),
-      library.renameSong(twoStep, 'Late'),
+      library.editSong(twoStep, { title: 'Late' }),
       library.history.record(twoStep, 'builtin'),
-      library.deleteSong(air),
+      deleteForGood(library, air),
       install.import(incoming('Air.mid', tune(0))),
     ]);
     await expectWhole(await install.launch());
@@ -90,11 +96,11 @@ describe('playlists', () => {
     const [a, b] = await install.importTitles('A', 'B');
     const { playlists } = install.library;
     const { id } = await playlists.create(' Evening ', [a, b]);
-    await playlists.add(id, a);
+    await playlists.add(id, [a]);
     const moving = playlists.move(id, 1, 2);
     expect(playlists.all()[0].songIds).toEqual([a, a, b]);
     await moving;
-    const undo = await playlists.removeAt(id, 1);
+    const undo = await playlists.removeAt(id, [1]);
     expect(playlists.all()[0].songIds).toEqual([a, b]);
     await undo();
     await playlists.delete((await playlists.create('Brief')).id);
@@ -110,8 +116,8 @@ describe('playlists', () => {
     const { id } = await playlists.create('Evening', [a, b, c]);
     await Promise.allSettled([
       playlists.move(id, 2, 0),
-      playlists.removeAt(id, 0),
-      playlists.removeAt(id, 0),
+      playlists.removeAt(id, [0]),
+      playlists.removeAt(id, [0]),
     ]);
     expect(playlists.all()[0].songIds).toEqual([a, b]);
   });
@@ -145,14 +151,14 @@ test('a command that cannot be saved says so and changes nothing', async () => {
   const before = await install.contents();
   install.beforeWrite = () => Promise.reject(new Error('database or disk is full'));
   const outcomes = await Promise.allSettled([
-    library.renameSong(air, 'Other'),
-    library.deleteSong(air),
-    library.favorites.set(air, false),
-    library.favorites.set(twoStep, true),
+    library.editSong(air, { title: 'Other' }),
+    deleteForGood(library, air),
+    library.favorites.setAll([air], false),
+    library.favorites.setAll([twoStep], true),
     library.playlists.create('Other'),
     library.playlists.rename(id, 'Other'),
-    library.playlists.add(id, air),
-    library.playlists.removeAt(id, 0),
+    library.playlists.add(id, [air]),
+    library.playlists.removeAt(id, [0]),
     library.playlists.move(id, 0, 1),
     library.playlists.delete(id),
     library.history.record(air, 'usb'),
@@ -177,7 +183,7 @@ test('readers return the same objects until what they describe changes', async (
   ];
   const before = read();
   const { revision } = library.changes.getState();
-  await library.favorites.set(twoStep, true);
+  await library.favorites.setAll([twoStep], true);
   await library.history.record(twoStep, 'builtin');
   await library.fetch(air);
   read().forEach((answer, at) => expect(answer).toBe(before[at]));

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { seeded } from '../support/seeded';
-import { incoming, livedIn, tune } from './install';
+import { deleteForGood, incoming, livedIn, tune } from './install';
 import { expectWhole } from './whole';
 
 const evening = ({ library }) => library.playlists.all()[0].id;
@@ -9,13 +9,16 @@ const evening = ({ library }) => library.playlists.all()[0].id;
 const COMMANDS = {
   import: (install) => install.import(incoming('Air.mid', tune(0))),
   restore: (install, backup) => install.import(backup),
-  delete: ({ library, air }) => library.deleteSong(air),
-  rename: ({ library, air }) => library.renameSong(air, 'Aria'),
+  delete: ({ library, air }) => deleteForGood(library, air),
+  deleteAndUndo: async ({ library, air, etude }) =>
+    (await library.deleteSongs([air, etude])).undo?.(),
+  move: ({ library, air, etude }) => library.moveSongs([air, etude], 'Moved'),
+  rename: ({ library, air }) => library.editSong(air, { title: 'Aria' }),
   play: ({ library, air }) => library.fetch(air).then(() => library.history.record(air, 'usb')),
-  favorite: ({ library, air }) => library.favorites.set(air, !library.favorites.has(air)),
-  list: (install) => install.library.playlists.add(evening(install), install.air),
+  favorite: ({ library, air }) => library.favorites.setAll([air], !library.favorites.has(air)),
+  list: (install) => install.library.playlists.add(evening(install), [install.air]),
   unlistAndUndo: async (install) =>
-    (await install.library.playlists.removeAt(evening(install), 0))(),
+    (await install.library.playlists.removeAt(evening(install), [0]))(),
   download: ({ library }) => library.fetch('catalog-waltz'),
   replay: ({ library }) => library.fetch('catalog-study'),
   clearDownloads: ({ library }) => library.clearDownloads(),

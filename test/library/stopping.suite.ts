@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { launched, livedIn, tune, zipOf } from './install';
+import { deleteForGood, incoming, launched, livedIn, tune, zipOf } from './install';
 import { expectWhole } from './whole';
 
 describe.each([
@@ -52,7 +52,7 @@ describe.each([
       livedIn,
       async (install) => {
         before = await install.contents();
-        await install.library.deleteSong(install.air);
+        await deleteForGood(install.library, install.air);
       },
       async (install, { succeeded }) => {
         if (!succeeded) return expect(await install.contents()).toEqual(before);
@@ -61,6 +61,20 @@ describe.each([
           'catalog-study',
           install.etude,
         ]);
+      },
+    );
+  });
+
+  test('of the Undo of a delete, the songs are wholly back or wholly gone', async () => {
+    let before;
+    await atEveryWrite(
+      livedIn,
+      async (install) => {
+        before = await install.contents();
+        await (await install.library.deleteSongs([install.air, install.etude])).undo();
+      },
+      async (install) => {
+        if (install.titles().length > 1) expect(await install.contents()).toEqual(before);
       },
     );
   });
@@ -96,4 +110,62 @@ describe.each([
       },
     );
   });
+});
+
+/** Runs `action` until `count` writes to `target` are done. Returns the progress that was on show. */
+async function stoppedAfter(install, count, target, action) {
+  let progress;
+  install.beforeWrite = (name) => {
+    if (count === 0) throw new Error('Stopped');
+    if (name.startsWith(target)) count--;
+    progress = install.library.jobs.getState().progress;
+  };
+  await Promise.allSettled([action(install)]);
+  install.beforeWrite = () => undefined;
+  await expectWhole(await install.launch());
+  return progress;
+}
+
+test.each([
+  [false, () => zipOf({ 'a.mid': tune(1), 'b.mid': tune(2) })],
+  [true, async () => (await livedIn()).backup()],
+])(
+  'each launch tells of a cut-off import until it is forgotten (restore: %s)',
+  async (isRestore, make) => {
+    const file = await make();
+    const install = await launched();
+    await stoppedAfter(install, 1, 'imports/', () => install.import(file));
+    const { importer } = await install.launch();
+    expect(importer.cutOff).toMatchObject([{ name: file.name, isRestore }]);
+    await importer.forget(importer.cutOff[0]);
+    await install.import(file);
+    expect((await install.launch()).importer.cutOff).toEqual([]);
+  },
+);
+
+test('10,000 songs, stopped half-way through a move, a favorite and a delete, stay a whole library', async () => {
+  const install = await launched();
+  const files = Array.from({ length: 10_001 }, (_, at) => incoming(`${at}.mid`, tune(at)));
+  const [spared, ...ids] = (await install.import(...files)).newSongIds;
+  await install.library.playlists.create('All', [...ids, spared]);
+
+  const move = ({ library }) => library.moveSongs(ids, 'Moved');
+  expect(await stoppedAfter(install, 78, 'songs', move)).toMatchObject({
+    job: 'moving',
+    total: 10_000,
+  });
+  expect(install.library.myMidiWithin('title', 'Moved').length).toBeCloseTo(5000, -3);
+  expect(install.library.myMidiWithin('title', '')).toHaveLength(10_001);
+
+  const favorite = ({ library }) => library.favorites.setAll(ids, true);
+  expect(await stoppedAfter(install, 50, 'favorites', favorite)).toMatchObject({ total: 10_000 });
+  expect(install.library.favorites.songIds()).toHaveLength(5000);
+
+  const remove = ({ library }) => deleteForGood(library, ...ids);
+  expect(await stoppedAfter(install, 5000, 'imports/', remove)).toMatchObject({
+    job: 'deleting',
+    total: 10_000,
+  });
+  expect(install.titles()).toEqual(['0']);
+  expect(install.library.playlists.all()[0].songIds).toEqual([spared]);
 });

@@ -2,10 +2,11 @@ import { buf as crc32 } from 'crc-32';
 import fc from 'fast-check';
 import { strToU8, zipSync } from 'fflate';
 import { expect, test, vi } from 'vitest';
-import { MANIFEST_NAME } from '../../src/library/backup-manifest';
-import { collectionsOf } from '../../src/library/collections';
-import { MAX_ZIP_BYTES, MAX_ZIP_FILES } from '../../src/library/zipped-files';
+import { MANIFEST_NAME } from '../../src/library/backup/backup-manifest';
+import { collectionsOf } from '../../src/library/import/collections';
+import { MAX_ZIP_BYTES, MAX_ZIP_FILES } from '../../src/library/import/zipped-files';
 import { MAX_FILE_BYTES } from '../../src/music/read-score';
+import { wordingOf } from '../../src/runtime/failure';
 import { seeded } from '../support/seeded';
 import { damage } from './damage';
 import { incoming, launched, tune, zipOf } from './install';
@@ -30,15 +31,14 @@ const numbered = (count, content) =>
 
 async function opened(file) {
   const reasons = [];
-  const collections = await collectionsOf(
-    [file],
-    async () => undefined,
-    (_, reason) => reasons.push(reason),
-  );
+  const collections = await collectionsOf([file], async () => undefined, {
+    refuse: (_, reason) => reasons.push(reason),
+    passOver: () => undefined,
+  });
   return { files: collections.flat(), reasons };
 }
 
-test('folders are kept, and other files and macOS litter are passed over quietly', async () => {
+test('folders are kept, other files are counted as passed over, and macOS litter is ignored', async () => {
   const install = await launched();
   const summary = await install.import(
     zipOf({
@@ -56,18 +56,43 @@ test('folders are kept, and other files and macOS litter are passed over quietly
     }),
   );
   expect(summary.refused).toEqual([{ name: 'Joplin/Bad.mid', reason: 'not-midi' }]);
+  expect(summary.passedOver).toEqual(['Joplin/notes.txt']);
   const { library } = install;
   expect(library.myMidi('title', '').folders).toEqual([
-    { name: 'Joplin', path: 'Joplin', songCount: 3 },
+    { name: 'Joplin', path: 'Joplin', songCount: 3, before: 0 },
   ]);
   const joplin = library.myMidi('title', 'Joplin');
-  expect(joplin.folders).toEqual([{ name: 'Late', path: 'Joplin/Late', songCount: 1 }]);
+  expect(joplin.folders).toEqual([{ name: 'Late', path: 'Joplin/Late', songCount: 1, before: 0 }]);
   expect(install.titles(joplin.songIds)).toEqual(['Rag', 'Windows']);
   expect(install.titles(library.myMidiWithin('title', 'Joplin'))).toEqual([
-    'Rag',
     'Waltz',
+    'Rag',
     'Windows',
   ]);
+});
+
+const UNUSUALLY_NAMED = {
+  'a.smf': tune(1),
+  Nocturne: tune(2),
+  'Sonata No. 8': tune(3),
+  README: strToU8('Recorded in 1994'),
+  'old.bak': tune(4),
+};
+
+test.each([
+  ['a zip', [zipOf({ Disk: UNUSUALLY_NAMED })]],
+  [
+    'a folder',
+    Object.entries(UNUSUALLY_NAMED).map(([name, bytes]) =>
+      incoming(name, bytes, { folder: 'Disk' }),
+    ),
+  ],
+])('MIDI files in %s that end in .smf or have no extension are imported', async (_, files) => {
+  expect(await (await launched()).import(...files)).toMatchObject({
+    imported: [{ title: 'a' }, { title: 'Nocturne' }, { title: 'Sonata No. 8' }],
+    passedOver: expect.toSatisfy((names) => names.toSorted().join() === 'Disk/README,Disk/old.bak'),
+    refused: [],
+  });
 });
 
 test('a dropped folder is treated as a zip is, and a zip in it is opened', async () => {
@@ -115,11 +140,8 @@ test('names from macOS, which sets no UTF-8 flag and splits off accents, show as
   ]);
 });
 
-test('names from Windows, in its DOS code page, show as typed', async () => {
-  const fromWindows = edited({ '_tudes/F_r Elise.mid': tune(1) }, (header) =>
-    header.write('\x90tudes/F\x81r', 46, 'latin1'),
-  );
-  expect((await opened(fromWindows)).files).toMatchObject([
+test('names from current Windows, in UTF-8 with its flag, show as typed', async () => {
+  expect((await opened(zipOf({ 'Études/Für Elise.mid': tune(1) }))).files).toMatchObject([
     { name: 'Für Elise.mid', folder: 'Études' },
   ]);
 });
@@ -146,7 +168,7 @@ test.each([
 ])('a name from %s in a code page that the zip does not give is pointed out', async (_, system) => {
   expect(await (await launched()).import(fromRussia({ system }))).toMatchObject({
     imported: { length: 2 },
-    unsureNames: [expect.not.stringContaining('Plain')],
+    unreadableNames: [expect.not.stringContaining('Plain')],
   });
 });
 
@@ -154,7 +176,7 @@ test('a Unicode name beside a legacy one is the one used, unless the file was re
   const extra = unicodePathField(IN_CODE_PAGE_866, 'Вальс.mid');
   expect(await (await launched()).import(fromRussia({ extra }))).toMatchObject({
     imported: [{ title: 'Вальс' }, { title: 'Plain' }],
-    unsureNames: [],
+    unreadableNames: [],
   });
   const { files } = await opened(zipOf({ 'Waltz.mid': [tune(1), { extra }] }));
   expect(files).toMatchObject([{ name: 'Waltz.mid' }]);
@@ -180,6 +202,7 @@ test.each([
   ['its end cut off', incoming('a.zip', zipSync(ONE).slice(0, -30)), 'zip-damaged'],
   ['no bytes', incoming('a.zip', new Uint8Array()), 'zip-damaged'],
   ['no entries', zipOf({}), 'no-midi-inside'],
+  ['only a text with no extension', zipOf({ README: strToU8('Hello') }), 'no-midi-inside'],
   [
     'a file that claims 4 GB',
     edited(ONE, (header) => header.writeUInt32LE(4e9, 24)),
@@ -265,6 +288,16 @@ test('a zip with too many files is refused, but not a backup', async () => {
   const firstName = 30;
   backup[firstName]++;
   expect((await opened(incoming('a.zip', backup))).reasons).toEqual(['zip-too-many']);
+});
+
+test('a zip with too many entries of any kind is refused for that', async () => {
+  const zip = Buffer.from(zipSync({ 'a.txt': new Uint8Array() }));
+  const [directoryAt, endAt] = [zip.indexOf(DIRECTORY_HEADER), zip.length - 22];
+  const directory = Buffer.alloc(200_001 * (endAt - directoryAt), zip.subarray(directoryAt, endAt));
+  zip.writeUInt32LE(directory.length, endAt + 12);
+  const long = Buffer.concat([zip.subarray(0, directoryAt), directory, zip.subarray(endAt)]);
+  const { reasons } = await opened(incoming('a.zip', new Uint8Array(long)));
+  expect(reasons.map(wordingOf)).toEqual([expect.stringContaining('200,000 files and folders')]);
 });
 
 test('a damaged zip gives each file exactly or refuses it', async () => {

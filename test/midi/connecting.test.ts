@@ -20,7 +20,7 @@ describe.each(EVERY_WAY)('on %s over %s', (os, transport) => {
     const phone = await playing(pedalDown(), chord('C4 E4 G4', { forMs: 2000 }));
     await phone.wait(500);
     expect(phone.piano.held()).toEqual(['C4', 'E4', 'G4', 'sustain']);
-    phone.player.pause();
+    phone.session.pause();
     await phone.wait(101);
     expect(phone.piano.held()).toEqual([]);
   });
@@ -201,4 +201,13 @@ describe('an adapter that iOS will not activate', () => {
     expect(await phone.connect(phone.destination)).toBe('instrument-unreachable');
     expect(phone.native.isPickerShown).toBe(false);
   });
+});
+
+test('Android waits for a listener who takes half a minute to agree to pairing', async () => {
+  const phone = await phoneWith('android', 'bluetooth', { pairingMs: 29_000 });
+  phone.choose(phone.destination);
+  await phone.wait(28_000);
+  expect(phone.status()).toBe('connecting');
+  await phone.wait(2000);
+  expect([phone.status(), phone.native.link.number]).toEqual(['connected', 1]);
 });

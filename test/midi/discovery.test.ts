@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { listedPorts } from '../../src/platform/phone/midi-destinations';
+import { listedPorts } from '../../src/platform/phone/midi/midi-destinations';
 import { Phone, phoneWith, SYSTEMS } from './phone';
 
 const namesOf = (destinations) => destinations.map(({ name }) => name);

@@ -1,7 +1,7 @@
 import { PermissionsAndroid, Platform } from 'react-native';
 import { expect, test, vi } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
-import { phoneMidi } from '../../src/platform/phone/midi';
+import { phoneMidi } from '../../src/platform/phone/midi/midi';
 import { FakeMidiModule } from '../support/fake-midi-module';
 
 const nativeModule = vi.hoisted(() => ({ PianoMidi: undefined }));

@@ -1,14 +1,10 @@
 import fc from 'fast-check';
 import { createStore } from 'zustand/vanilla';
 import { ManualClock } from '../../dev/simulation/manual-clock';
+import { scoreSession } from '../../dev/simulation/score-session';
 import { StallingClock } from '../../dev/simulation/stalling-clock';
-import { InstrumentLink } from '../../src/instruments/instrument-link';
-import { Remembered } from '../../src/instruments/remembered';
-import { keepRouted } from '../../src/instruments/routing';
-import { AS_WRITTEN } from '../../src/music/arrangement';
 import { readScore } from '../../src/music/read-score';
-import { createMidiPort } from '../../src/platform/phone/midi-port';
-import { Player } from '../../src/playback/player';
+import { createMidiPort } from '../../src/platform/phone/midi/midi-port';
 import { FakeMidiModule } from '../support/fake-midi-module';
 import { midiFile, note, pedalDown, pedalUp } from '../support/midi-file';
 import { pianoOf } from '../support/piano';
@@ -25,8 +21,7 @@ export class Phone {
   /** What Android has granted, and how the listener answers its prompt. */
   permission = { isGranted: true, answer: true, askedCount: 0 };
   drops = [];
-  autoReconnect = true;
-  #sight = createStore(() => ({ inSight: true }));
+  #appState = createStore(() => ({ inForeground: true }));
 
   constructor(os) {
     this.native = new FakeMidiModule(os, this.clock);
@@ -35,7 +30,7 @@ export class Phone {
       os,
       native: this.native,
       clock: this.jsClock,
-      sight: this.#sight,
+      appState: this.#appState,
       isAllowed: async (_, { ask }) => {
         const { permission } = this;
         if (ask && !permission.isGranted) {
@@ -51,10 +46,10 @@ export class Phone {
   listed = () => this.midi.discovery.getState().destinations;
   problems = () => this.midi.discovery.getState().problems;
 
-  lock = () => this.#sight.setState({ inSight: false });
+  lock = () => this.#appState.setState({ inForeground: false });
 
   async comeToForeground() {
-    this.#sight.setState({ inSight: true });
+    this.#appState.setState({ inForeground: true });
     await this.wait(0);
   }
 
@@ -74,25 +69,18 @@ export class Phone {
     return this.midi.connect(destination, { signal, onDrop }).catch((error) => error.reason);
   }
 
-  /** Adds the real player and reconnect logic, and starts connecting them to `destination`. */
+  /** Adds the real playback session, and starts connecting it to `destination`. */
   choose(destination) {
-    const { midi, jsClock: clock } = this;
-    const remembered = new Remembered(() => 100);
-    const player = new Player(clock, {
-      onEnd: () => player.pause(),
-      onError: (error) => Promise.reject(error),
+    const { session, link, remembered, settings, play } = scoreSession(this.midi, this.jsClock);
+    Object.assign(this, {
+      session,
+      link,
+      settings,
+      play: (...music) => play(readScore(midiFile(...music))),
+      setVolume: (pianoVolumePct) => remembered.update(destination.id, { pianoVolumePct }),
+      status: () => link.state.getState().status,
     });
-    const autoReconnect = () => this.autoReconnect;
-    const link = new InstrumentLink({ midi, clock, player, remembered, autoReconnect });
-    keepRouted(player, link, remembered, () => undefined);
-    const setVolume = (pianoVolumePct) => remembered.update(destination.id, { pianoVolumePct });
-    Object.assign(this, { player, link, setVolume, status: () => link.state.getState().status });
-    void link.connect(destination);
-  }
-
-  play(...music) {
-    this.player.load(readScore(midiFile(...music)), AS_WRITTEN);
-    this.player.play();
+    void session.router.chooseInstrument(destination);
   }
 }
 

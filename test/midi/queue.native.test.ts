@@ -16,7 +16,7 @@ const eventually = (read) => expect.poll(read, { timeout: 20_000, interval: 10 }
 
 function compileJvmDriver() {
   const kotlin = ['CrashWatch', 'MidiConnection', 'TimedQueue', 'UdpPair', 'WaitAtMost'];
-  return compileKotlin({
+  const [java, ...args] = compileKotlin({
     name: 'midi-jni',
     library: 'pianomidi',
     cSources: [`${ANDROID}/cpp/timed_queue_jni.c`, ...CORE_SOURCES],
@@ -27,6 +27,8 @@ function compileJvmDriver() {
     ],
     mainClass: 'QueueDriverKt',
   }).command;
+  // Java's older sockets hold their lock while they wait to receive, as Android's do.
+  return [java, '-Djdk.net.usePlainDatagramSocketImpl=true', ...args];
 }
 
 describe.each([...SANITIZERS, 'JNI'])('the C queue on its own thread, checked for %s', (check) => {

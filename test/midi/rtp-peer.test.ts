@@ -61,7 +61,7 @@ async function playOverLoopback(seconds, isLost) {
   phone.choose(phone.destination);
   while (phone.status() === 'connecting') await step();
   phone.play(busyMusic(seconds));
-  while (phone.player.state.getState().wanted && phone.status() === 'connected') await step();
+  while (phone.session.playWhenReady && phone.status() === 'connected') await step();
   for (let count = 0; count < 50; count++) await step();
   expect(phone.status()).toBe('connected');
   return { meant, heard };

@@ -42,7 +42,7 @@ test('tshark reads a whole session cleanly, and finds in it the notes that were 
   await phone.wait(500);
   phone.play(busyMusic(20));
   await phone.wait(8000);
-  phone.player.seek(1000);
+  phone.session.seek(1000);
   await phone.wait(3000);
   phone.native.disconnect();
 

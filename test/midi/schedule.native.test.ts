@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { packPackets } from '../../src/platform/phone/midi-packets';
+import { packPackets } from '../../src/platform/phone/midi/midi-packets';
 import { LATE_LIMIT_MS, LOOK_AHEAD_MS } from '../../src/playback/output';
 import { FakePacketSchedule } from '../support/fake-packet-schedule';
 import { runProgram } from '../support/native-build';

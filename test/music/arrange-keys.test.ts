@@ -1,5 +1,4 @@
 import { describe, expect, test } from 'vitest';
-import { pianoPartsOnly } from '../../src/music/parts';
 import { readScore } from '../../src/music/read-score';
 import {
   chord,
@@ -18,6 +17,7 @@ import {
 import { arranged, sent } from './arranged';
 
 const DIGITAL = { kind: 'digital-piano' };
+const struck = (bytes) => sent(bytes).flatMap((line) => /(\S+) down/.exec(line)?.[1] ?? []);
 
 describe('which parts reach the keys', () => {
   test('all pitched parts merge onto one channel, as notes alone', () => {
@@ -54,11 +54,78 @@ describe('which parts reach the keys', () => {
     expect(readScore(bytes).parts).toMatchObject([{ kind }]);
   });
 
+  test.each([113, 115, 116, 119, 122, 126])(
+    'program %i has no pitch, and stays off the keys',
+    (number) => {
+      const bytes = midiFile(
+        note('C4'),
+        program(number, { channel: 1 }),
+        note('F3', { channel: 1 }),
+      );
+      expect(struck(bytes)).toEqual(['C4']);
+    },
+  );
+
+  test.each([12, 47, 112, 114])('program %i is pitched percussion, and is played', (number) => {
+    expect(struck(midiFile(program(number), note('F3')))).toEqual(['F3']);
+  });
+
+  test('a part that opens with a seashore and ends with applause plays only its tune', () => {
+    const programs = [122, 0, 126].map((number, index) => program(number, { atMs: 500 * index }));
+    const bytes = midiFile(programs, melody('C2 C4 D2'));
+    expect(struck(bytes)).toEqual(['C4']);
+    expect(readScore(bytes).parts).toMatchObject([{ name: 'Piano', kind: 'piano', noteCount: 3 }]);
+  });
+
+  test('keyswitches are not played, and a bass note just below the keyboard moves up', () => {
+    expect(struck(midiFile(melody([0, 3, 11, 19, 60])))).toEqual(['G1', 'C4']);
+  });
+
+  test.each([
+    ['GS makes channel 11 a kit', [0x41, 0x10, 0x42, 0x12, 0x40, 0x1a, 0x15, 2, 0x0f], ['C4']],
+    ['GS makes channel 1 a kit', [0x41, 0x10, 0x42, 0x12, 0x40, 0x11, 0x15, 1, 0x19], ['E2']],
+    [
+      'GS makes channel 10 pitched',
+      [0x41, 0x10, 0x42, 0x12, 0x40, 0x10, 0x15, 0, 0x1b],
+      ['C4', 'D2', 'E2'],
+    ],
+    ['XG makes channel 11 a kit', [0x43, 0x10, 0x4c, 8, 10, 7, 2], ['C4']],
+  ])('sysex decides what is drums: %s', (_, data, keys) => {
+    const notes = [note('C4'), note('D2', { channel: 9 }), note('E2', { channel: 10 })];
+    expect(struck(midiFile(event({ type: 'sysEx', data: [...data, 0xf7] }), notes))).toEqual(keys);
+  });
+
+  test('a kit on the same channel of another port does not hide a piano', () => {
+    const port = (number) => event({ type: 'portPrefix', port: number });
+    const bytes = midiFile(
+      track(port(0), program(0), note('E5', { atMs: 500 })),
+      track(port(1), controller(0, 120), program(0), note('C2')),
+    );
+    expect(struck(bytes)).toEqual(['E5']);
+  });
+
+  test('a part with a coarse tuning is played at the pitch that it would sound at', () => {
+    const parameter = (number, value) => [
+      controller(101, 0),
+      controller(100, number),
+      controller(6, value),
+    ];
+    const bytes = midiFile(
+      parameter(2, 62),
+      parameter(0, 12),
+      note('D5'),
+      note('C3', { channel: 1 }),
+    );
+    expect(struck(bytes)).toEqual(['C5', 'C3']);
+  });
+
   test('behaviour 10: a piano part on channel 4 leaves on the instrument’s channel, without the band', () => {
     const bytes = midiFile(program(56), note('G4'), note('C4', { channel: 3 }));
-    const mutedParts = pianoPartsOnly(readScore(bytes).parts);
-    expect(sent(bytes, { mutedParts })).toEqual(['0 C4 down', '500 C4 up']);
-    expect(sent(bytes, { mutedParts, channel: 2 })).toEqual(['0 C4 down @2', '500 C4 up @2']);
+    expect(sent(bytes, { pianoPartsOnly: true })).toEqual(['0 C4 down', '500 C4 up']);
+    expect(sent(bytes, { pianoPartsOnly: true, channel: 2 })).toEqual([
+      '0 C4 down @2',
+      '500 C4 up @2',
+    ]);
   });
 
   test('muting one of two tracks on a channel leaves the other its own note-off', () => {
@@ -134,7 +201,7 @@ describe('range', () => {
       .map(({ key }) => key);
 
   test('notes beyond the keyboard fold in by octaves, after transposing', () => {
-    const bytes = midiFile(melody([0, 24, 60, 104, 127]));
+    const bytes = midiFile(melody([12, 24, 60, 104, 127]));
     expect(keysOf(bytes, { lowestKey: 25, highestKey: 104 })).toEqual([36, 36, 60, 104, 103]);
     expect(keysOf(bytes, { lowestKey: 25, highestKey: 104, transpose: 1 })).toEqual([
       25, 25, 61, 93, 104,
@@ -161,6 +228,15 @@ describe('a mechanism’s limits', () => {
     ]);
   });
 
+  test.each([
+    [95, 30, 30],
+    [95, 40, 30],
+    [50, 50, 30],
+    [24, 24, 12],
+  ])('repeats %i ms apart and %i ms long are held for %i ms', (everyMs, forMs, upMs) => {
+    expect(sent(midiFile(melody('C4 C4', { everyMs, forMs })))[1]).toBe(`${upMs} C4 up`);
+  });
+
   test('one key too many frees the longest-held first', () => {
     const bytes = midiFile(melody('E4 C4 G4', { everyMs: 100, forMs: 1000 }));
     expect(sent(bytes, { keysAtOnce: 2 }).slice(2, 4)).toEqual(['200 E4 up', '200 G4 down']);
@@ -181,16 +257,16 @@ describe('a mechanism’s limits', () => {
   });
 
   test('no key is held beyond the longest hold, in real time', () => {
-    const bytes = midiFile(note('C4', { forMs: 50_000 }));
+    const bytes = midiFile(note('C4', { forMs: 50_000 }), note('C5', { atMs: 50_000 }));
     expect(sent(bytes)[1]).toBe('30000 C4 up');
     expect(sent(bytes, { tempoPct: 50 })[1]).toBe('15000 C4 up');
   });
 
   test('a digital piano has none of them', () => {
-    const bytes = midiFile(chord('C4 E4', { forMs: 50_000 }));
-    expect(sent(bytes, { ...DIGITAL, keysAtOnce: 1 }).slice(2)).toEqual([
-      '50000 C4 up',
-      '50000 E4 up',
+    const bytes = midiFile(chord('C4 E4', { forMs: 25_000 }));
+    expect(sent(bytes, { ...DIGITAL, keysAtOnce: 1, longestHoldMs: 1000 }).slice(2)).toEqual([
+      '25000 C4 up',
+      '25000 E4 up',
     ]);
   });
 });

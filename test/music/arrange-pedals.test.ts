@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { CABLE_MS_PER_MESSAGE, isPedal } from '../../src/music/message';
+import { CABLE_MS_PER_MESSAGE } from '../../src/music/cable';
+import { isPedal } from '../../src/music/message';
 import {
   controller,
   melody,
@@ -7,6 +8,7 @@ import {
   note,
   pedalDown,
   pedalUp,
+  program,
   track,
 } from '../support/midi-file';
 import { arranged, inWords, sent } from './arranged';
@@ -59,16 +61,25 @@ describe('merging', () => {
         pedalUp({ atMs: 500, channel }),
         pedalDown({ atMs: 500, channel }),
       );
-    const atChange = sent(midiFile(hand('C4 D4', 0), hand('C3 D3', 1))).filter((line) =>
-      line.startsWith('500 '),
-    );
-    expect(atChange.map((line) => line.slice(4))).toEqual([
-      'C4 up',
-      'C3 up',
-      'sustain 0',
-      'sustain 127',
-      'D4 down',
-      'D3 down',
+    expect(sent(midiFile(hand('C4 D4', 0), hand('C3 D3', 1))).slice(3, 9)).toEqual([
+      '500 C4 up',
+      '500 C3 up',
+      '500 sustain 0',
+      '500 D4 down',
+      '500 D3 down',
+      '560 sustain 127',
+    ]);
+  });
+
+  test('another instrument’s pedal counts only if no piano part pedals', () => {
+    const strings = [program(48, { channel: 1 }), lane(1, { 0: 127, 1000: 0 })];
+    expect(pedalling(midiFile(strings, HANDS, lane(0, { 200: 127, 500: 0 })))).toEqual([
+      '200 sustain 127',
+      '500 sustain 0',
+    ]);
+    expect(pedalling(midiFile(strings, HANDS, lane(0, { 0: 0 })))).toEqual([
+      '0 sustain 127',
+      '1000 sustain 0',
     ]);
   });
 
@@ -100,6 +111,66 @@ describe('merging', () => {
   });
 });
 
+describe('a change of pedal', () => {
+  const CHORDS = melody('E4 F4', { everyMs: 1000 });
+  const change = (liftMs, pressMs) => [
+    pedalDown(),
+    pedalUp({ atMs: liftMs }),
+    pedalDown({ atMs: pressMs }),
+    pedalUp({ atMs: 2000 }),
+  ];
+
+  test.each([
+    [998, 1001, {}, 1061],
+    [1000, 1000, { kind: 'digital-piano' }, 1060],
+    [995, 998, {}, 1060],
+    [1000, 1080, { tempoPct: 200 }, 1200],
+    [1000, 1050, {}, 1050],
+  ])('from %i to %i ms, with %j, is pressed at %i', (liftMs, pressMs, settings, sentMs) => {
+    expect(pedalling(midiFile(CHORDS, change(liftMs, pressMs)), settings).slice(1, 3)).toEqual([
+      `${liftMs} sustain 0`,
+      `${sentMs} sustain 127`,
+    ]);
+  });
+
+  test('that is delayed catches a short bass note, and not the chord before', () => {
+    const bytes = midiFile(CHORDS, change(995, 998), note('C2', { atMs: 1000, forMs: 35 }));
+    expect(sent(bytes).slice(2, 8)).toEqual([
+      '995 sustain 0',
+      '1000 E4 up',
+      '1000 F4 down',
+      '1000 C2 down',
+      '1060 sustain 127',
+      '1080 C2 up',
+    ]);
+  });
+
+  test('damps a key of the old chord that overlaps the new one', () => {
+    const keys = [note('C4', { forMs: 1020 }), note('C2', { atMs: 1000, forMs: 40 })];
+    const bytes = midiFile(keys, lane(0, { 100: 127, 1001: 0, 1003: 127, 2000: 0 }));
+    expect(sent(bytes).slice(3, 7)).toEqual([
+      '1001 sustain 0',
+      '1013 C4 up',
+      '1063 sustain 127',
+      '1083 C2 up',
+    ]);
+  });
+
+  test('that each hand makes a few milliseconds from the other is one change', () => {
+    const right = lane(0, { 100: 127, 498: 0, 499: 127, 900: 0 });
+    const left = lane(1, { 100: 127, 500: 0, 502: 127, 900: 0 });
+    expect(pedalling(midiFile(HANDS, right, left)).slice(1, 3)).toEqual([
+      '500 sustain 0',
+      '560 sustain 127',
+    ]);
+  });
+
+  test('that only eases the pedal is left as it was played', () => {
+    const bytes = midiFile(HANDS, lane(0, { 100: 100, 300: 55, 320: 100, 900: 0 }));
+    expect(pedalling(bytes).slice(1, 3)).toEqual(['300 sustain 55', '320 sustain 100']);
+  });
+});
+
 describe('on a cable', () => {
   function worstDelayMs({ timesMs, messages }, tempoPct) {
     let freeMs = 0;
@@ -118,7 +189,7 @@ describe('on a cable', () => {
     ['pedal positions at double tempo', 64, (index) => 64 + (index % 63), 200],
     ['presses and lifts', 64, (index) => (index % 2) * 127, 100],
   ])('behaviour 8: thousands of %s move no note', (_, number, valueAt, tempoPct) => {
-    const tune = melody('C4 D4 E4 F4 G4 A4', { atMs: 101, everyMs: 333, forMs: 250 });
+    const tune = melody('C4 D4 E4 F4 G4 A4', { atMs: 101, everyMs: 353, forMs: 250 });
     const flood = Array.from({ length: 6000 }, (_, index) =>
       controller(number, valueAt(index), { atMs: index / 3 }),
     );
@@ -140,7 +211,7 @@ describe('on a cable', () => {
       lane(0, { 100: 127, 101: 0, 102: 127, 103: 0, 104: 127, 105: 0, 900: 127 }),
     );
     expect(pedalling(bytes).slice(-3)).toEqual([
-      '106 sustain 0',
+      '101 sustain 0',
       '900 sustain 127',
       '3000 sustain 0',
     ]);

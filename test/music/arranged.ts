@@ -1,9 +1,10 @@
+import { AS_WRITTEN } from '../../src/music/adjustments';
 import { arrange } from '../../src/music/arrange';
-import { AS_WRITTEN } from '../../src/music/arrangement';
-import { keyName } from '../../src/music/key-names';
 import { bytesOf } from '../../src/music/message';
+import { keyName } from '../../src/music/names/key-names';
 import { DEFAULT_PROFILE } from '../../src/music/profile';
 import { readScore } from '../../src/music/read-score';
+import { cableBacklogMs } from '../support/cable';
 
 const PEDAL_NAMES = { 64: 'sustain', 66: 'sostenuto', 67: 'soft' };
 
@@ -29,8 +30,8 @@ export function sent(bytes, settings = {}) {
 
 /** Plays an arrangement through, and lists each promise that it breaks. */
 export function faultsOf({ timesMs, messages, durationMs }, profile) {
-  const isPiano = profile.kind !== 'general-midi';
-  const keyLimit = isPiano && profile.kind !== 'digital-piano' ? profile.keysAtOnce : Infinity;
+  const keyLimit = profile.kind === 'digital-piano' ? Infinity : profile.keysAtOnce;
+  const keysDown = new Set();
   const faults = new Set();
   const struckAtMs = new Map();
   const pedals = new Set();
@@ -40,17 +41,21 @@ export function faultsOf({ timesMs, messages, durationMs }, profile) {
     const timeMs = timesMs[index];
     const slot = (status & 0x0f) * 128 + key;
     if (!(timeMs >= (timesMs[index - 1] ?? 0) && timeMs <= durationMs)) faults.add('out of order');
-    if (isPiano && (status & 0x0f) + 1 !== profile.channel) faults.add('on another channel');
+    const fromKeys = ((status & 0x0f) + 17 - profile.channel) % 16;
+    const isPiano =
+      profile.kind !== 'general-midi' && (profile.band !== 'speakers' || fromKeys < 3);
+    if (isPiano && fromKeys > 0) faults.add('on another channel');
 
     if (status >> 4 === 0x9 && value > 0) {
       if (isPiano && struckAtMs.has(slot)) faults.add('struck while down');
       if (isPiano && (key < profile.lowestKey || key > profile.highestKey))
         faults.add('no such key');
       struckAtMs.set(slot, timeMs);
-      if (struckAtMs.size > keyLimit) faults.add('too many keys');
+      if (isPiano && keysDown.add(slot).size > keyLimit) faults.add('too many keys');
     } else if (status < 0xa0) {
       if (isPiano && !(status < 0x90 && struckAtMs.get(slot) < timeMs)) faults.add('bad note-off');
       struckAtMs.delete(slot);
+      keysDown.delete(slot);
     } else if (status >> 4 === 0xb && PEDAL_NAMES[key]) {
       pedals[value > 0 ? 'add' : 'delete'](slot);
     } else if (isPiano) {
@@ -58,5 +63,10 @@ export function faultsOf({ timesMs, messages, durationMs }, profile) {
     }
   });
   if (struckAtMs.size + pedals.size > 0) faults.add('left down');
+  const log = Array.from(messages, (message, index) => ({
+    message,
+    atMs: (100 * timesMs[index]) / (profile.tempoPct ?? 100),
+  }));
+  if (cableBacklogMs(log) >= 100) faults.add('outruns the cable');
   return [...faults];
 }

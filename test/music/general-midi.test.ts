@@ -62,6 +62,16 @@ test('whatever is left down, or ended only by a reset, gets its own release', ()
 });
 
 describe('a seek', () => {
+  const parameter = (number, value) => ['b0 101 0', `b0 100 ${number}`, `b0 6 ${value}`];
+  /** The bend range, fine tuning and coarse tuning, which an earlier piece may have changed. */
+  const IN_TUNE = [
+    parameter(0, 2),
+    parameter(1, 64),
+    parameter(2, 64),
+    'b0 101 127',
+    'b0 100 127',
+  ].flat();
+
   function controlsAtMs(timeMs, ...events) {
     const { timesMs, controlsAt } = arranged(midiFile(events, melody('C4 D4 E4 F4')), GENERAL);
     return controlsAt(timesMs.indexOf(timeMs)).map(inWords);
@@ -83,6 +93,7 @@ describe('a seek', () => {
     expect(controlsAtMs(1000, setUp, later, controller(123, 0, { atMs: 400 }))).toEqual([
       'b0 1 0',
       'b0 11 127',
+      ...IN_TUNE,
       'b0 0 1',
       'b0 32 2',
       'c0 5',
@@ -123,6 +134,7 @@ describe('a seek', () => {
       'b0 7 100',
       'b0 10 64',
       'b0 11 127',
+      ...IN_TUNE,
     ]);
   });
 });

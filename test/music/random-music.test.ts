@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 import { parseMidi } from 'midi-file';
 import { expect, test } from 'vitest';
+import { ADJUSTMENT_LIMITS } from '../../src/music/adjustments';
 import { artworkOf } from '../../src/music/artwork';
 import { isPedal, isStrike, keyOf, valueOf } from '../../src/music/message';
+import { titleOf } from '../../src/music/names/title';
 import { DEFAULT_PROFILE, PROFILE_LIMITS } from '../../src/music/profile';
-import { ADJUSTMENT_LIMITS } from '../../src/music/arrangement';
 import { readScore } from '../../src/music/read-score';
-import { titleOf } from '../../src/music/title';
 import { Failure } from '../../src/runtime/failure';
 import { chunk, headerChunk, joinBytes } from '../support/midi-chunks';
 import {
@@ -36,36 +36,41 @@ const where = fc.record({
   velocity: fc.integer({ min: 1, max: 127 }),
 });
 const built = (build, ...values) => fc.tuple(...values, where).map((all) => build(...all));
-const anyEvent = fc.oneof(
-  { weight: 5, arbitrary: built(note, key) },
-  {
-    weight: 3,
-    arbitrary: built(
-      controller,
-      fc.constantFrom(64, 64, 66, 67),
-      fc.oneof(fc.constantFrom(0, 127), fc.nat(127)),
-    ),
-  },
-  built(controller, fc.constantFrom(6, 7, 100, 101, 120, 121, 123), fc.nat(127)),
-  built(keyDown, key),
-  built(keyUp, key),
-  built(program, fc.nat(127)),
-  built(tempo, fc.integer({ min: 20, max: 400 })),
-);
-const music = fc
-  .array(fc.array(anyEvent, { maxLength: 25, size: 'max' }), { maxLength: 6 })
-  .map((tracks) =>
+const eventOf = (controllers, highestProgram) =>
+  fc.oneof(
+    { weight: 5, arbitrary: built(note, key) },
+    {
+      weight: 3,
+      arbitrary: built(
+        controller,
+        fc.constantFrom(64, 64, 66, 67),
+        fc.oneof(fc.constantFrom(0, 127), fc.nat(127)),
+      ),
+    },
+    built(controller, fc.constantFrom(...controllers), fc.nat(127)),
+    built(keyDown, key),
+    built(keyUp, key),
+    built(program, fc.nat(highestProgram)),
+    built(tempo, fc.integer({ min: 20, max: 400 })),
+  );
+const musicOf = (anyEvent) =>
+  fc.array(fc.array(anyEvent, { maxLength: 25, size: 'max' }), { maxLength: 6 }).map((tracks) =>
     midiFile(
       note('C4'),
       tracks.map((events) => track(events)),
     ),
   );
+const music = musicOf(eventOf([6, 7, 11, 100, 101, 120, 121, 123], 127));
+/** Nothing in it silences or retunes a note, or makes a sound effect of it. */
+const plainMusic = musicOf(eventOf([1, 10, 120, 121, 123], 112));
 
 const limits = Object.entries({ ...PROFILE_LIMITS, ...ADJUSTMENT_LIMITS });
 const settings = fc.record({
   ...Object.fromEntries(limits.map(([field, { min, max }]) => [field, fc.integer({ min, max })])),
   kind: fc.constantFrom('player-piano', 'digital-piano', 'general-midi'),
   pedal: fc.constantFrom('half', 'on-off'),
+  band: fc.constantFrom('keys', 'off', 'speakers'),
+  speakerParts: fc.subarray([1, 18, 33]),
   mutedParts: fc.subarray([0, 16, 17, 32]),
 });
 
@@ -103,12 +108,12 @@ test('any music under any settings keeps an arrangement’s promises', () => {
 
 test('no strike is moved, and none is lost but to a unison', () => {
   const property = fc.property(
-    music,
+    plainMusic,
     settings,
     (bytes, { repeatGapMs, longestHoldMs, tempoPct }) => {
       const { timesMs, messages } = readScore(bytes);
       const pitched = messages.map((message) => (message >> 16 === 0x99 ? 0 : message));
-      const written = strikesOf({ timesMs, messages: pitched });
+      const written = strikesOf({ timesMs, messages: pitched }).filter(({ key }) => key >= 12);
       const roomy = { lowestKey: 0, highestKey: 127, keysAtOnce: 88 };
       const played = strikesOf(arranged(bytes, { ...roomy, repeatGapMs, longestHoldMs, tempoPct }));
       const missing = (strikes, among, withinMs) =>

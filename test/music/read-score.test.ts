@@ -66,6 +66,9 @@ describe('a piece lasts', () => {
     ['2 s more for a pedal left down', [pedalDown({ pedal: 67 }), note('C4')], 2500],
     ['no more for a pedal that rests just above 0', [pedalDown({ value: 9 }), note('C4')], 500],
     ['no more for two strikes that share a note-off', [keyDown('C4'), note('C4')], 500],
+    ['at most 30 s past its last strike', [note('C4', { atMs: 100, forMs: 420_000 })], 30_100],
+    ['no longer for a pedal', [pedalDown(), note('C4'), pedalUp(late)], 30_000],
+    ['no more for a far-off second note-off', [keyDown('C4'), note('C4'), keyUp('C4', late)], 500],
     ['to an All Notes Off', [keyDown('C4'), controller(123, 0, { atMs: 700 })], 700],
     [
       '2 s more if only a far-off reset ends it',
@@ -105,6 +108,13 @@ describe('damage that players accept', () => {
     ['a track length of 0', joinBytes([HEADER, chunk('MTrk', twoNotes, 0)])],
     ['a track length past the end', joinBytes([HEADER, chunk('MTrk', twoNotes, 2 ** 32 - 1)])],
     ['a second file joined on', joinBytes([fileOf(twoNotes), fileOf(twoNotes)])],
+    ['the tail of an older, longer file', joinBytes([fileOf(twoNotes), NOTE, END, TRACK])],
+    ['a whole track left over', joinBytes([fileOf(twoNotes), TRACK])],
+    ['a count of no tracks', joinBytes([headerChunk(1, 0, 500), chunk('MTrk', twoNotes)])],
+    [
+      'a count that stops short of all the notes',
+      joinBytes([fileOf(END), chunk('MTrk', twoNotes)]),
+    ],
     ['a note cut off', fileOf(NOTE, NOTE, [0, 0x90, 60])],
     ['events after the end-of-track', fileOf(twoNotes, NOTE)],
     ['a tempo of 0', fileOf([0, 0xff, 0x51, 3, 0, 0, 0], twoNotes)],
@@ -121,7 +131,7 @@ describe('damage that players accept', () => {
 
   test.each([-5, 3, 17])('a track length that is out by %i loses no track', (error) => {
     const first = chunk('MTrk', twoNotes, twoNotes.length + error);
-    expect(strikeTimes(joinBytes([HEADER, first, TRACK]))).toEqual([0, 0, 100]);
+    expect(strikeTimes(joinBytes([headerChunk(1, 2, 500), first, TRACK]))).toEqual([0, 0, 100]);
   });
 
   test('a file may be a view into a larger buffer', () => {
@@ -151,7 +161,9 @@ describe('extreme files', () => {
   });
 
   test('65,535 tracks', () => {
-    expect(readScore(joinBytes([HEADER, repeated(TRACK, 65_535)])).parts.length).toBe(65_535);
+    expect(
+      readScore(joinBytes([headerChunk(1, 65_535, 500), repeated(TRACK, 65_535)])).parts.length,
+    ).toBe(65_535);
   });
 
   test('nothing but changes of tempo', () => {
@@ -166,7 +178,7 @@ describe('extreme files', () => {
 
   test('a long file is read in steps, with the same result', async () => {
     const long = chunk('MTrk', repeated(NOTE, 30_000));
-    const bytes = joinBytes([HEADER, long, long]);
+    const bytes = joinBytes([headerChunk(1, 2, 500), long, long]);
     let pauses = 0;
     const score = await atPace(readScoreInSteps(bytes), () => void pauses++);
     expect(pauses).toBe(14);

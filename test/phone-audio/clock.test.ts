@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
-import { routeGlobalTimers } from '../../src/platform/phone/timers';
+import { routeGlobalTimers } from '../../src/platform/phone/time/timers';
 import { every } from '../../src/runtime/clock';
 import { clockContract } from '../contracts/clock';
 import { lockedPhone } from './locked-phone';

@@ -31,6 +31,7 @@ export const compileDriver = () =>
     kotlinSources: [
       `${KOTLIN}/Mixer.kt`,
       `${KOTLIN}/Banks.kt`,
+      `${KOTLIN}/PendingStart.kt`,
       `${KOTLIN}/Resampler.kt`,
       'test/phone-audio/native/Driver.kt',
     ],
@@ -79,6 +80,9 @@ export function startJvmModule(folder) {
     openSound: async (bank) => Buffer.from(call('openSound', bank), 'base64'),
     enqueue: (rows) => call('enqueue', Buffer.from(rows).toString('base64')),
 
+    lastMp3: () => Buffer.from(call('lastMp3'), 'base64'),
+    stopDecodingHalfWay: () => call('stopDecodingHalfWay'),
+    startService: (steps) => call('startService', ...steps.split(' ')).trim(),
     renderUntil(ms) {
       const blocks = Math.round(framesOf(ms) / BLOCK_FRAMES) - renderedBlocks;
       rendered.push(Buffer.from(call('render', blocks, BLOCK_FRAMES), 'base64'));

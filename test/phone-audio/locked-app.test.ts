@@ -1,5 +1,5 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
-import { routeGlobalTimers } from '../../src/platform/phone/timers';
+import { routeGlobalTimers } from '../../src/platform/phone/time/timers';
 import { msOf } from '../support/measure-sound';
 import { melody, midiFile } from '../support/midi-file';
 import { TestDevice } from '../support/test-app';

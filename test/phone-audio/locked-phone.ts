@@ -1,10 +1,10 @@
 import { onTestFinished, vi } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
 import { writePack } from '../../publish/sounds/write-pack';
-import { phoneClock } from '../../src/platform/phone/clock';
-import { phoneMediaControls } from '../../src/platform/phone/media-controls';
-import { phoneMixer } from '../../src/platform/phone/mixer';
-import { phoneEngine } from '../../src/platform/phone/mixer-engine';
+import { phoneClock } from '../../src/platform/phone/time/clock';
+import { phoneMediaControls } from '../../src/platform/phone/sound/media-controls';
+import { phoneMixer } from '../../src/platform/phone/sound/mixer';
+import { phoneEngine } from '../../src/platform/phone/sound/mixer-engine';
 import { FakeSamplerModule, installSampler } from '../support/fake-sampler-module';
 import { MemoryFileStore } from '../support/memory-file-store';
 

@@ -1,5 +1,5 @@
 import { describe, expect, test, vi } from 'vitest';
-import { DRAIN_MS, LINGER_MS } from '../../src/platform/phone/mixer-engine';
+import { DRAIN_MS, LINGER_MS } from '../../src/platform/phone/sound/mixer-engine';
 import { sleep } from '../../src/runtime/clock';
 import { mediaControlsContract } from '../contracts/media-controls';
 import { lockedPhone } from './locked-phone';

@@ -13,15 +13,16 @@ import { pathToFileURL } from 'node:url';
 import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
 import { ensureBuiltinPack } from '../../publish/sounds/packs';
+import { AS_WRITTEN } from '../../src/music/adjustments';
 import { arrange } from '../../src/music/arrange';
-import { AS_WRITTEN } from '../../src/music/arrangement';
 import { DEVICE_SOUND_PROFILE } from '../../src/music/profile';
 import { readScore } from '../../src/music/read-score';
-import { phoneMixer } from '../../src/platform/phone/mixer';
-import { phoneEngine } from '../../src/platform/phone/mixer-engine';
+import { phoneMixer } from '../../src/platform/phone/sound/mixer';
+import { phoneEngine } from '../../src/platform/phone/sound/mixer-engine';
 import { readPack } from '../../src/sampler/pack';
 import { createSampler } from '../../src/sampler/sampler';
 import { rateOf } from '../../src/sampler/voicing';
+import { withXingFrame } from '../../src/sampler/xing-frame';
 import { MIXER_CONTRACT_MS, mixerContract, mixerSoundContract } from '../contracts/mixer';
 import { installSampler } from '../support/fake-sampler-module';
 import {
@@ -84,11 +85,11 @@ test.each([...mixerContract, ...mixerSoundContract])('$name', ({ run }) => run(p
 test('a bank that was cut short is decoded again', async () => {
   const { mixer, banks } = phone();
   await mixer.installGrand(pack, new AbortController().signal);
-  const whole = readFileSync(path.join(banks, 'grand'));
-  truncateSync(path.join(banks, 'grand'), whole.length - 4);
+  const whole = readFileSync(path.join(banks, 'grand-v2'));
+  truncateSync(path.join(banks, 'grand-v2'), whole.length - 4);
   await mixer.open('grand');
-  expect(readFileSync(path.join(banks, 'grand')).equals(whole)).toBe(true);
-  expect(readdirSync(banks)).toEqual(['grand']);
+  expect(readFileSync(path.join(banks, 'grand-v2')).equals(whole)).toBe(true);
+  expect(readdirSync(banks)).toEqual(['grand-v2']);
 });
 
 test('a pack that was cut short is refused, and leaves no file', async () => {
@@ -96,6 +97,28 @@ test('a pack that was cut short is refused, and leaves no file', async () => {
   const installed = mixer.installGrand(pack.subarray(0, 500_000), new AbortController().signal);
   await expect(installed).rejects.toMatchObject({ reason: 'sound-failed' });
   expect(readdirSync(banks)).toEqual([]);
+});
+
+test("the system's decoder is given the same Xing frame as a browser's", async () => {
+  const { mixer, native } = phone();
+  await mixer.open('builtin');
+  const last = pack.subarray(readPack(pack).samples.at(-1).offset);
+  expect(native.lastMp3().equals(withXingFrame(last))).toBe(true);
+});
+
+test('the work of a decoder that stops early is refused, and leaves no file', async () => {
+  const { mixer, native, banks } = phone();
+  native.stopDecodingHalfWay();
+  await expect(mixer.open('builtin')).rejects.toMatchObject({ reason: 'sound-failed' });
+  expect(readdirSync(banks)).toEqual([]);
+});
+
+test("each start of Android's service is answered once, also if the system drops it", () => {
+  const { startService } = phone().native;
+  expect(startService('begin started limit')).toBe('running');
+  expect(startService('begin limit started')).toBe('refused unwanted');
+  expect(startService('begin started begin limit started')).toBe('running running');
+  expect(startService('begin begin started')).toBe('refused running');
 });
 
 describe("beside Chromium's rendering of the same commands", () => {

@@ -1,6 +1,6 @@
 import { describe, expect, test, vi } from 'vitest';
-import { UNFED_MS } from '../../src/platform/phone/mixer';
-import { DRAIN_MS } from '../../src/platform/phone/mixer-engine';
+import { UNFED_MS } from '../../src/platform/phone/sound/mixer';
+import { DRAIN_MS } from '../../src/platform/phone/sound/mixer-engine';
 import { mixerContract } from '../contracts/mixer';
 import { lockedPhone, packOf } from './locked-phone';
 
@@ -19,7 +19,7 @@ describe('decoding', () => {
     await mixerOf('1').open('builtin');
     expect(native.decodedSamples).toBe(3);
     await mixerOf('2').open('builtin');
-    expect([...native.banks.keys()]).toEqual(['builtin-2']);
+    expect([...native.banks.keys()]).toEqual(['builtin-v2-2']);
   });
 
   test('the Grand is decoded again on a phone restored from a backup', async () => {
@@ -27,6 +27,16 @@ describe('decoding', () => {
     await install(mixer);
     native.banks.clear();
     expect((await mixer.open('grand')).samples).toHaveLength(30);
+  });
+
+  test('the Grand that 1.1.0 installed is decoded again, once, in place of its old bank', async () => {
+    const { native, mixer } = lockedPhone();
+    await install(mixer);
+    native.banks = new Map([['grand', native.banks.get('grand-v2')]]);
+    native.decodedSamples = 0;
+    await mixer.open('grand');
+    await mixer.open('grand');
+    expect([native.decodedSamples, ...native.banks.keys()]).toEqual([30, 'grand-v2']);
   });
 
   test('a full disk is named, and leaves no half bank', async () => {
@@ -59,7 +69,7 @@ describe('decoding', () => {
 
   test.each([
     ['is unmapped at once when it is silent', false, undefined],
-    ['plays on when it is sounding', true, 'grand'],
+    ['plays on when it is sounding', true, 'grand-v2'],
   ])('a removed Grand %s', async (_, sounding, openBank) => {
     const { native, mixer } = lockedPhone();
     await install(mixer);

@@ -1,11 +1,11 @@
 import { File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { httpCatalogClient } from '../../src/catalog/http-catalog-client';
-import { phoneDocuments } from '../../src/platform/phone/documents';
-import { phoneFiles } from '../../src/platform/phone/files';
+import { phoneDocuments } from '../../src/platform/phone/files/documents';
+import { phoneFiles } from '../../src/platform/phone/files/files';
 import { phonePorts } from '../../src/platform/phone/ports';
-import { clearScratch } from '../../src/platform/phone/scratch';
-import { phoneStorage } from '../../src/platform/phone/storage';
+import { clearScratch } from '../../src/platform/phone/files/scratch';
+import { phoneStorage } from '../../src/platform/phone/files/storage';
 import { phoneSystem } from '../../src/platform/phone/system';
 import { documentsContract } from '../contracts/documents';
 import { fileStoreContract } from '../contracts/file-store';
@@ -26,17 +26,6 @@ beforeEach(() => {
   jest.restoreAllMocks();
   phone = new TestPhone();
 });
-
-function fillDisk() {
-  const message = Platform.select({
-    android: 'Unable to write to a file handle: No space left on device',
-    ios: 'The file couldn’t be saved because there isn’t enough space.',
-  });
-  const writeBytes = () => {
-    throw new Error(message);
-  };
-  jest.spyOn(File.prototype, 'open').mockReturnValue({ writeBytes, close() {} });
-}
 
 function listen() {
   const arrived = [];
@@ -99,7 +88,7 @@ describe('the file store', () => {
   test('names a full disk, keeps the old file whole and leaves no half of the new', async () => {
     const files = phoneFiles();
     await files.write('imports/a.mid', bytes);
-    fillDisk();
+    phone.fillDisk();
     await expect(files.write('imports/a.mid', Uint8Array.of(9))).rejects.toThrow(
       'Not enough storage',
     );
@@ -143,7 +132,7 @@ describe('documents', () => {
   });
 
   test('a backup that fills the disk says so, and gives the room back', async () => {
-    fillDisk();
+    phone.fillDisk();
     await expect(phoneDocuments().share(outgoing('a.zip'))).rejects.toThrow('Not enough storage');
     expect(filesUnder(Paths.cache)).toEqual([]);
   });

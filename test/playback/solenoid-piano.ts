@@ -1,6 +1,8 @@
 // A model of a player piano's mechanism. It shares no code with the arrangement that it judges.
 
 const SOFTEST_VELOCITY = 25;
+/** A key that is let go sooner than this has not thrown its hammer. */
+const SHORTEST_NOTE_MS = 30;
 const RISE_MS = 60;
 const KEYS_AT_ONCE = 16;
 const ROUNDING_MS = 0.001;
@@ -13,7 +15,9 @@ export function soundedStrikes(log) {
   for (const { atMs, message } of log) {
     const [status, key, velocity] = [(message >> 16) & 0xff, (message >> 8) & 0xff, message & 0xff];
     if (status === 0x80 || (status === 0x90 && velocity === 0)) {
-      if (down.delete(key)) risenAtMs[key] = atMs + RISE_MS - ROUNDING_MS;
+      if (!down.delete(key)) continue;
+      risenAtMs[key] = atMs + RISE_MS - ROUNDING_MS;
+      if (atMs - sounded[key].at(-1) < SHORTEST_NOTE_MS - ROUNDING_MS) sounded[key].pop();
     } else if (
       status === 0x90 &&
       key >= 21 &&

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { foldAt, refold, unfolded } from '../../src/ui/player/queue-fold';
+import { foldAt, refold, unfolded } from '../../src/ui/player/queue/queue-fold';
 
 const fold = foldAt(9000, 1);
 

@@ -1,8 +1,8 @@
 import { describe, expect, test, vi } from 'vitest';
 import { createStore } from 'zustand/vanilla';
+import { AS_WRITTEN } from '../../src/music/adjustments';
 import { arrange } from '../../src/music/arrange';
-import { AS_WRITTEN } from '../../src/music/arrangement';
-import { keyName } from '../../src/music/key-names';
+import { keyName } from '../../src/music/names/key-names';
 import { readScore } from '../../src/music/read-score';
 import { STARTING_POINTS } from '../../src/music/starting-points';
 import { followPosition } from '../../src/ui/player/follow-position';
@@ -14,7 +14,7 @@ import {
   WHITE_KEY_WIDTH,
   whiteKeyLeft,
 } from '../../src/ui/player/roll/key-layout';
-import { MOST_SLOTS_A_STRETCH, slotsIn, soundingAt } from '../../src/ui/player/roll/stretches';
+import { MOST_SLOTS_A_SEGMENT, slotsIn, soundingAt } from '../../src/ui/player/roll/segments';
 import { controller, melody, midiFile, note } from '../support/midi-file';
 
 const asWritten = (...music) =>
@@ -39,7 +39,7 @@ describe('the keyboard', () => {
   });
 });
 
-describe('a stretch of paper', () => {
+describe('a segment of paper', () => {
   test('is two seconds of what is heard, at any tempo', () => {
     const music = asWritten(note('C4', { atMs: 3000 }), note('G4', { atMs: 9000, forMs: 600 }));
     expect(slotsIn(music, 1, 3)).toEqual([{ key: 67, startMs: 3000, endMs: 3200 }]);
@@ -65,7 +65,7 @@ describe('a stretch of paper', () => {
     const notesBetween = vi.fn(music.notesBetween);
     const slots = slotsIn({ ...music, notesBetween }, 0);
     expect(notesBetween).not.toHaveBeenCalled();
-    expect(slots.length).toBeLessThanOrEqual(MOST_SLOTS_A_STRETCH);
+    expect(slots.length).toBeLessThanOrEqual(MOST_SLOTS_A_SEGMENT);
     expect(slots[0].startMs).toBeLessThan(100);
     expect(slots.at(-1).startMs).toBeGreaterThan(1900);
   });
@@ -95,9 +95,9 @@ test('the position is followed only while music plays, and by one wait at a time
     waits.add(ticket);
     return () => waits.delete(ticket);
   };
-  const report = vi.fn();
+  const [report, sendDueNotes] = [vi.fn(), vi.fn()];
   const stop = followPosition(
-    { state, positionMs: () => state.getState().positionMs },
+    { state, positionMs: () => state.getState().positionMs, sendDueNotes },
     wait,
     report,
   );
@@ -108,6 +108,7 @@ test('the position is followed only while music plays, and by one wait at a time
   state.setState({ status: 'playing' });
   state.setState({ positionMs: 9000 });
   expect(waits.size).toBe(1);
+  expect(sendDueNotes).toHaveBeenCalledTimes(2);
   stop();
   state.setState({ positionMs: 0 });
   expect(waits.size).toBe(0);

@@ -2,7 +2,7 @@ import { expect, test, vi } from 'vitest';
 import { ManualClock } from '../../dev/simulation/manual-clock';
 import { SimulatedInstrument } from '../../dev/simulation/simulated-instrument';
 import { describeHeld, describeMessage } from '../../dev/virtual-piano/describe';
-import { withVirtualPiano } from '../../dev/virtual-piano/virtual-piano';
+import { soundingChannels, withVirtualPiano } from '../../dev/virtual-piano/virtual-piano';
 import {
   ALL_NOTES_OFF,
   controlChange,
@@ -61,6 +61,15 @@ test('it obeys notes and pedals on channel 1 when they fall due, and only logs t
   ]);
 });
 
+test('notes on other channels show on its speakers until each has ended, and move no key', async () => {
+  const { clock, piano, sendIn, held } = await connected();
+  sendIn(0, noteOn(3, 60, 50), noteOn(3, 64, 50), noteOn(9, 38, 50), noteOn(15, 60, 50));
+  sendIn(10, noteOff(3, 60), noteOn(15, 60, 0));
+  await clock.advance(100);
+  expect(soundingChannels(piano.state.getState())).toEqual([3, 9]);
+  expect(held()).toBe('Keys down: none. Pedals down: none.');
+});
+
 test('switched off, it leaves the list, drops the link and loses what was on its way', async () => {
   const { clock, mixer, piano, listed, onDrop, sendIn, held, monitor } = await connected();
   sendIn(50, noteOn(0, 60, 50));
@@ -78,7 +87,7 @@ test('switched off, it leaves the list, drops the link and loses what was on its
 test('its monitor keeps the latest 500 messages', async () => {
   const { clock, sendIn, monitor } = await connected();
   sendIn(0, ...Array(600).fill(noteOff(0, 60)), noteOff(0, 61));
-  await clock.advance(100);
+  await clock.advance(1000);
   expect(monitor()).toHaveLength(500);
   expect(monitor().at(-1)).toBe('Note off C#4 · ch 1');
 });

@@ -103,7 +103,7 @@ test('memory stays bounded however many pieces are looked at while paused', asyn
   );
   for (let piece = 0; piece < 120; piece++) {
     const first = strike(21 + 3 * (piece % 30), 30 + 30 * Math.floor(piece / 30));
-    output.anticipate(arrangementOf([[0, first]]), 0);
+    output.preload(arrangementOf([[0, first]]), 0);
     await clock.advance(10);
   }
   expect((mixer.loaded.size - 1) * 12 * SAMPLE_RATE).toBe(KEPT_FRAMES);
@@ -130,7 +130,7 @@ test('the sound asked for last is the one that plays, and the other cannot distu
 test('paused music has its opening loaded from the warm-up on, in the sound that it is to play on', async () => {
   const { clock, mixer, sampler, output } = samplerRig();
   const loadedKeys = () => [...mixer.loaded].map((number) => mixer.pack.samples[number].key);
-  output.anticipate(arrangementOf(MUSIC), 3);
+  output.preload(arrangementOf(MUSIC), MUSIC[3][0]);
   await clock.advance(10);
   expect(mixer.sound).toBeUndefined();
 
@@ -138,14 +138,14 @@ test('paused music has its opening loaded from the warm-up on, in the sound that
   expect([mixer.sound, loadedKeys()]).toEqual(['builtin', [36]]);
 
   mixer.failsToLoad = true;
-  output.anticipate(arrangementOf(MUSIC), 4);
+  output.preload(arrangementOf(MUSIC), MUSIC[4][0]);
   await clock.advance(10);
   mixer.failsToLoad = false;
-  await output.prepare(arrangementOf(MUSIC), 4);
+  await output.prepare(arrangementOf(MUSIC), MUSIC[4][0]);
   expect(loadedKeys()).toEqual([36, 84]);
 
   await mixer.installGrand(tinyPack({ velocities: [64] }));
-  sampler.output('grand').anticipate(arrangementOf(MUSIC), 3);
+  sampler.output('grand').preload(arrangementOf(MUSIC), MUSIC[3][0]);
   await clock.advance(10);
   expect([mixer.sound, loadedKeys()]).toEqual(['grand', [36]]);
 });

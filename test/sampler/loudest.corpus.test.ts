@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { expect, test } from 'vitest';
+import { AS_WRITTEN } from '../../src/music/adjustments';
 import { arrange } from '../../src/music/arrange';
-import { AS_WRITTEN } from '../../src/music/arrangement';
 import { isStrike, keyOf, valueOf } from '../../src/music/message';
 import { DEVICE_SOUND_PROFILE } from '../../src/music/profile';
 import { readScore } from '../../src/music/read-score';

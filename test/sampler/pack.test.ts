@@ -1,4 +1,5 @@
 import { readFile, stat } from 'node:fs/promises';
+import CodecParser from 'codec-parser';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { buildPack } from '../../publish/sounds/build-pack';
@@ -9,6 +10,7 @@ import { Failure } from '../../src/runtime/failure';
 import { readPack } from '../../src/sampler/pack';
 import { trim } from '../../src/sampler/trim';
 import { loudnessOf, rateOf } from '../../src/sampler/voicing';
+import { withXingFrame } from '../../src/sampler/xing-frame';
 import { tinyPack } from '../support/fake-mixer';
 import { differenceOf, peakOf, span } from '../support/measure-sound';
 import { seeded } from '../support/seeded';
@@ -84,4 +86,27 @@ test("a sample is cut at its attack and fades to nothing, whatever the decoder's
     expect([sound.left[0], sound.right.at(-1)].map(Math.abs)).toEqual([0, 0]);
     expect(sound.left.at(-2)).not.toBe(0);
   }
+});
+
+test('each sample reaches the decoder behind one Xing frame, which states its true length', async () => {
+  const bytes = await readFile(await ensureBuiltinPack());
+  for (const sample of readPack(bytes).samples.filter((_, number) => number % 7 === 0)) {
+    const file = withXingFrame(mp3Of(bytes, sample));
+    const parser = new CodecParser('audio/mpeg', { enableFrameCRC32: false });
+    const [xing, ...frames] = parser.parseAll(file).map(({ data }) => Buffer.from(data));
+    const tag = xing.indexOf('Xing');
+    const stated = [xing.readUInt32BE(tag + 8), xing.readUInt32BE(tag + 12)];
+    expect(stated).toEqual([frames.length, file.length]);
+    expect(Buffer.concat(frames).equals(mp3Of(bytes, sample))).toBe(true);
+  }
+});
+
+test('the Xing frame leaves the sound as it was, and a decode that stops early is refused', async () => {
+  const bytes = await readFile(await ensureBuiltinPack());
+  const [sample] = readPack(bytes).samples;
+  const bare = await decodeMp3(mp3Of(bytes, sample));
+  const framed = await decodeMp3(withXingFrame(mp3Of(bytes, sample)));
+  expect(peakOf(differenceOf(trimmed(sample, bare), trimmed(sample, framed)))).toBeLessThan(1e-6);
+  const half = bare.map((channel) => channel.subarray(0, channel.length / 2));
+  expect(() => trimmed(sample, half)).toThrow(Failure);
 });

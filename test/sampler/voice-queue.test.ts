@@ -68,7 +68,7 @@ test('a release silences the mixer, says when, and leaves the pedals up', async 
   expect(voicesAt(710).at(-1).dampingPerS).toBeGreaterThan(0);
 });
 
-test('when the feed has run dry, everything counts as committed and the pedals are up', async () => {
+test('after an underrun, everything counts as committed and the pedals are up', async () => {
   const { clock, mixer, output, feed, voicesAt } = await playing();
   feed(
     [

@@ -29,6 +29,8 @@ export class FakeMidiModule {
   /** Android 17 with a build that targets it. */
   guardsLocalNetwork = false;
   isPickerShown = false;
+  /** Events are lost while iOS has the app suspended. */
+  isSuspended = false;
   listeners = new Set();
   plugCount = 0;
 
@@ -39,7 +41,8 @@ export class FakeMidiModule {
 
   /**
    * Of `traits`, `peer` answers the phone's datagrams, and `resistsActivation` makes an
-   * adapter one that iOS connects only through its own picker.
+   * adapter one that iOS connects only through its own picker. `pairingMs` is how long the listener
+   * takes to answer Android's question whether to pair with it.
    */
   add(transport, name, traits = {}) {
     const address = transport === 'network' ? name : `ADDRESS-${this.instruments.length}`;
@@ -78,6 +81,9 @@ export class FakeMidiModule {
   }
 
   async listPorts() {
+    if (this.os === 'ios' && this.link?.isDead && !this.link.isUdp) {
+      this.emit('midiLinkDown', { link: this.link.number });
+    }
     return this.instruments
       .filter(({ handle }) => handle)
       .map(({ transport, name, address, handle }) => ({
@@ -120,8 +126,13 @@ export class FakeMidiModule {
     // Both systems wait a long time for an adapter that is off.
     if (!adapter?.isOn) return;
     if (adapter.resistsActivation) return this.emit('midiActivationFailed', { link });
-    this.connect(link, (each) => each === adapter);
-    this.setListed(adapter, true);
+    const finish = () => {
+      this.connect(link, (each) => each === adapter);
+      this.setListed(adapter, true);
+    };
+    if (!adapter.pairingMs) return finish();
+    this.emit('midiPairing', { link });
+    this.cancelPairing = this.clock.after(adapter.pairingMs, finish);
   }
 
   connectNetwork(link, address) {
@@ -138,6 +149,7 @@ export class FakeMidiModule {
 
   disconnect() {
     const { link } = this;
+    this.cancelPairing?.();
     if (!link) return;
     this.useQueue(undefined, (schedule) => schedule.end());
     for (const packet of link.schedule.takeDue(Infinity)) this.deliver(link, packet);
@@ -168,6 +180,7 @@ export class FakeMidiModule {
   }
 
   emit(name, event) {
+    if (this.isSuspended) return;
     void Promise.resolve().then(() => {
       for (const each of [...this.listeners]) if (each.name === name) each.listener(event);
     });

@@ -1,3 +1,4 @@
+import { LONGEST_BACKLOG_MS } from '../../src/music/cable';
 import { LATE_LIMIT_MS, LOOK_AHEAD_MS } from '../../src/playback/output';
 
 /** Undefined for a list that the C refuses. */
@@ -25,6 +26,7 @@ export class FakePacketSchedule {
   committedCount = 0;
   nowMs = 0;
   lastCommittedMs = 0;
+  cableFreeMs = 0;
 
   constructor(sendWhenDue, hostMs) {
     this.sendAheadMs = sendWhenDue ? 0 : LOOK_AHEAD_MS;
@@ -33,6 +35,10 @@ export class FakePacketSchedule {
 
   commit({ bytes }, atMs) {
     this.lastCommittedMs = Math.max(this.lastCommittedMs, atMs);
+    if (bytes.length <= 3) {
+      this.cableFreeMs = Math.max(this.cableFreeMs, this.lastCommittedMs) + bytes.length / 3.125;
+      this.lastCommittedMs = Math.max(this.lastCommittedMs, this.cableFreeMs - LONGEST_BACKLOG_MS);
+    }
     this.committed.push({ bytes, atMs: this.lastCommittedMs });
   }
 

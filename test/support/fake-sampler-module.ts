@@ -6,7 +6,7 @@
  *
  * and then, in each test, `installSampler(new FakeSamplerModule({ clock, readUri }))`.
  */
-import { ROW_KINDS, ROW_NUMBERS } from '../../src/platform/phone/mixer-commands';
+import { ROW_KINDS, ROW_NUMBERS } from '../../src/platform/phone/sound/mixer-commands';
 import { readPack, SAMPLE_RATE } from '../../src/sampler/pack';
 
 const [ENOENT, EINVAL, ENOSPC] = [2, 22, 28];

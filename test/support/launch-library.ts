@@ -12,11 +12,10 @@ export async function launchLibrary({ catalogClient = NO_BACKEND, ...ports }) {
   let devices = await database.devices.all();
   const instruments = {
     all: () => devices,
+    defaultVolumePct: () => 100,
     async merge(others) {
-      const added = others.filter(({ id }) => !devices.some((device) => device.id === id));
-      await database.devices.put(added);
-      devices = devices.concat(added);
-      return added.length;
+      await database.devices.put(others);
+      devices = [...new Map([...devices, ...others].map((each) => [each.id, each])).values()];
     },
   };
   const opened = await openLibrary({ ...ports, database, catalog, instruments });

@@ -26,7 +26,7 @@ function makeCertificate(dir) {
  * Runs the production configuration on loopback, with only its addresses and folders changed.
  * Clients must trust `certificate`. Every log is a `.log` file in `logDir`.
  */
-export async function startNginx({ backendDir, appDir }) {
+export async function startNginx({ backendDir, appDir, acmeDir = appDir }) {
   const program = systemTool('nginx', '/usr/sbin/nginx');
   const dir = mkdtempSync(path.join(tmpdir(), 'nginx-'));
   const certificate = makeCertificate(dir);
@@ -38,6 +38,7 @@ export async function startNginx({ backendDir, appDir }) {
     .replaceAll('piano.example.org', '127.0.0.1')
     .replaceAll('/etc/ssl/midi-piano-player', dir)
     .replaceAll('/var/log/nginx', dir)
+    .replaceAll('/srv/midi-piano-player/acme', JSON.stringify(path.resolve(acmeDir)))
     .replace('/srv/midi-piano-player/backend', JSON.stringify(path.resolve(backendDir)))
     .replace('/srv/midi-piano-player/app', JSON.stringify(path.resolve(appDir)));
   const tempPaths = ['client_body', 'proxy', 'fastcgi', 'uwsgi', 'scgi'];

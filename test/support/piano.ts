@@ -1,4 +1,4 @@
-import { keyName } from '../../src/music/key-names';
+import { keyName } from '../../src/music/names/key-names';
 
 const PEDAL_NAMES = { 64: 'sustain', 66: 'sostenuto', 67: 'soft' };
 

@@ -1,13 +1,16 @@
 // Runs in Chromium: the page's half of render-in-chromium.ts.
 import { ManualClock } from '../../dev/simulation/manual-clock';
-import { AS_WRITTEN } from '../../src/music/arrangement';
+import { AS_WRITTEN } from '../../src/music/adjustments';
 import { noteOff, noteOn } from '../../src/music/message';
+import { prepareInSteps } from '../../src/music/piece';
 import { DEVICE_SOUND_PROFILE } from '../../src/music/profile';
 import { readScore } from '../../src/music/read-score';
-import { browserFiles } from '../../src/platform/browser/files';
-import { liveSpeaker } from '../../src/platform/browser/mixer-speaker';
-import { webAudioMixer } from '../../src/platform/browser/mixer-web-audio';
+import { browserFiles } from '../../src/platform/browser/files/files';
+import { liveSpeaker } from '../../src/platform/browser/sound/mixer-speaker';
+import { webAudioMixer } from '../../src/platform/browser/sound/mixer-web-audio';
+import { paramsOf } from '../../src/playback/playback-params';
 import { Player } from '../../src/playback/player';
+import { atOnce } from '../../src/runtime/steps';
 import { SAMPLE_RATE } from '../../src/sampler/pack';
 import { createSampler } from '../../src/sampler/sampler';
 import { framesOf } from './measure-sound';
@@ -86,16 +89,16 @@ export async function renderFile({
   const sampler = createSampler({ ...offline.mixer, open: awaited(open), load: awaited(load) });
 
   const clock = new ManualClock();
-  const player = new Player(clock, {
-    onEnd: () => player.pause(),
-    onError: (error) => work.push(Promise.reject(error)),
-  });
-  player.setRoute({ output: sampler.output(sound), profile: DEVICE_SOUND_PROFILE, volumePct: 100 });
-  player.load(readScore(midi), AS_WRITTEN);
+  const player = new Player(clock);
+  const output = sampler.output(sound);
+  const options = { profile: DEVICE_SOUND_PROFILE, adjustments: AS_WRITTEN };
+  const piece = atOnce(prepareInSteps(readScore(midi), options));
+  const params = paramsOf(piece, 100);
+  const commands = { pause: () => player.pause(), update: () => player.update(params) };
   player.seek(fromMs);
-  player.play();
+  void output.prepare(piece.arrangement, fromMs).then(() => player.play(output, params));
   for (let atMs = 0; atMs + 2 * STEP_MS <= durationMs; atMs += STEP_MS) {
-    for (const [dueMs, command, argument] of actions) if (dueMs === atMs) player[command](argument);
+    for (const [dueMs, command] of actions) if (dueMs === atMs) commands[command]();
     do {
       await Promise.all(work.splice(0));
       await clock.advance(0);

@@ -3,6 +3,8 @@ import { RecordingInstrument } from '../../dev/simulation/recording-instrument';
 import { PIANO } from '../../dev/simulation/rig';
 import { StallingClock } from '../../dev/simulation/stalling-clock';
 import { openApp } from '../../src/application/open-app';
+import { downloadNotice } from '../../src/ui/components/songs/download-notice';
+import { statusLineOf } from '../../src/ui/player/status/status-line';
 import { FakeCatalogClient } from './fake-catalog-client';
 import { FakeMixer } from './fake-mixer';
 import { incoming } from './launch-library';
@@ -74,14 +76,27 @@ export class TestDevice {
   }
 
   catalogIds() {
-    return this.app.library.genres().flatMap((genre) => genre.songIds);
+    return this.app.library.genres().flatMap((genre) => genre.pieces.map(({ id }) => id));
+  }
+
+  downloadAll(songIds) {
+    const { library, notices } = this.app;
+    library.downloadAll.start(songIds, (outcome) => notices.post(downloadNotice(outcome)));
   }
 
   titleOf = (songId) => this.app.library.song(songId)?.title;
 
   nowPlaying() {
     const state = this.app.player.state.getState();
-    return { ...state, title: state.songId && this.titleOf(state.songId) };
+    const { link, outputName } = this.app.outputs.state.getState();
+    const statusLine = statusLineOf(state, link.status, outputName);
+    return { ...state, statusLine, title: state.songId && this.titleOf(state.songId) };
+  }
+
+  /** Removes the queue's entry at this place, if there is one. */
+  unqueue(index) {
+    const { queue } = this.app;
+    queue.remove([queue.state.getState().entries[index]?.key]);
   }
 
   queued() {

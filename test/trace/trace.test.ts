@@ -3,10 +3,13 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { parseOptions } from '../../dev/trace/options';
-import { trace } from '../../dev/trace/trace';
+import { parseOptions } from '../../dev/tools/trace/options';
+import { trace } from '../../dev/tools/trace/trace';
+import { isStrike, valueOf } from '../../src/music/message';
+import { perform } from '../../src/music/performing/perform';
 import { readScore } from '../../src/music/read-score';
-import { melody, midiFile, note } from '../support/midi-file';
+import { flatMusic } from '../support/flat-music';
+import { melody, midiFile, note, program } from '../support/midi-file';
 import { pianoOf } from '../support/piano';
 
 const TUNE = melody('C4 D4 E4', { everyMs: 1000, velocity: 100, channel: 2 });
@@ -16,6 +19,16 @@ const traced = async (flags, music = TUNE) =>
   pianoOf(await trace(readScore(midiFile(music)), optionsOf(flags)));
 
 describe('flags and actions', () => {
+  test.each([
+    ['keys', [1, 1]],
+    ['speakers', [1, 5]],
+    ['off', [1]],
+  ])('"--band %s" plays a piano and a trumpet on the channels %j', async (band, channels) => {
+    const duet = [note('C4'), program(56, { channel: 4 }), note('G4', { channel: 4 })];
+    const piano = await traced(`--band ${band}`, duet);
+    expect(piano.strikes().map(({ channel }) => channel)).toEqual(channels);
+  });
+
   test.each([
     ['', 'atMs', [10, 1010, 2010]],
     ['--volume 50', 'velocity', [50, 50, 50]],
@@ -54,7 +67,19 @@ describe('flags and actions', () => {
 });
 
 test.each([
+  ['--perform', { speed: 1 }],
+  ['--perform --period baroque', { speed: 1, period: 'baroque' }],
+  ['--period romantic --tempo 200', { speed: 2, period: 'romantic' }],
+])('"%s" sends the performance for %j', async (flags, options) => {
+  const music = flatMusic(8);
+  const performed = perform(readScore(midiFile(music)), { expression: 'full', ...options });
+  const sent = (await traced(flags, music)).strikes().map(({ velocity }) => velocity);
+  expect(sent).toEqual([...performed.messages].filter(isStrike).map(valueOf));
+});
+
+test.each([
   ['other.mid', /^Usage/],
+  ['--period jazz', /--period must be one of baroque/],
   ['--speed 2', /--speed/],
   ['-5', /-5/],
   ['--volume 151', /--volume must be a whole number from 10 to 150/],

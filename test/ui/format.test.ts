@@ -1,10 +1,11 @@
 import { expect, test } from 'vitest';
+import { formatCount } from '../../src/runtime/counting';
 import {
-  formatCount,
   formatDuration,
   formatPlayedAt,
   formatSize,
   formatTitle,
+  formatTotalTime,
   spokenDuration,
 } from '../../src/ui/format';
 
@@ -46,4 +47,12 @@ test('counts agree with their nouns', () => {
 test('a title never breaks between a catalogue and its number', () => {
   const tied = formatTitle('Sonata Op. 27 No. 2, K. 545, BWV 772 in 3 parts');
   expect(tied.replaceAll('\u00A0', '~')).toBe('Sonata Op.~27 No.~2, K.~545, BWV~772 in 3 parts');
+});
+
+test.each([
+  [10_000, '1 min'],
+  [59.6 * 60_000, '1 h'],
+  [200 * 60_000, '3 h 20 min'],
+])('a total of %i ms reads %s', (totalMs, text) => {
+  expect(formatTotalTime(totalMs)).toBe(text.replaceAll(' ', '\u00A0'));
 });

@@ -1,7 +1,7 @@
 import { bytesOf, type Message } from '../../music/message';
 
-/** Keeps a packet's MIDI under 64 bytes, which is all that small interfaces can hold. */
-export const MOST_MESSAGES_IN_PACKET = 15;
+/** Arduino's AppleMIDI reads 64 bytes at a time, and garbles a message that lies across the cut. */
+export const MOST_MESSAGES_IN_PACKET = 12;
 export const FIRST_SEQUENCE = 1;
 
 /** Version 2, payload type 97. The marker bit stays clear: macOS ignores packets that set it. */
@@ -14,11 +14,11 @@ const OLDEST_CHECKPOINT = 0x4000;
 
 export interface DataPacket {
   readonly ssrc: number;
-  /** Counts on past 16 bits. */
+  /** The packet's number. It keeps counting past 16 bits, though only the low 16 are sent. */
   readonly sequence: number;
   readonly timestamp: number;
   readonly messages: readonly Message[];
-  /** The state before these messages. */
+  /** The recovery journal, which describes the state before these messages. */
   readonly journal: Uint8Array;
 }
 

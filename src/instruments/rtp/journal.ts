@@ -15,13 +15,19 @@ import {
   type Message,
 } from '../../music/message';
 
-/** The pedals, modulation, volume, pan and expression: saying their value twice does no harm. */
+/**
+ * These are the pedals, modulation, volume, pan and expression. Sending one of their values twice
+ * does no harm.
+ */
 export const LASTING_CONTROLLERS: readonly number[] = [...PEDALS, 1, 7, 10, 11];
 
 const HAS_CHANNELS = 0x20;
 const CHAPTER = { program: 0x80, controllers: 0x40, wheel: 0x10, notes: 0x08 };
 const NO_OFF_BITS = 0xf0;
-/** Keeps a journal of all 16 channels within one Ethernet frame. Only lifted keys need repair. */
+/**
+ * This limit keeps a journal of all 16 channels within one Ethernet frame. It is safe because only
+ * lifted keys need to be repaired.
+ */
 const MOST_HELD_KEYS_LOGGED = 20;
 
 class ChannelJournal {
@@ -61,7 +67,7 @@ class ChannelJournal {
     } else if (kind === CONTROL_CHANGE && key === ALL_NOTES_OFF) {
       this.velocities.forEach((_, heldKey) => this.lift(heldKey));
     } else if (kind === CONTROL_CHANGE && LASTING_CONTROLLERS.includes(key)) {
-      // Logs go oldest first.
+      // The journal lists controllers oldest first, so a changed one moves to the end.
       this.controllers.delete(key);
       this.controllers.set(key, valueOf(message));
     }

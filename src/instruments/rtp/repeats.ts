@@ -1,23 +1,24 @@
 import {
-  channelOf,
   CONTROL_CHANGE,
   isNoteOff,
   isStrike,
   keyOf,
   kindOf,
-  noteOff,
+  liftOf,
+  type Message,
+  PEDAL_DOWN_FROM,
   PITCH_BEND,
   SOSTENUTO_PEDAL,
   valueOf,
   withValue,
-  type Message,
 } from '../../music/message';
 import { LASTING_CONTROLLERS } from './journal';
 
 const TICK_MS = 50;
 /**
- * In ticks. Six fall within the first second, so with a tenth of all packets lost, one key in ten
- * million stays down longer. The rest outlast any outage too short to count as a drop.
+ * A message is repeated after each of these numbers of ticks. Six repeats fall within the first
+ * second, so with a tenth of all packets lost, one key in ten million stays down longer. The later
+ * ones cover any outage that is too short to count as a drop.
  */
 const DELAYS = [1, 2, 4, 8, 13, 18, 40, 80, 130];
 const LONGEST_DELAY = Math.max(...DELAYS);
@@ -31,9 +32,9 @@ interface Change {
   readonly delays: readonly number[];
 }
 
-/** The same for all messages about one key, controller or wheel. */
+/** Gives the same number for all messages about one key, controller or pitch wheel. */
 function subjectOf(message: Message): number | undefined {
-  if (isStrike(message) || isNoteOff(message)) return noteOff(channelOf(message), keyOf(message));
+  if (isStrike(message) || isNoteOff(message)) return liftOf(message);
   if (kindOf(message) === PITCH_BEND) return message & ~0xffff;
   const lasts = kindOf(message) === CONTROL_CHANGE && LASTING_CONTROLLERS.includes(keyOf(message));
   return lasts ? withValue(message, 0) : undefined;
@@ -42,13 +43,15 @@ function subjectOf(message: Message): number | undefined {
 /** Pressing the sostenuto pedal again would catch the keys that have gone down since. */
 const isSafeToRepeat = (message: Message): boolean =>
   kindOf(message) === CONTROL_CHANGE
-    ? keyOf(message) !== SOSTENUTO_PEDAL || valueOf(message) < 64
+    ? keyOf(message) !== SOSTENUTO_PEDAL || valueOf(message) < PEDAL_DOWN_FROM
     : !isStrike(message);
 
-/** What to say again, and when, for the many instruments that ignore the recovery journal. */
+/**
+ * Decides which messages to send again, and when, as many instruments ignore the recovery journal.
+ */
 export class Repeats {
   private latest = new Map<number, Change>();
-  /** By the tick from which their delays count. */
+  /** The changes, keyed by the tick from which their delays count. */
   private changes = new Map<number, readonly Change[]>();
   private nextOpeningTick = 0;
   private lastTick = -Infinity;

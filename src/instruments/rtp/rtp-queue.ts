@@ -5,11 +5,17 @@ import { timestampOf } from './session-packets';
 import { Stream, type StreamPacket } from './stream';
 import type { PacketQueue } from './udp-port';
 
-/** Nothing follows a failsafe to repair it, so it is said five times, soon enough for a closing app. */
+/**
+ * No later packet can repair a lost failsafe, so it is sent five times, all soon enough for an app
+ * that is closing.
+ */
 const FAILSAFE_DELAYS_MS = [0, 70, 140, 210, 280];
-/** A repeat that fell due while its batch was being written would set the whole timeline back. */
+/**
+ * Repeats that are due within this time are skipped. One that fell due while its batch was being
+ * written would set the whole timeline back.
+ */
 const WRITING_TIME_MS = 50;
-/** This much is handed over first, and plays while the seconds after it are being written. */
+/** This much of a batch is handed over first, so that it plays while the rest is being written. */
 const NEAR_MS = 400;
 
 /**
@@ -20,14 +26,15 @@ export class RtpQueue implements TimedQueue {
   /** The stream after the packets known to be committed, and after all those enqueued. */
   private settled: Stream;
   private ahead: Stream;
-  /** The packets between those two places. */
+  /** The packets that lie between `settled` and `ahead`. */
   private inFlight: StreamPacket[] = [];
-  /** Both count from the last cancel. */
+  /** These two count from the last cancel. */
   private settledPackets = 0;
   private settledEvents = 0;
   /**
-   * Armed as the packet queue's failsafe, where the next batch can replace them: the repeats that
-   * follow the last event, then the batch's own failsafe, whose packets alone hold news.
+   * These packets are armed as the packet queue's failsafe, where the next batch can replace them.
+   * They are the repeats that follow the last event, and then the batch's own failsafe. Only the
+   * latter hold new messages.
    */
   private tail: StreamPacket[] = [];
   private clockAheadMs = 0;
@@ -55,7 +62,7 @@ export class RtpQueue implements TimedQueue {
     const dryAtMs = Math.max(fedUntilMs, beyond.lastAtMs);
     this.tail = [
       ...beyond.repeat(nowMs, failsafe.length > 0 ? dryAtMs : Infinity),
-      ...FAILSAFE_DELAYS_MS.flatMap((delayMs) => beyond.say(failsafe, dryAtMs + delayMs)),
+      ...FAILSAFE_DELAYS_MS.flatMap((delayMs) => beyond.append(failsafe, dryAtMs + delayMs)),
     ];
     this.packets.enqueue(far, this.tail);
   }
@@ -76,7 +83,7 @@ export class RtpQueue implements TimedQueue {
   release(messages: readonly Message[]): number {
     const nowMs = this.catchUp();
     this.settle(this.inFlight.length);
-    const release = this.ahead.say(messages, Math.max(nowMs, this.ahead.lastAtMs));
+    const release = this.ahead.append(messages, Math.max(nowMs, this.ahead.lastAtMs));
     const dueMs = this.packets.release(release);
     this.settled.follow(release);
     this.tail = this.ahead.copy().repeat(dueMs, Infinity);
@@ -87,9 +94,12 @@ export class RtpQueue implements TimedQueue {
   /** Withdraws the tail's repeats, takes note of all that has been sent, and returns the time. */
   private catchUp(): number {
     const beforeMs = this.packets.nowMs();
-    const failsafe = this.tail.filter(({ atMs, news }) => atMs > beforeMs && news.length > 0);
+    const failsafe = this.tail.filter(
+      ({ atMs, newMessages }) => atMs > beforeMs && newMessages.length > 0,
+    );
     this.packets.enqueue([], failsafe);
-    // Read again, so that a packet's number may be skipped, which is harmless, but never reused.
+    // The time is read again, so a packet's number may be skipped, which is harmless, but is never
+    // reused.
     const nowMs = this.packets.nowMs();
     this.clockAheadMs = this.clock.nowMs() - nowMs;
 
@@ -106,7 +116,7 @@ export class RtpQueue implements TimedQueue {
     const committed = this.inFlight.splice(0, count);
     this.settled.follow(committed);
     this.settledPackets += committed.length;
-    for (const { news } of committed) this.settledEvents += news.length;
+    for (const { newMessages } of committed) this.settledEvents += newMessages.length;
   }
 
   private write(events: readonly TimedMessage[], nowMs: number): StreamPacket[] {
@@ -117,7 +127,7 @@ export class RtpQueue implements TimedQueue {
       do together.push(events[index++]!.message);
       while (events[index]?.atMs === atMs);
       packets.push(...this.ahead.repeat(nowMs + WRITING_TIME_MS, atMs));
-      packets.push(...this.ahead.say(together, atMs));
+      packets.push(...this.ahead.append(together, atMs));
     }
     this.inFlight = this.inFlight.concat(packets);
     return packets;

@@ -46,7 +46,7 @@ export function syncPacket(ssrc: number, nowMs: number, previous?: Uint8Array): 
   return bytes;
 }
 
-/** Undefined for anything else, such as MIDI that the instrument sends. */
+/** Returns undefined for any other packet, such as MIDI that the instrument sends. */
 export function readSessionPacket(bytes: Uint8Array): SessionPacket | undefined {
   const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
   if (bytes.length < EXCHANGE_LENGTH || view.getUint16(0) !== SIGNATURE) return undefined;

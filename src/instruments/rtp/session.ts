@@ -4,7 +4,10 @@ import { RtpQueue } from './rtp-queue';
 import { exchangePacket, readSessionPacket, syncPacket } from './session-packets';
 import { CONTROL_SOCKET, DATA_SOCKET, type UdpPort } from './udp-port';
 
-/** With a tenth of all packets lost, three questions in a row go unanswered every few minutes. */
+/**
+ * This many tries are needed because, with a tenth of all packets lost, three requests in a row go
+ * unanswered every few minutes.
+ */
 const TRIES = 12;
 const INVITE_AGAIN_MS = 1000;
 const SYNC_AGAIN_MS = 300;
@@ -25,6 +28,7 @@ const invitingOn = (socket: number): 'inviting-control' | 'inviting-data' =>
 export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionListener): Cancel {
   const token = randomUint32();
   const ssrc = randomUint32();
+  const farewell = exchangePacket('BY', token, ssrc);
   let stage: 'inviting-control' | 'inviting-data' | 'syncing' | 'ready' | 'ended';
   let peerSsrc: number | undefined;
   let heardAtMs = clock.nowMs();
@@ -35,20 +39,32 @@ export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionLis
     cancelTimer = clock.after(delayMs, task);
   }
 
-  /** Counts tries rather than time, so that a stall of our own is not taken for the instrument's. */
-  function ask(socket: number, question: () => Uint8Array, againMs: number, left = TRIES): void {
+  /**
+   * Repeats a request until it is answered. It counts tries rather than time, so that a stall of
+   * the app is not mistaken for a silent instrument.
+   */
+  function ask(send: () => void, againMs: number, left = TRIES): void {
     if (left === 0) return lose(clock.nowMs() - heardAtMs);
-    setTimer(againMs, () => ask(socket, question, againMs, left - 1));
-    udp.send(socket, question());
+    setTimer(againMs, () => ask(send, againMs, left - 1));
+    send();
   }
 
   function invite(socket: number): void {
     stage = invitingOn(socket);
-    ask(socket, () => exchangePacket('IN', token, ssrc), INVITE_AGAIN_MS);
+    let staleFarewells = [udp.lastFarewell];
+    ask(() => {
+      // Arduino's AppleMIDI keeps a dead session for a minute, and ignores a repeated invitation
+      // even if its answer to the first was lost. So both are ended before it is invited again.
+      for (const bytes of staleFarewells) {
+        if (bytes && socket === CONTROL_SOCKET) udp.send(socket, bytes);
+      }
+      staleFarewells = [udp.lastFarewell, farewell];
+      udp.send(socket, exchangePacket('IN', token, ssrc));
+    }, INVITE_AGAIN_MS);
   }
 
   function sync(): void {
-    ask(DATA_SOCKET, () => syncPacket(ssrc, clock.nowMs()), SYNC_AGAIN_MS);
+    ask(() => udp.send(DATA_SOCKET, syncPacket(ssrc, clock.nowMs())), SYNC_AGAIN_MS);
   }
 
   function end(): void {
@@ -102,8 +118,9 @@ export function startRtpSession(udp: UdpPort, clock: Clock, listener: SessionLis
         break;
     }
   });
-  // Left to the port: an instrument that had heard it would ignore the failsafe, keys down.
-  udp.setFarewell(exchangePacket('BY', token, ssrc));
+  // The port sends the farewell after the failsafe, as an instrument ignores whatever follows a
+  // farewell.
+  udp.setFarewell(farewell);
   invite(CONTROL_SOCKET);
   return end;
 }

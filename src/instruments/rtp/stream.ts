@@ -6,11 +6,14 @@ import type { TimedPacket } from './udp-port';
 
 export interface StreamPacket extends TimedPacket {
   readonly sequence: number;
-  /** What it says for the first time. */
-  readonly news: readonly Message[];
+  /** The messages that this packet carries for the first time. A packet of repeats has none. */
+  readonly newMessages: readonly Message[];
 }
 
-/** A place in an RTP-MIDI stream: all that has been said so far, and the packets that follow. */
+/**
+ * A position in an RTP-MIDI stream. It knows what has been sent so far, and writes the packets that
+ * follow.
+ */
 export class Stream {
   lastAtMs = 0;
   private sequence = FIRST_SEQUENCE;
@@ -29,7 +32,7 @@ export class Stream {
     });
   }
 
-  say(messages: readonly Message[], atMs: number): StreamPacket[] {
+  append(messages: readonly Message[], atMs: number): StreamPacket[] {
     return this.write(messages, atMs, true);
   }
 
@@ -46,16 +49,16 @@ export class Stream {
     this.repeats.forgetBefore(this.lastAtMs);
   }
 
-  private pass({ atMs, sequence, news }: StreamPacket): void {
+  private pass({ atMs, sequence, newMessages }: StreamPacket): void {
     this.lastAtMs = Math.max(this.lastAtMs, atMs);
     this.sequence = sequence + 1;
-    for (const message of news) {
+    for (const message of newMessages) {
       this.journal.record(message);
       this.repeats.record(message, this.lastAtMs);
     }
   }
 
-  private write(all: readonly Message[], atMs: number, isNews: boolean): StreamPacket[] {
+  private write(all: readonly Message[], atMs: number, isNew: boolean): StreamPacket[] {
     const packets = [];
     const timestamp = this.timestampAt(atMs);
     for (let from = 0; from < all.length; from += MOST_MESSAGES_IN_PACKET) {
@@ -63,7 +66,7 @@ export class Stream {
       const messages = all.slice(from, from + MOST_MESSAGES_IN_PACKET);
       const journal = this.journal.bytes();
       const bytes = writeDataPacket({ ssrc, sequence, timestamp, messages, journal });
-      const packet = { atMs, bytes, sequence, news: isNews ? messages : [] };
+      const packet = { atMs, bytes, sequence, newMessages: isNew ? messages : [] };
       this.pass(packet);
       packets.push(packet);
     }

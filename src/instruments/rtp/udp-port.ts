@@ -26,8 +26,13 @@ export interface UdpPort {
   /** Sends each packet from the data socket when it is due. */
   readonly queue: PacketQueue;
   send(socket: number, bytes: Uint8Array): void;
-  /** Sent from the control socket when the port closes, after the queue's failsafe. */
+  /**
+   * Sets the packet that ends the session. It is sent from the control socket when the port closes,
+   * after the queue's failsafe.
+   */
   setFarewell(bytes: Uint8Array): void;
+  /** The farewell of the last session with this instrument, which may never have reached it. */
+  readonly lastFarewell?: Uint8Array;
   /** Datagrams may come from anyone, and hold anything. */
   onDatagram(listener: (socket: number, bytes: Uint8Array) => void): Cancel;
 }

@@ -1,28 +1,31 @@
+import { indexAt } from '../../runtime/index-at';
 import { inSteps, type Steps } from '../../runtime/steps';
-import { type Arrangement, indexAt } from '../arrangement';
+import type { Arrangement } from '../arrangement';
 import {
   ALL_SOUND_OFF,
   CHANNEL_COUNT,
   channelOf,
-  controlChange,
   isPedal,
   type Message,
   RESET_CONTROLLERS,
   valueOf,
 } from '../message';
+import {
+  choiceOf,
+  chosenAfter,
+  DATA_ENTRY,
+  DATA_ENTRY_FINE,
+  NO_PARAMETER,
+  type Parameter,
+  settingOf,
+} from './parameters';
 
-const DATA_ENTRY = 6;
-const DATA_ENTRY_FINE = 38;
 const DATA_INCREMENT = 96;
 const DATA_DECREMENT = 97;
-// A parameter is chosen by one of these controllers and the one below it.
-const MAKERS_PARAMETER = 99;
-const REGISTERED_PARAMETER = 101;
-
-/** The parameter that data entry sets: choosing controller << 14 | coarse << 7 | fine number. */
-type Parameter = number;
-const NO_PARAMETER: Parameter = (REGISTERED_PARAMETER << 14) | 0x3fff;
-/** Well above what sixteen channels use. It bounds a seek in a file that sets every parameter. */
+/**
+ * This is well above what sixteen channels use. It bounds the work of a seek in a file that sets
+ * every parameter.
+ */
 const MOST_SETTINGS = 4096;
 
 /** Something that an instrument remembers on one channel, and the events that change it. */
@@ -45,8 +48,9 @@ export function* indexControls(messages: Uint32Array): Steps<Arrangement['contro
     // In the file's order, a bank comes before its program, and a reset before what outlasts it.
     for (const { change, parameter } of inForce.sort((a, b) => a.change - b.change)) {
       const message = messages[change]!;
-      if (!isPedal(message) || valueOf(message) > 0)
-        controls.push(...addressed(message, parameter));
+      // Data entry means nothing without the choice of parameter before it.
+      if (parameter !== undefined) controls.push(...choiceOf(channelOf(message), parameter));
+      if (!isPedal(message) || valueOf(message) > 0) controls.push(message);
     }
     return controls;
   };
@@ -72,10 +76,10 @@ function* findSettings(messages: Uint32Array): Steps<Setting[]> {
         const controller = (message >> 8) & 0x7f;
         if (controller === DATA_ENTRY || controller === DATA_ENTRY_FINE) {
           parameter = chosen[channel]!;
-          id += parameter * 0x1000000;
+          id = settingOf(message, parameter);
         } else if (controller >= DATA_INCREMENT) {
           if (isMomentary(controller)) continue;
-          chosen[channel] = choose(chosen[channel]!, controller, message & 0x7f);
+          chosen[channel] = chosenAfter(chosen[channel]!, controller, message & 0x7f);
         }
       }
 
@@ -97,25 +101,4 @@ function* findSettings(messages: Uint32Array): Steps<Setting[]> {
 function isMomentary(controller: number): boolean {
   if (controller >= ALL_SOUND_OFF) return controller !== RESET_CONTROLLERS;
   return controller === DATA_INCREMENT || controller === DATA_DECREMENT;
-}
-
-/** The parameter that is chosen after this control change. */
-function choose(parameter: Parameter, controller: number, value: number): Parameter {
-  if (controller === RESET_CONTROLLERS) return NO_PARAMETER;
-  const chooser = controller | 1;
-  if (chooser !== MAKERS_PARAMETER && chooser !== REGISTERED_PARAMETER) return parameter;
-  const number =
-    controller === chooser ? (value << 7) | (parameter & 0x7f) : (parameter & 0x3f80) | value;
-  return (chooser << 14) | number;
-}
-
-/** Data entry means nothing without the choice of parameter before it. */
-function addressed(message: Message, parameter: Parameter | undefined): Message[] {
-  if (parameter === undefined) return [message];
-  const chooser = parameter >> 14;
-  return [
-    controlChange(channelOf(message), chooser, (parameter >> 7) & 0x7f),
-    controlChange(channelOf(message), chooser - 1, parameter & 0x7f),
-    message,
-  ];
 }

@@ -9,34 +9,39 @@ import {
   valueOf,
 } from '../message';
 
-export function* interleave(keys: Events, pedals: Events): Steps<Events> {
+/** Merges other events into the keys'. `goesFirst` decides between two that are at the same time. */
+export function* interleave(
+  keys: Events,
+  others: Events,
+  goesFirst: (other: Message, key: Message) => boolean,
+): Steps<Events> {
   const { timesMs: keyTimesMs, messages: keyMessages } = keys;
   const keyCount = keyMessages.length;
-  const pedalCount = pedals.messages.length;
-  if (pedalCount === 0) return keys;
+  const otherCount = others.messages.length;
+  if (otherCount === 0) return keys;
 
-  const timesMs = new Float64Array(keyCount + pedalCount);
-  const messages = new Uint32Array(keyCount + pedalCount);
+  const timesMs = new Float64Array(keyCount + otherCount);
+  const messages = new Uint32Array(keyCount + otherCount);
   let key = 0;
   function place(from: number, to: number): void {
-    for (let pedal = from; pedal < to; pedal++) {
-      const pedalMs = pedals.timesMs[pedal]!;
-      const pedalMessage = pedals.messages[pedal]!;
+    for (let other = from; other < to; other++) {
+      const otherMs = others.timesMs[other]!;
+      const otherMessage = others.messages[other]!;
       for (; key < keyCount; key++) {
         const keyMs = keyTimesMs[key]!;
-        if (keyMs > pedalMs) break;
+        if (keyMs > otherMs) break;
         const keyMessage = keyMessages[key]!;
-        if (keyMs === pedalMs && goesFirst(pedalMessage, keyMessage)) break;
-        timesMs[key + pedal] = keyMs;
-        messages[key + pedal] = keyMessage;
+        if (keyMs === otherMs && goesFirst(otherMessage, keyMessage)) break;
+        timesMs[key + other] = keyMs;
+        messages[key + other] = keyMessage;
       }
-      timesMs[key + pedal] = pedalMs;
-      messages[key + pedal] = pedalMessage;
+      timesMs[key + other] = otherMs;
+      messages[key + other] = otherMessage;
     }
   }
-  yield* inSteps(pedalCount, place, keyCount);
-  timesMs.set(keyTimesMs.subarray(key), key + pedalCount);
-  messages.set(keyMessages.subarray(key), key + pedalCount);
+  yield* inSteps(otherCount, place, keyCount);
+  timesMs.set(keyTimesMs.subarray(key), key + otherCount);
+  messages.set(keyMessages.subarray(key), key + otherCount);
   return { timesMs, messages };
 }
 
@@ -44,7 +49,7 @@ export function* interleave(keys: Events, pedals: Events): Steps<Events> {
  * A pedal written on a change of chord belongs to the new one: it follows the note-offs and leads
  * the strikes. The sostenuto catches only keys that are down already, so it waits for them.
  */
-function goesFirst(pedal: Message, key: Message): boolean {
+export function pedalGoesFirst(pedal: Message, key: Message): boolean {
   const catchesKeys = keyOf(pedal) === SOSTENUTO_PEDAL && valueOf(pedal) >= PEDAL_DOWN_FROM;
   return isStrike(key) && !catchesKeys;
 }

@@ -16,8 +16,8 @@ export function keyMap(transpose: number, { lowestKey, highestKey }: KeyRange): 
 }
 
 export function fitToRange({ count, keys }: Notes, transpose: number, range: KeyRange): Steps {
-  const landings = keyMap(transpose, range);
+  const mappedKeys = keyMap(transpose, range);
   return inSteps(count, (from, to) => {
-    for (let note = from; note < to; note++) keys[note] = landings[keys[note]!]!;
+    for (let note = from; note < to; note++) keys[note] = mappedKeys[keys[note]!]!;
   });
 }

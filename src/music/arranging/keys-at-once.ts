@@ -2,12 +2,14 @@ import { inSteps, type Steps } from '../../runtime/steps';
 import { type Notes, removeSilent } from './notes';
 
 /**
- * A power supply holds only so many keys, so a strike beyond that frees the longest-held. If that
- * key has been down for less than `shortestMs`, the chord itself is too big, and loses a note.
+ * A piano's power supply can hold only so many keys down, so a strike beyond that releases the key
+ * that has been down longest. If that was for less than `shortestMs`, the chord itself is too big,
+ * and loses a note.
  */
 export function* limitKeysAtOnce(notes: Notes, limit: number, shortestMs: number): Steps {
   const { count, startsMs, endsMs, velocities } = notes;
-  // Oldest first. Those that have ended are cleared out only when room is needed.
+  // The notes that are down, oldest first. Those that have ended are cleared out only when room is
+  // needed.
   const held = new Int32Array(limit + 1);
   let heldCount = 0;
   let dropped = false;
@@ -40,7 +42,10 @@ export function* limitKeysAtOnce(notes: Notes, limit: number, shortestMs: number
   if (dropped) yield* removeSilent(notes);
 }
 
-/** The place in a chord of its softest inner note. The bass goes after those, and the tune never. */
+/**
+ * Finds the place in a chord of the note to drop. That is the softest inner note, or the bass if
+ * there is none, and never the top note.
+ */
 function leastMissed(chord: Int32Array, { keys, velocities }: Notes): number {
   const size = chord.length;
   let lowestKey = Infinity;

@@ -1,7 +1,7 @@
 import { inSteps, type Steps } from '../../runtime/steps';
 import type { Notes } from './notes';
 
-/** A solenoid heats up for as long as it holds its key down. */
+/** Shortens long notes, because a solenoid heats up for as long as it holds its key down. */
 export function limitHolds({ count, startsMs, endsMs }: Notes, longestMs: number): Steps {
   return inSteps(count, (from, to) => {
     for (let note = from; note < to; note++) {

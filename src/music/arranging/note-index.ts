@@ -1,10 +1,14 @@
+import { indexAt } from '../../runtime/index-at';
 import { inSteps, type Steps } from '../../runtime/steps';
-import { type Arrangement, indexAt, type Note } from '../arrangement';
+import type { Arrangement, Note } from '../arrangement';
 import type { Notes } from './notes';
 
 const BLOCK_NOTES = 128;
 
-/** Each block of notes remembers which earlier ones still sound, so no search goes further back. */
+/**
+ * Makes `notesBetween`. Each block of notes lists the earlier notes that still sound in it, so no
+ * search has to go back further than one block.
+ */
 export function* indexNotes({
   count,
   endsMs,

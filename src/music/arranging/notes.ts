@@ -1,10 +1,9 @@
 import { inSteps, type Steps } from '../../runtime/steps';
-import type { Arrangement } from '../arrangement';
-import type { Events } from '../events';
 
 /**
- * Notes side by side, in order of their strikes, filled as far as `count`. One arrangement owns
- * them, and its steps work on them in place: a copy for each would cost more than the step.
+ * Notes as parallel arrays, in the order of their strikes and filled as far as `count`. One
+ * arrangement owns them, and its steps change them in place, as a copy would cost more than the
+ * step.
  */
 export interface Notes {
   count: number;
@@ -14,15 +13,7 @@ export interface Notes {
   readonly velocities: Uint8Array;
 }
 
-/** The same music twice: as the instrument receives it, and as the roll draws it. */
-export interface Draft {
-  readonly events: Events;
-  readonly notes: Notes;
-  readonly channels: readonly number[];
-  readonly controlsAt: Arrangement['controlsAt'];
-}
-
-/** In place of the index of a note. */
+/** This stands where the index of a note is expected, but there is no note. */
 export const NO_NOTE = -1;
 
 export function roomForNotes(capacity: number): Notes {

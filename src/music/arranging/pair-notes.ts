@@ -5,6 +5,7 @@ import {
   controlChange,
   endsAllNotes,
   KEY_COUNT,
+  PEDAL_HOLDS_FROM,
   PEDALS,
   RESET_CONTROLLERS,
   SOFT_PEDAL,
@@ -12,26 +13,42 @@ import {
   SUSTAIN_PEDAL,
 } from '../message';
 import type { Score } from '../score';
-import { type Cast, PITCHED } from './cast';
-import { NO_NOTE, type Notes, removeSilent, roomForNotes } from './notes';
+import { NO_NOTE, type Notes, roomForNotes } from './notes';
+import type { PartRoles } from './part-roles';
 
 /** How many of a key's open notes are searched for the one from a note-off's own track. */
 const SEARCH_DEPTH = 8;
 
 /**
- * Takes from a score what a piano can play: the pitched parts' strikes, each paired with its
- * note-off, and their pedals, still on the file's channels. The file's own All Notes Off and Reset
- * All Controllers become the releases that they stand for, as many pianos obey neither. At the
- * very start they only tidy up after an earlier piece, though another track may have begun.
+ * Pairs every strike of a score with its note-off, in the order of the strikes, and collects the
+ * pedals that reach a piano, still on the file's channels. If a piano part pedals, the other parts'
+ * pedals are left out, as they would hide its changes.
+ *
+ * The file's own All Notes Off and Reset All Controllers become the releases that they stand for,
+ * as many pianos obey neither. At the very start they only tidy up after an earlier piece, though
+ * another track may have begun.
  */
-export function* pairNotes(score: Score, cast: Cast): Steps<{ notes: Notes; pedalMoves: Events }> {
+export function* pairNotes(
+  score: Score,
+  partRoles: PartRoles,
+): Steps<{ notes: Notes; pedalMoves: Events }> {
   const { timesMs, messages, tracks, durationMs } = score;
-  const { roles, pedalChannels } = cast;
+  const { pedalChannels, isPianoPedal } = partRoles;
   const notes = roomForNotes(score.noteOns);
   const { startsMs, endsMs, keys, velocities } = notes;
   const pedalMoves = new EventWriter(0);
+  const pianoPedalMoves = new EventWriter(0);
+  const isAllPiano = score.parts.every(({ kind }) => kind === 'piano');
+  let pianoPedals = false;
+  function movePedal(timeMs: number, message: number, track: number): void {
+    pedalMoves.add(timeMs, message);
+    if (isAllPiano || !isPianoPedal(track, (message >> 16) & 0x0f)) return;
+    pianoPedalMoves.add(timeMs, message);
+    pianoPedals ||= (message & 0x7f) >= PEDAL_HOLDS_FROM;
+  }
 
-  // The notes that await a note-off form a stack for each channel and key.
+  // The notes that await a note-off form a stack for each channel and key. `newest` has the top of
+  // each stack, and `below` has the note under each note.
   const newest = new Int32Array(CHANNEL_COUNT * KEY_COUNT).fill(NO_NOTE);
   const below = new Int32Array(score.noteOns);
   const noteTracks = new Uint16Array(score.noteOns);
@@ -58,7 +75,7 @@ export function* pairNotes(score: Score, cast: Cast): Steps<{ notes: Notes; peda
           startsMs[count] = timeMs;
           endsMs[count] = durationMs;
           keys[count] = key;
-          if (roles[(track << 4) | channel] === PITCHED) velocities[count] = message & 0x7f;
+          velocities[count] = message & 0x7f;
           noteTracks[count] = track;
           below[count] = open;
           newest[slot] = count++;
@@ -74,10 +91,11 @@ export function* pairNotes(score: Score, cast: Cast): Steps<{ notes: Notes; peda
         if (key === SUSTAIN_PEDAL || key === SOFT_PEDAL || key === SOSTENUTO_PEDAL) {
           if ((pedalChannels & channelBit) === 0) continue;
           pedalledChannels |= channelBit;
-          pedalMoves.add(timeMs, message);
+          movePedal(timeMs, message, tracks[index]!);
         } else if (timeMs > 0 && key === RESET_CONTROLLERS && pedalledChannels & channelBit) {
           pedalledChannels &= ~channelBit;
-          for (const pedal of PEDALS) pedalMoves.add(timeMs, controlChange(channel, pedal, 0));
+          for (const pedal of PEDALS)
+            movePedal(timeMs, controlChange(channel, pedal, 0), tracks[index]!);
         } else if (timeMs > 0 && struckChannels & channelBit && endsAllNotes(key)) {
           struckChannels &= ~channelBit;
           endChannel(channel, timeMs, newest, endsMs);
@@ -87,8 +105,7 @@ export function* pairNotes(score: Score, cast: Cast): Steps<{ notes: Notes; peda
   });
 
   notes.count = count;
-  yield* removeSilent(notes);
-  return { notes, pedalMoves: pedalMoves.finish() };
+  return { notes, pedalMoves: (pianoPedals ? pianoPedalMoves : pedalMoves).finish() };
 }
 
 /** Where tracks share a channel, takes a track's own note out from under `top`, if it has one. */

@@ -10,8 +10,10 @@ import {
 } from '../message';
 import type { InstrumentProfile } from '../profile';
 
-/** The sostenuto comes last, as it may have to wait for strikes that the others lead. */
+/** The sostenuto comes last, as it is sent after a chord's strikes and the others before them. */
 const PEDALS = [SUSTAIN_PEDAL, SOFT_PEDAL, SOSTENUTO_PEDAL];
+/** Parts that lift the pedal this close together mean one change. */
+const SAME_CHANGE_MS = 10;
 
 interface Target {
   readonly channel: number;
@@ -27,13 +29,16 @@ interface Lane {
   movedAtMs: number;
   /** The least depth that it passed through at `movedAtMs`. */
   shallowest: number;
+  liftedAtMs: number;
 }
 
 interface Pedal {
-  /** Its message with a depth of 0. */
+  /** The message that lifts this pedal. */
   readonly lift: number;
   readonly lanes: Lane[];
   sentDepth: number;
+  /** When any of its lanes was last lifted. */
+  liftedAtMs: number;
 }
 
 /** Merges the channels' pedals onto one channel: each is as far down as any part holds it. */
@@ -45,10 +50,11 @@ export function* mergePedals({ timesMs, messages }: Events, target: Target): Ste
     lift: controlChange(target.channel, number, 0),
     lanes: [],
     sentDepth: 0,
+    liftedAtMs: -Infinity,
   }));
   const lanes = new Array<Lane | undefined>(LANE_COUNT).fill(undefined);
 
-  // Moves at one time are taken together. When both hands change pedal on one tick, one after the
+  // Moves at one time are taken together. When both hands change pedal, one just after the
   // other, some part holds it throughout, yet the dampers are meant to fall.
   function settle(pedal: Pedal, timeMs: number): void {
     let depth = 0;
@@ -57,7 +63,8 @@ export function* mergePedals({ timesMs, messages }: Events, target: Target): Ste
       const lane = pedal.lanes[place]!;
       const shallowest = lane.movedAtMs === timeMs ? lane.shallowest : lane.depth;
       if (lane.depth > depth) depth = lane.depth;
-      if (shallowest > dip) dip = shallowest;
+      const joinsLift = pedal.liftedAtMs === timeMs && timeMs - lane.liftedAtMs <= SAME_CHANGE_MS;
+      if (shallowest > dip && !joinsLift) dip = shallowest;
     }
     if (isOnOff) {
       depth = depth >= PEDAL_DOWN_FROM ? 127 : 0;
@@ -73,7 +80,9 @@ export function* mergePedals({ timesMs, messages }: Events, target: Target): Ste
       const message = messages[index]!;
       const timeMs = timesMs[index]!;
       const lane = (lanes[laneOf(message)] ??= addLane(pedals, message));
-      lane.depth = message & 0x7f;
+      const depth = message & 0x7f;
+      if (depth === 0 && lane.depth > 0) lane.liftedAtMs = lane.pedal.liftedAtMs = timeMs;
+      lane.depth = depth;
       if (lane.movedAtMs !== timeMs || lane.depth < lane.shallowest) lane.shallowest = lane.depth;
       lane.movedAtMs = timeMs;
 
@@ -91,7 +100,7 @@ export function* mergePedals({ timesMs, messages }: Events, target: Target): Ste
 
 function addLane(pedals: Pedal[], message: number): Lane {
   const pedal = pedals[PEDALS.indexOf((message >> 8) & 0x7f)]!;
-  const lane = { pedal, depth: 0, movedAtMs: -1, shallowest: 0 };
+  const lane = { pedal, depth: 0, movedAtMs: -1, shallowest: 0, liftedAtMs: -Infinity };
   pedal.lanes.push(lane);
   return lane;
 }
@@ -99,7 +108,7 @@ function addLane(pedals: Pedal[], message: number): Lane {
 /** The pedals are controllers 64 to 67, so two bits tell them apart. */
 export const LANE_COUNT = 4 * CHANNEL_COUNT;
 
-/** 16 × pedal + channel. */
+/** A lane's number is 16 × pedal + channel. */
 export function laneOf(message: number): number {
   return ((message >> 4) & 0x30) | ((message >> 16) & 0x0f);
 }

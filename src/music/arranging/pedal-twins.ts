@@ -1,7 +1,7 @@
 import { inSteps, type Steps } from '../../runtime/steps';
 import { type Events, EventWriter } from '../events';
 import { CHANNEL_COUNT } from '../message';
-import type { Cast } from './cast';
+import type { PartRoles } from './part-roles';
 import { LANE_COUNT, laneOf } from './pedal-lanes';
 
 /**
@@ -10,7 +10,7 @@ import { LANE_COUNT, laneOf } from './pedal-lanes';
  */
 export function* dropPedalTwins(
   moves: Events,
-  { channelsWithNotes }: Cast,
+  { channelsWithNotes }: PartRoles,
   endMs: number,
 ): Steps<Events> {
   const { timesMs, messages } = moves;
@@ -41,8 +41,9 @@ export function* dropPedalTwins(
 }
 
 /**
- * For each lane, how much longer it is down together with its pedal's recorded position than
- * without it. Another player's pedal goes its own way, and comes out below zero.
+ * For each lane, this gives the time that it is down while its pedal's recorded position is down
+ * too, less the time that it is down alone. A second player's pedal is independent, so it comes out
+ * below zero.
  */
 function* agreementsMs(
   { timesMs, messages }: Events,

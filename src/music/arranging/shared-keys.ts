@@ -9,9 +9,9 @@ import { NO_NOTE, type Notes, removeSilent } from './notes';
 const UNISON_MS = 20;
 
 /**
- * A piano has one of each key. Parts that strike it together give one strike, the loudest; a later
- * one gives a release and a fresh strike; and the key stays down until the last of them ends.
- * Notes shorter than `shortestMs` are lengthened, as far as the key's next strike allows.
+ * A piano has only one of each key. Parts that strike a key together give one strike, the loudest.
+ * A later part gives a release and a fresh strike, and the key stays down until the last of them
+ * ends. Notes shorter than `shortestMs` are lengthened, as far as the key's next strike allows.
  */
 export function* shareKeys(notes: Notes, shortestMs: number): Steps {
   const { count, startsMs, endsMs, keys, velocities } = notes;

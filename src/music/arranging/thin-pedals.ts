@@ -1,6 +1,7 @@
 import { inSteps, type Steps } from '../../runtime/steps';
+import { CABLE_MS_PER_MESSAGE } from '../cable';
 import { type Events, EventWriter } from '../events';
-import { CABLE_MS_PER_MESSAGE, type Message, PEDAL_DOWN_FROM } from '../message';
+import { type Message, PEDAL_DOWN_FROM } from '../message';
 
 /** No pedal follows positions that come faster than this. */
 const POSITION_SPACING_MS = 4;
@@ -17,11 +18,10 @@ interface Pedal {
 }
 
 /**
- * Keeps pedal data out of the notes' way on a MIDI cable. A position goes out only in a gap that
- * it fits, and one that is overtaken while it waits is dropped. A press or a lift decides which
- * notes ring on, so it keeps its place among them, unless such changes come as a flood.
- *
- * `speed` is the file's milliseconds to a real one.
+ * Keeps pedal data out of the notes' way on a MIDI cable. A position goes out only in a gap that it
+ * fits, and one that is overtaken while it waits is dropped. A press or a lift decides which notes
+ * ring on, so it keeps its place among them, unless such changes come as a flood. `speed` is 1 at
+ * the file's own tempo.
  */
 export function* thinPedals(moves: Events, keyTimesMs: Float64Array, speed: number): Steps<Events> {
   const { timesMs, messages } = moves;
@@ -41,7 +41,7 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, speed: numb
     edgeBeforeMs: -never,
   }));
   /** The pedals that wait for a gap, in turn. */
-  const line: Pedal[] = [];
+  const queue: Pedal[] = [];
   let cableFreeMs = 0;
   let nextPositionMs = 0;
   let key = 0;
@@ -54,8 +54,8 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, speed: numb
       // Run the cable up to this move, sending what waits wherever there is room.
       for (;;) {
         const gapMs = cableFreeMs > nextPositionMs ? cableFreeMs : nextPositionMs;
-        if (line.length > 0 && gapMs < timeMs && gapMs + messageMs <= keyMs) {
-          const next = line.shift()!;
+        if (queue.length > 0 && gapMs < timeMs && gapMs + messageMs <= keyMs) {
+          const next = queue.shift()!;
           thinned.add(gapMs, next.waiting!);
           next.sentDepth = next.waiting! & 0x7f;
           next.waiting = undefined;
@@ -89,10 +89,10 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, speed: numb
       }
 
       if (depth !== pedal.sentDepth) {
-        if (pedal.waiting === undefined) line.push(pedal);
+        if (pedal.waiting === undefined) queue.push(pedal);
         pedal.waiting = message;
       } else if (pedal.waiting !== undefined) {
-        line.splice(line.indexOf(pedal), 1);
+        queue.splice(queue.indexOf(pedal), 1);
         pedal.waiting = undefined;
       }
     }
@@ -100,6 +100,6 @@ export function* thinPedals(moves: Events, keyTimesMs: Float64Array, speed: numb
   yield* inSteps(count, thin, keyCount);
 
   // Each pedal's last move is its release, which is never dropped.
-  for (const pedal of line) thinned.add(lastMs, pedal.waiting!);
+  for (const pedal of queue) thinned.add(lastMs, pedal.waiting!);
   return thinned.finish();
 }

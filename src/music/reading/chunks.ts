@@ -10,6 +10,8 @@ export interface Layout {
   readonly format: 0 | 1;
   /** The header's time division: ticks to a quarter note or, with the top bit set, SMPTE. */
   readonly division: number;
+  readonly declaredTracks: number;
+  /** Every track that is there, which may be fewer or more than the header declares. */
   readonly spans: readonly TrackSpan[];
 }
 
@@ -39,12 +41,11 @@ export function readLayout(bytes: Uint8Array): Layout {
 
   const division = view.getUint16(header + 4);
   const ticks = division & 0x8000 ? division & 0xff : division;
-  // The header's count of tracks is often wrong, so the tracks that are there decide.
   const spans = findTracks(view, header + HEADER_BYTES);
   if ((format !== 0 && format !== 1) || ticks === 0 || spans.length === 0) {
     throw new Failure('not-midi');
   }
-  return { format, division, spans };
+  return { format, division, declaredTracks: view.getUint16(header + 2), spans };
 }
 
 /** Taggers put an ID3 tag before a file, and old Macs a MacBinary header. */
@@ -72,7 +73,7 @@ function findTracks(view: DataView, from: number): TrackSpan[] {
   let position = from;
   while (position + CHUNK_HEAD_BYTES <= view.byteLength && spans.length < MOST_TRACKS) {
     const id = idAt(view, position);
-    // A second file joined on behind the first must not play on top of it.
+    // A second file that is appended to the first must not play on top of it.
     if (id === HEADER_ID && spans.length > 0) break;
     const start = position + CHUNK_HEAD_BYTES;
     const declaredEnd = start + view.getUint32(position + 4);

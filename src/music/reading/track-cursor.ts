@@ -14,7 +14,7 @@ export interface TrackCursor {
 }
 
 export const TURNS_PER_TICK = 2 ** 16;
-/** Up to here a turn is exact. */
+/** Up to this tick, a floating-point number holds a `turn` exactly. */
 export const LATEST_TICK = 2 ** 36;
 
 export function cursorAt(bytes: Uint8Array, { start, end }: TrackSpan, track: number): TrackCursor {
@@ -24,30 +24,33 @@ export function cursorAt(bytes: Uint8Array, { start, end }: TrackSpan, track: nu
 }
 
 /** Reads a variable-length number. One that is cut off or over four bytes long is `Infinity`. */
-export function readQuantity(bytes: Uint8Array, cursor: TrackCursor): number {
+export function readQuantity(
+  bytes: Uint8Array,
+  cursor: Pick<TrackCursor, 'position' | 'end'>,
+): number {
+  const { position } = cursor;
   let quantity = 0;
-  for (let length = 0; length < 4 && cursor.position < cursor.end; length++) {
-    const byte = bytes[cursor.position++]!;
-    quantity = (quantity << 7) | (byte & 0x7f);
-    if (byte < 0x80) return quantity;
+  for (let at = position; at < position + 4 && at < cursor.end; at += 1) {
+    const byte = bytes[at]!;
+    cursor.position = at + 1;
+    if (byte < 0x80) return quantity + byte;
+    quantity = (quantity + byte - 0x80) * 0x80;
   }
   return Infinity;
 }
 
-/** Puts `turn` in place of the earliest in a binary heap, and returns the new earliest. */
-export function replaceEarliest(heap: Float64Array, size: number, turn: number): number {
-  let hole = 0;
-  for (let place = 1; place < size; place += place + 1) {
-    let child = heap[place]!;
-    const sibling = heap[place + 1]!;
-    if (sibling < child) {
-      child = sibling;
-      place += 1;
-    }
-    if (turn <= child) break;
-    heap[hole] = child;
-    hole = place;
-  }
-  heap[hole] = turn;
-  return heap[0]!;
+/** A binary heap of the tracks that wait for their turn. Hermes reads fields faster than elements. */
+export interface TrackHeap {
+  turn: number;
+  cursor: TrackCursor;
+  readonly left?: TrackHeap;
+  readonly right?: TrackHeap;
+}
+
+/** `cursors` are in the order of their turns. */
+export function heapOf(cursors: readonly TrackCursor[], index = 0): TrackHeap | undefined {
+  const cursor = cursors[index];
+  if (!cursor) return undefined;
+  const left = heapOf(cursors, 2 * index + 1);
+  return { turn: cursor.turn, cursor, left, right: heapOf(cursors, 2 * index + 2) };
 }

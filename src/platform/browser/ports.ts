@@ -1,17 +1,20 @@
 import type { Ports, RemoteCommand } from '../../application/ports';
 import { httpCatalogClient } from '../../catalog/http-catalog-client';
 import { browserClock } from './clock';
-import { browserDocuments } from './documents';
-import { browserFiles } from './files';
-import { mediaSessionControls } from './media-session';
-import { browserMixer } from './mixer';
-import { browserStorage } from './storage';
+import { browserDocuments } from './files/documents';
+import { browserFiles } from './files/files';
+import { browserPersistence } from './files/persistence';
+import { browserStorage } from './files/storage';
+import { webMidi } from './midi/web-midi';
+import { mediaSessionControls } from './sound/media-session';
+import { browserMixer } from './sound/mixer';
 import { browserSystem } from './system';
-import { webMidi } from './web-midi';
 
 export function browserPorts(): Ports {
   const clock = browserClock();
-  const files = browserFiles();
+  const persistence = browserPersistence();
+  // Firefox puts the question to the listener, so it waits until they have music to lose.
+  const files = browserFiles(persistence.askToPersist);
   const mediaSession = mediaSessionControls(navigator.mediaSession);
   let obey: ((command: RemoteCommand) => void) | undefined;
   return {
@@ -27,6 +30,6 @@ export function browserPorts(): Ports {
       onCommand: (listener) => mediaSession.onCommand((obey = listener)),
     },
     documents: browserDocuments(),
-    system: browserSystem(clock),
+    system: { ...browserSystem(clock), storageRisk: persistence.risk },
   };
 }

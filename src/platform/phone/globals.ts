@@ -1,7 +1,7 @@
 import { getRandomValues } from 'expo-crypto';
 import { Platform } from 'react-native';
 import type { Clock } from '../../runtime/clock';
-import { routeGlobalTimers } from './timers';
+import { routeGlobalTimers } from './time/timers';
 
 /** Gives libraries what they take for granted: nanoid its `crypto`, and RxDB timers that run. */
 export function installGlobals(clock: Clock): void {

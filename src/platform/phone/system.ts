@@ -16,17 +16,17 @@ const ifOnScreen = (call: Promise<void>): void => void call.catch(() => undefine
 
 export function stayAwake(): Cancel {
   const tag = nanoid();
-  const letGo = (): void => ifOnScreen(deactivateKeepAwake(tag));
+  const allowSleep = (): void => ifOnScreen(deactivateKeepAwake(tag));
   const hold = (): void => {
     // Android may have made new screens, and Expo keeps those on only if it holds nothing yet.
-    letGo();
+    allowSleep();
     ifOnScreen(activateKeepAwakeAsync(tag));
   };
   const stopWatching = onForeground(hold);
   hold();
   return () => {
     stopWatching();
-    letGo();
+    allowSleep();
   };
 }
 

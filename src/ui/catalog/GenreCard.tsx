@@ -1,29 +1,21 @@
 import { StyleSheet, View } from 'react-native';
-import type { Genre } from '../../library/library';
-import { useLibrary, useOffline, useSong } from '../app-context';
-import { Slots } from '../components/Artwork';
-import { Tappable } from '../components/Tappable';
+import type { Genre } from '../../library/browse/genres';
+import { Slots } from '../components/songs/Artwork';
+import { Tappable } from '../components/controls/Tappable';
 import { Text } from '../components/Text';
-import { formatCount, formatNumber } from '../format';
 import { useLargeText, useLayout } from '../layout';
 import { materials, paperOf, radius, space } from '../theme';
+import { usePieceCounts } from './use-piece-counts';
 
 const HEIGHT = 104;
 const MOST_OPENINGS = 4;
 
-/** A length of the genre's own paper, punched with the openings of as many pieces as fit. */
+/** A card in the genre's colour, with the artwork of as many of its pieces as fit. */
 export function GenreCard({ genre, onPress }: { genre: Genre; onPress(): void }) {
-  const { name, songIds } = genre;
+  const { name, pieces } = genre;
   const largeText = useLargeText();
-  const offline = useOffline();
-  const openings = songIds.slice(0, useLayout() === 'phone' ? 1 : MOST_OPENINGS);
-  const downloaded = useLibrary((library) =>
-    offline
-      ? songIds.filter((songId) => library.song(songId)?.downloadState === 'downloaded').length
-      : undefined,
-  );
-  const facts = [formatCount(songIds.length, 'piece')];
-  if (downloaded !== undefined) facts.push(`${formatNumber(downloaded)} downloaded`);
+  const openings = pieces.slice(0, useLayout() === 'phone' ? 1 : MOST_OPENINGS);
+  const facts = usePieceCounts(pieces);
 
   return (
     <Tappable
@@ -42,17 +34,13 @@ export function GenreCard({ genre, onPress }: { genre: Genre; onPress(): void })
       </View>
       {!largeText && (
         <View style={styles.openings}>
-          {openings.map((songId) => (
-            <Opening key={songId} songId={songId} />
+          {openings.map(({ id, artwork }) => (
+            <Slots key={id} artwork={artwork} size={HEIGHT} />
           ))}
         </View>
       )}
     </Tappable>
   );
-}
-
-function Opening({ songId }: { songId: string }) {
-  return <Slots artwork={useSong(songId)?.artwork} size={HEIGHT} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,55 +1,91 @@
-import { useMemo } from 'react';
-import type { Library } from '../../library/library';
-import { useApp, useLibrary, useOffline } from '../app-context';
-import { CollectionScreen } from '../components/CollectionScreen';
-import { DownloadAllButton } from '../components/DownloadAllButton';
-import { OfflineBanner } from '../components/OfflineBanner';
-import { SectionHeading } from '../components/SectionHeading';
-import { SongList, type Insert } from '../components/SongList';
-import { formatCount } from '../format';
-import { needsDownload } from '../needs-download';
-import type { ScreenProps } from '../routes';
+import ArrowDownAZ from 'lucide-react-native/icons/arrow-down-a-z';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import { useState } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { formatCount } from '../../runtime/counting';
+import { useLibrary } from '../app-context';
+import { Button } from '../components/controls/Button';
+import { IconButton } from '../components/controls/IconButton';
+import { SectionHeading } from '../components/layout/SectionHeading';
+import { useDialogs } from '../components/sheets/DialogHost';
+import { CollectionScreen } from '../components/songs/CollectionScreen';
+import { DownloadAllButton } from '../components/songs/DownloadAllButton';
+import { OfflineBanner } from '../components/status/OfflineBanner';
+import { useLargeText } from '../layout';
+import { useOpenComposer, type ScreenProps } from '../routes';
+import { size, space } from '../theme';
+import { JumpSheet } from './JumpSheet';
+import { OutlineList } from './OutlineList';
 import { useBrowseCatalog } from './use-browse-catalog';
-
-const NONE: readonly string[] = [];
+import { useNoCatalog } from './use-no-catalog';
+import { useOutline } from './use-outline';
 
 export function GenreScreen({ route }: ScreenProps<'Genre'>) {
   const { genre } = route.params;
-  const { library } = useApp();
+  const dialogs = useDialogs();
   const browse = useBrowseCatalog();
-  const offline = useOffline();
-  const pieces = useLibrary(
-    () => library.genres().find(({ name }) => name === genre)?.songIds ?? NONE,
+  const noCatalog = useNoCatalog();
+  const [jump, setJump] = useState<{ key: string }>();
+  const outline = useOutline(
+    useLibrary((library) => library.genres().find(({ name }) => name === genre)?.pieces),
   );
-  const { songIds, headings } = useMemo(
-    () => sectionsOf(library, pieces, offline),
-    [library, pieces, offline],
-  );
+  const { songIds, headings } = outline;
+  const composers = headings.flatMap((it) => (it.kind === 'composer' ? it.composer : []));
+  const chooseComposer = () =>
+    dialogs.open(<JumpSheet composers={composers} onChoose={(key) => setJump({ key })} />);
   return (
     <CollectionScreen
       title={genre}
       summary={formatCount(songIds.length, 'piece')}
       songIds={songIds}
       banner={<OfflineBanner />}
+      actions={composers.length > 1 && <JumpButton onPress={chooseComposer} />}
       extra={<DownloadAllButton songIds={songIds} />}
-      empty={{ text: 'The catalog has no pieces in this genre', action: browse }}
+      empty={noCatalog ?? { text: 'The catalog has no pieces in this genre', action: browse }}
     >
-      {(frame) => <SongList {...frame} songIds={songIds} inserts={headings} />}
+      {(frame) => (
+        <OutlineList {...frame} outline={outline} composerHeading={composerHeading} jump={jump} />
+      )}
     </CollectionScreen>
   );
 }
 
-/** By composer. Offline, the pieces that can be played come first, under a heading of their own. */
-function sectionsOf(library: Library, pieces: readonly string[], offline: boolean) {
-  const atHand = new Set(offline ? pieces.filter((id) => !needsDownload(library.song(id))) : []);
-  const songIds = [...atHand, ...pieces.filter((id) => !atHand.has(id))];
-  const titles = songIds.map((id) =>
-    atHand.has(id) ? 'On This Device' : (library.song(id)?.composer ?? 'Anonymous'),
+/** In a narrower window, the button's word would leave the bar no room for "Romantic". */
+const WORDED_FROM_WIDTH = 385;
+
+function JumpButton({ onPress }: { onPress(): void }) {
+  const props = { icon: ArrowDownAZ, onPress };
+  const isNarrow = useWindowDimensions().width < WORDED_FROM_WIDTH;
+  return useLargeText() || isNarrow ? (
+    <IconButton {...props} label="Jump to a Composer" color="accent" />
+  ) : (
+    <Button {...props} kind="quiet" label="Jump" aria-label="Jump to a Composer" />
   );
-  const headings = titles.flatMap((title, index): Insert[] => {
-    if (title === titles[index - 1]) return [];
-    const element = <SectionHeading key={`${title} ${songIds[index]}`} sticky title={title} />;
-    return [{ before: index, sticky: true, element }];
-  });
-  return { songIds, headings };
 }
+
+const composerHeading = (name: string) => <ComposerHeading key={name} name={name} />;
+
+function ComposerHeading({ name }: { name: string }) {
+  const openComposer = useOpenComposer();
+  return (
+    <SectionHeading
+      sticky
+      title={name}
+      action={
+        <IconButton
+          icon={ChevronRight}
+          label={`Open the page of ${name}`}
+          color="accent"
+          iconSize={size.smallIcon}
+          onPress={() => openComposer(name)}
+          style={styles.opener}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The button's target hangs outside the heading, which keeps its height.
+  opener: { marginVertical: -space.s, marginRight: -space.m },
+});

@@ -1,7 +1,7 @@
-import type { Action } from '../components/Button';
+import type { Action } from '../components/controls/Button';
 import { useOpenSection } from '../routes';
 
-/** The way out of an empty list. */
+/** The action that an empty list offers. */
 export function useBrowseCatalog(): Action {
   return { label: 'Browse the Catalog', onPress: useOpenSection('Catalog') };
 }

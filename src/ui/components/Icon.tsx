@@ -9,7 +9,7 @@ interface Props {
   size?: number;
 }
 
-/** Decoration only: whatever holds it carries the words. */
+/** An icon is decoration only. Whatever holds it must carry the label for screen readers. */
 export const Icon = memo(function Icon({ icon: Shape, color = 'text', size = sizes.icon }: Props) {
   return <Shape color={usePalette()[color]} size={size} style={styles.icon} />;
 });

@@ -1,7 +1,7 @@
 import { useBrowseCatalog } from '../catalog/use-browse-catalog';
-import { Button } from '../components/Button';
-import { CollectionScreen } from '../components/CollectionScreen';
-import { SongList } from '../components/SongList';
+import { Button } from '../components/controls/Button';
+import { CollectionScreen } from '../components/songs/CollectionScreen';
+import { SongList } from '../components/songs/SongList';
 import { useDownloads } from './use-downloads';
 
 export function DownloadedScreen() {

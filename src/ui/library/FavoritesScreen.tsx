@@ -1,9 +1,9 @@
+import { formatCount } from '../../runtime/counting';
 import { useLibrary } from '../app-context';
 import { useBrowseCatalog } from '../catalog/use-browse-catalog';
-import { CollectionScreen } from '../components/CollectionScreen';
-import { DownloadAllButton } from '../components/DownloadAllButton';
-import { SongList } from '../components/SongList';
-import { formatCount } from '../format';
+import { CollectionScreen } from '../components/songs/CollectionScreen';
+import { DownloadAllButton } from '../components/songs/DownloadAllButton';
+import { SongList } from '../components/songs/SongList';
 
 export function FavoritesScreen() {
   const songIds = useLibrary((library) => library.favorites.songIds());

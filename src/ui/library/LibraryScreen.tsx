@@ -1,21 +1,23 @@
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Clock from 'lucide-react-native/icons/clock';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Heart from 'lucide-react-native/icons/heart';
 import ListMusic from 'lucide-react-native/icons/list-music';
 import { useMemo } from 'react';
-import { useStore } from 'zustand';
 import type { Library } from '../../library/library';
+import { formatCount } from '../../runtime/counting';
 import type { Settings } from '../../storage/records';
-import { useApp, useLibrary, useLibraryLoaded } from '../app-context';
-import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
-import { SectionHeading } from '../components/SectionHeading';
-import { SongRow } from '../components/SongRow';
-import { Tile } from '../components/Tile';
-import { usePlayFrom } from '../components/use-play-from';
-import { formatCount } from '../format';
+import { useLibrary, useLibraryLoaded, useSetting } from '../app-context';
+import { Row } from '../components/layout/Row';
+import { Screen } from '../components/layout/Screen';
+import { SectionHeading } from '../components/layout/SectionHeading';
+import { Tile } from '../components/layout/Tile';
+import { SongRow } from '../components/songs/SongRow';
+import { usePlayFrom } from '../components/songs/use-play-from';
+import { OfflineBanner } from '../components/status/OfflineBanner';
 import { useStack } from '../routes';
+import { KeepLibraryOffer } from '../settings/KeepLibrary';
 import { ImportButton } from './ImportButton';
 
 const PLAY_AGAIN_COUNT = 4;
@@ -25,6 +27,7 @@ const SECTIONS = [
   { route: 'Favorites', title: 'Favorites', icon: Heart, noun: 'song' },
   { route: 'Playlists', title: 'Playlists', icon: ListMusic, noun: 'playlist' },
   { route: 'RecentlyPlayed', title: 'Recently Played', icon: Clock, noun: 'play' },
+  { route: 'RecentlyAdded', title: 'Recently Added', icon: CalendarPlus, noun: 'song' },
   { route: 'Downloaded', title: 'Downloaded', icon: CircleArrowDown, noun: 'piece' },
 ] as const;
 
@@ -33,12 +36,14 @@ const COUNTS = {
   Favorites: (library) => library.favorites.songIds().length,
   Playlists: (library) => library.playlists.all().length,
   RecentlyPlayed: (library) => library.history.plays().length,
+  RecentlyAdded: (library) => library.recentlyAdded().length,
   Downloaded: (library) => library.downloaded().songIds.length,
 } satisfies Record<string, (library: Library, order: Settings['myMidiOrder']) => number>;
 
 export function LibraryScreen() {
   return (
     <Screen title="Library" scroll actions={<ImportButton />}>
+      <KeepLibraryOffer />
       {SECTIONS.map((section) => (
         <SectionRow key={section.route} {...section} />
       ))}
@@ -50,7 +55,7 @@ export function LibraryScreen() {
 function SectionRow({ route, title, icon, noun }: (typeof SECTIONS)[number]) {
   const stack = useStack();
   const none = useLibraryLoaded() ? 'None yet' : 'Loading…';
-  const order = useStore(useApp().settings.state, (settings) => settings.myMidiOrder);
+  const order = useSetting('myMidiOrder');
   const count = useLibrary((library) => COUNTS[route](library, order));
   const detail = count > 0 ? formatCount(count, noun) : none;
   return (
@@ -76,6 +81,7 @@ function PlayAgain() {
   return (
     <>
       <SectionHeading title="Play Again" />
+      <OfflineBanner songIds={songIds} />
       {songIds.map((songId, index) => (
         <SongRow key={songId} songId={songId} index={index} onPlay={playFrom} />
       ))}

@@ -1,28 +1,18 @@
-import ArrowUpDown from 'lucide-react-native/icons/arrow-up-down';
-import FolderIcon from 'lucide-react-native/icons/folder';
 import { useMemo } from 'react';
 import { Platform } from 'react-native';
-import { useStore } from 'zustand';
-import type { Folder } from '../../library/library';
-import type { Settings } from '../../storage/records';
-import { useApp, useLibrary } from '../app-context';
-import { Button } from '../components/Button';
-import { Choice } from '../components/Choice';
-import { CollectionScreen } from '../components/CollectionScreen';
-import { useDialogs } from '../components/DialogHost';
-import { Row } from '../components/Row';
-import { Sheet } from '../components/Sheet';
-import { SongList } from '../components/SongList';
-import { Tile } from '../components/Tile';
-import { formatCount } from '../format';
+import type { Subfolder } from '../../library/library';
+import { folderLabel } from '../../library/songs/folder-path';
+import { formatCount } from '../../runtime/counting';
+import { useApp, useLibrary, useSetting } from '../app-context';
+import { useSelectableRow } from '../components/selection/use-selectable-row';
+import { CollectionScreen } from '../components/songs/CollectionScreen';
+import { insertKey, SongList } from '../components/songs/SongList';
 import { useStack, type ScreenProps } from '../routes';
+import { FolderMenuButton } from './FolderMenuButton';
+import { FolderRow } from './FolderRow';
 import { ImportButton, useImportAction } from './ImportButton';
+import { SortButton } from './SortButton';
 import { useImportedSongItems } from './use-imported-song-items';
-
-const ORDERS = [
-  { value: 'title', label: 'Title' },
-  { value: 'date-added', label: 'Date Added' },
-] as const;
 
 const NOTHING_IMPORTED = {
   text: 'Import a .mid file from Files, Mail or Share',
@@ -36,25 +26,27 @@ export function MyMidiScreen({ route, navigation }: ScreenProps<'MyMidi'>) {
   const path = route.params?.folder ?? '';
   const importAction = useImportAction();
   const extraItems = useImportedSongItems();
-  const order = useStore(useApp().settings.state, (settings) => settings.myMidiOrder);
+  const order = useSetting('myMidiOrder');
+  const { myMidiWithin } = useApp().library;
   const { folders, songIds } = useLibrary((library) => library.myMidi(order, path));
-  const within = useLibrary((library) => library.myMidiWithin(order, path));
+  const within = useLibrary(() => myMidiWithin(order, path));
   const folderRows = useMemo(
     () =>
       folders.map((folder) => ({
-        before: 0,
-        element: <FolderRow key={folder.path} {...folder} />,
+        before: folder.before,
+        element: <SubfolderRow key={folder.path} folder={folder} />,
+        songIds: () => myMidiWithin(order, folder.path),
       })),
-    [folders],
+    [folders, myMidiWithin, order],
   );
 
   return (
     <CollectionScreen
-      title={path.slice(path.lastIndexOf('/') + 1) || 'My MIDI'}
+      title={folderLabel(path)}
       summary={formatCount(within.length, 'song')}
       songIds={within}
       actions={!path && within.length > 0 && <ImportButton />}
-      extra={<SortButton order={order} />}
+      extra={<SortButton />}
       empty={
         path
           ? {
@@ -65,51 +57,27 @@ export function MyMidiScreen({ route, navigation }: ScreenProps<'MyMidi'>) {
       }
     >
       {(frame) => (
-        <SongList {...frame} songIds={songIds} inserts={folderRows} extraItems={extraItems} />
+        <SongList
+          {...frame}
+          songIds={songIds}
+          folder={path}
+          inserts={folderRows}
+          extraItems={extraItems}
+        />
       )}
     </CollectionScreen>
   );
 }
 
-function FolderRow({ name, path, songCount }: Folder['folders'][number]) {
+function SubfolderRow({ folder }: { folder: Subfolder }) {
   const stack = useStack();
-  const detail = formatCount(songCount, 'song');
+  const { rowProps } = useSelectableRow(insertKey(folder.path), folder.name);
   return (
-    <Row
-      opens
-      title={name}
-      detail={detail}
-      aria-label={`${name}, folder, ${detail}`}
-      leading={<Tile icon={FolderIcon} />}
-      onPress={() => stack.push('MyMidi', { folder: path })}
-    />
-  );
-}
-
-function SortButton({ order }: { order: Settings['myMidiOrder'] }) {
-  const { settings } = useApp();
-  const dialogs = useDialogs();
-  const { label } = ORDERS.find(({ value }) => value === order)!;
-  const sheet = (
-    <Sheet title="Sort By">
-      <Choice
-        label="Sort by"
-        options={ORDERS}
-        value={order}
-        onChange={(myMidiOrder) => {
-          dialogs.close();
-          settings.update({ myMidiOrder });
-        }}
-      />
-    </Sheet>
-  );
-  return (
-    <Button
-      kind="quiet"
-      icon={ArrowUpDown}
-      label={`By ${label}`}
-      aria-label={`Sort by ${label}`}
-      onPress={() => dialogs.open(sheet)}
+    <FolderRow
+      folder={folder}
+      action={<FolderMenuButton path={folder.path} />}
+      onPress={() => stack.push('MyMidi', { folder: folder.path })}
+      {...rowProps}
     />
   );
 }

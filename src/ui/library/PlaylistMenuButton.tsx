@@ -1,16 +1,15 @@
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { playlistName } from '../../library/names';
+import { formatCount } from '../../runtime/counting';
 import type { Playlist } from '../../storage/records';
 import { useApp } from '../app-context';
-import { Mosaic } from '../components/Artwork';
-import { Confirm } from '../components/Confirm';
-import { useDialogs } from '../components/DialogHost';
-import { IconButton } from '../components/IconButton';
-import { Menu } from '../components/Menu';
-import { NamePrompt } from '../components/NamePrompt';
-import { formatCount } from '../format';
+import { MenuButton } from '../components/controls/MenuButton';
+import { Confirm } from '../components/sheets/Confirm';
+import { useDialogs } from '../components/sheets/DialogHost';
+import { Menu } from '../components/sheets/Menu';
+import { NamePrompt } from '../components/sheets/NamePrompt';
+import { Mosaic } from '../components/songs/Artwork';
 
 interface Props {
   playlist: Playlist;
@@ -20,17 +19,15 @@ interface Props {
 export function PlaylistMenuButton(props: Props) {
   const dialogs = useDialogs();
   return (
-    <IconButton
-      icon={EllipsisVertical}
+    <MenuButton
       label={`Actions for ${props.playlist.name}`}
-      color="textSoft"
       onPress={() => dialogs.open(<PlaylistMenu {...props} />)}
     />
   );
 }
 
 function PlaylistMenu({ playlist: { id, name, songIds }, onDeleted }: Props) {
-  const { library, notices } = useApp();
+  const { bulk, library } = useApp();
   const dialogs = useDialogs();
   const rename = (
     <NamePrompt
@@ -47,7 +44,10 @@ function PlaylistMenu({ playlist: { id, name, songIds }, onDeleted }: Props) {
       title="Delete this playlist?"
       text={`“${name}” will be deleted. The songs in it are kept.`}
       confirmLabel="Delete"
-      onConfirm={() => notices.report(library.playlists.delete(id).then(onDeleted))}
+      onConfirm={() => {
+        bulk.deletePlaylist(id);
+        onDeleted?.();
+      }}
     />
   );
   const items = [

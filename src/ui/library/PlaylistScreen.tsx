@@ -1,14 +1,15 @@
 import { useCallback, useMemo } from 'react';
+import { formatCount } from '../../runtime/counting';
 import type { Playlist } from '../../storage/records';
 import { useApp, useLibrary, useLibraryLoaded } from '../app-context';
 import { useBrowseCatalog } from '../catalog/use-browse-catalog';
-import { CollectionScreen } from '../components/CollectionScreen';
-import { DownloadAllButton } from '../components/DownloadAllButton';
-import { EmptyState } from '../components/EmptyState';
-import type { ListFrame } from '../components/List';
-import { ReorderableSongList, type SongEntry } from '../components/ReorderableSongList';
-import { Screen } from '../components/Screen';
-import { formatCount } from '../format';
+import type { ListFrame } from '../components/layout/List';
+import { Screen } from '../components/layout/Screen';
+import type { SongEntry } from '../components/selection/selection';
+import { CollectionScreen } from '../components/songs/CollectionScreen';
+import { DownloadAllButton } from '../components/songs/DownloadAllButton';
+import { ReorderableSongList } from '../components/songs/ReorderableSongList';
+import { EmptyState } from '../components/status/EmptyState';
 import type { ScreenProps } from '../routes';
 import { PlaylistMenuButton } from './PlaylistMenuButton';
 
@@ -45,8 +46,8 @@ export function PlaylistScreen({ route, navigation }: ScreenProps<'Playlist'>) {
 }
 
 function PlaylistSongs({ playlist, ...frame }: ListFrame & { playlist: Playlist }) {
-  const { id, name, songIds } = playlist;
-  const { library, player, notices } = useApp();
+  const { id, songIds } = playlist;
+  const { bulk, library, player, notices } = useApp();
   const entries = useMemo(() => entriesOf(songIds), [songIds]);
   const songIdsNow = useCallback(
     () => library.playlists.all().find((other) => other.id === id)?.songIds ?? [],
@@ -65,14 +66,12 @@ function PlaylistSongs({ playlist, ...frame }: ListFrame & { playlist: Playlist 
     [id, library, notices],
   );
   const remove = useCallback(
-    (index: number) =>
-      notices.report(
-        library.playlists.removeAt(id, index).then((undo) => {
-          const action = { label: 'Undo', run: () => notices.report(undo()) };
-          notices.post({ tone: 'info', text: `Removed from ${name}`, action });
-        }),
-      ),
-    [id, library, name, notices],
+    (keys: readonly SongEntry['key'][]) => {
+      const leaving = new Set(keys);
+      const places = entriesOf(songIdsNow()).flatMap(({ key }, at) => (leaving.has(key) ? at : []));
+      if (places.length > 0) bulk.removeFromPlaylist(id, places);
+    },
+    [bulk, id, songIdsNow],
   );
   return (
     <ReorderableSongList
@@ -87,7 +86,9 @@ function PlaylistSongs({ playlist, ...frame }: ListFrame & { playlist: Playlist 
   );
 }
 
-/** Keyed by song and occurrence, so that a row keeps its key, and the focus, when it moves. */
+/**
+ * Entries are keyed by song and occurrence, so a row keeps its key, and the focus, when it moves.
+ */
 function entriesOf(songIds: readonly string[]): SongEntry[] {
   const seen = new Map<string, number>();
   return songIds.map((songId) => {

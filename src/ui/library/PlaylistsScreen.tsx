@@ -1,12 +1,12 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { Playlist } from '../../storage/records';
 import { useLibrary } from '../app-context';
-import { useDialogs } from '../components/DialogHost';
-import { EmptyState } from '../components/EmptyState';
-import { List } from '../components/List';
-import { NewPlaylist, NewPlaylistRow } from '../components/NewPlaylist';
-import { PlaylistRow } from '../components/PlaylistRow';
-import { Screen } from '../components/Screen';
+import { useDialogs } from '../components/sheets/DialogHost';
+import { EmptyState } from '../components/status/EmptyState';
+import { List } from '../components/layout/List';
+import { NewPlaylist, NewPlaylistRow } from '../components/songs/NewPlaylist';
+import { PlaylistRow } from '../components/songs/PlaylistRow';
+import { Screen } from '../components/layout/Screen';
 import type { ScreenProps } from '../routes';
 import { PlaylistMenuButton } from './PlaylistMenuButton';
 

@@ -1,8 +1,9 @@
 import Trash from 'lucide-react-native/icons/trash';
+import { formatCount } from '../../runtime/counting';
 import { useApp, useLibrary } from '../app-context';
-import { Confirm } from '../components/Confirm';
-import { useDialogs } from '../components/DialogHost';
-import { formatCount, formatSize } from '../format';
+import { Confirm } from '../components/sheets/Confirm';
+import { useDialogs } from '../components/sheets/DialogHost';
+import { formatSize } from '../format';
 
 /** The downloaded pieces, as both the Library and Settings show and clear them. */
 export function useDownloads() {

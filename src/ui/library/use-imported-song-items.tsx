@@ -1,18 +1,20 @@
+import FolderInput from 'lucide-react-native/icons/folder-input';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Share from 'lucide-react-native/icons/share';
 import Trash from 'lucide-react-native/icons/trash';
 import { useCallback } from 'react';
 import { songTitle } from '../../library/names';
-import type { Song } from '../../storage/records';
+import type { Song } from '../../library/songs/song';
 import { useApp } from '../app-context';
-import { Confirm } from '../components/Confirm';
-import { useDialogs } from '../components/DialogHost';
-import type { MenuItem } from '../components/Menu';
-import { NamePrompt } from '../components/NamePrompt';
+import { useDialogs } from '../components/sheets/DialogHost';
+import type { MenuItem } from '../components/sheets/Menu';
+import { NamePrompt } from '../components/sheets/NamePrompt';
+import { ConfirmDeleteSongs } from './ConfirmDeleteSongs';
+import { MoveToFolder } from './MoveToFolder';
 
 /** What the menu of one of the listener's own files adds. */
 export function useImportedSongItems(): (song: Song) => MenuItem[] {
-  const { files, library, notices } = useApp();
+  const { files, library } = useApp();
   const dialogs = useDialogs();
   return useCallback(
     (song) => {
@@ -24,19 +26,17 @@ export function useImportedSongItems(): (song: Song) => MenuItem[] {
           initialName={song.title}
           rules={songTitle}
           saveLabel="Save"
-          onSave={(title) => library.renameSong(song.id, title)}
+          onSave={(title) => library.editSong(song.id, { title })}
         />
       );
-      const confirmDelete = (
-        <Confirm
-          title="Delete this song?"
-          text={`“${song.title}” and its file will be removed from this device, and from your playlists, favorites, queue and history.`}
-          confirmLabel="Delete"
-          onConfirm={() => notices.report(library.deleteSong(song.id))}
-        />
-      );
+      const confirmDelete = <ConfirmDeleteSongs songIds={[song.id]} />;
       return [
         { label: 'Rename', icon: Pencil, onPress: () => dialogs.open(rename) },
+        {
+          label: 'Move to Folder',
+          icon: FolderInput,
+          onPress: () => dialogs.open(<MoveToFolder songIds={[song.id]} />),
+        },
         {
           label: 'Share',
           icon: Share,
@@ -46,6 +46,6 @@ export function useImportedSongItems(): (song: Song) => MenuItem[] {
         { label: 'Delete', icon: Trash, danger: true, onPress: () => dialogs.open(confirmDelete) },
       ];
     },
-    [dialogs, files, library, notices],
+    [dialogs, files, library],
   );
 }

@@ -1,5 +1,5 @@
 import { useApp } from '../app-context';
-import { Confirm } from '../components/Confirm';
+import { Confirm } from '../components/sheets/Confirm';
 import { formatSize } from '../format';
 
 export function ConfirmDeleteGrand({ storedBytes }: { storedBytes: number }) {

@@ -2,11 +2,11 @@ import { View } from 'react-native';
 import type { Link } from '../../application/app';
 import type { Destination } from '../../instruments/midi-port';
 import { useApp } from '../app-context';
-import { Button } from '../components/Button';
-import { RadioMark } from '../components/Choice';
-import { Confirm } from '../components/Confirm';
-import { useDialogs } from '../components/DialogHost';
-import { Row } from '../components/Row';
+import { Button } from '../components/controls/Button';
+import { RadioMark } from '../components/controls/Choice';
+import { Confirm } from '../components/sheets/Confirm';
+import { useDialogs } from '../components/sheets/DialogHost';
+import { Row } from '../components/layout/Row';
 import { Text } from '../components/Text';
 import { useStack } from '../routes';
 import type { ColorName } from '../theme';
@@ -42,7 +42,8 @@ export function InstrumentRow({
   async function connect() {
     const outcome = await outputs.connect({ id, name, transport });
     // A slow connection must not pull the listener back from wherever they have gone since.
-    if (outcome === 'new' && stack.isFocused()) stack.navigate('Setup', { deviceId: id });
+    if (outcome === 'new' && stack.isFocused())
+      stack.navigate('Setup', { deviceId: id, on: 'connect' });
   }
   const askToForget = () =>
     dialogs.open(

@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import type { Destination, WirelessTransport } from '../../instruments/midi-port';
 import type { Transport } from '../../storage/records';
 import { useApp } from '../app-context';
-import { Button } from '../components/Button';
-import { SectionHeading } from '../components/SectionHeading';
+import { Button } from '../components/controls/Button';
+import { SectionHeading } from '../components/layout/SectionHeading';
 import { Text } from '../components/Text';
 import { space } from '../theme';
 import { InstrumentRow } from './InstrumentRow';
@@ -35,7 +35,7 @@ export function Instruments() {
   const byId = new Map<string, Destination>(
     [...remembered, ...present].map((one) => [one.id, one]),
   );
-  // By name, so that no row moves from under a finger when it is connected to.
+  // The rows are sorted by name, so that none moves from under a finger when it is connected.
   const all = [...byId.values()].sort(
     (a, b) => a.name.localeCompare(b.name) || a.id.localeCompare(b.id),
   );

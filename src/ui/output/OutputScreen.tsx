@@ -6,8 +6,8 @@ import { useCallback } from 'react';
 import { View } from 'react-native';
 import { wordingOf } from '../../runtime/failure';
 import { useApp } from '../app-context';
-import { Banner } from '../components/Banner';
-import { Screen } from '../components/Screen';
+import { Banner } from '../components/status/Banner';
+import { Screen } from '../components/layout/Screen';
 import { DeviceSounds } from './DeviceSounds';
 import { Instruments } from './Instruments';
 import { useOutputs } from './use-outputs';
@@ -15,6 +15,7 @@ import { useOutputs } from './use-outputs';
 const PROBLEMS = {
   'midi-unsupported': { icon: Unplug, mendedInSettings: false },
   'midi-denied': { icon: Unplug, mendedInSettings: true },
+  'midi-not-asked': { icon: Unplug, mendedInSettings: false },
   'bluetooth-denied': { icon: BluetoothOff, mendedInSettings: true },
   'bluetooth-off': { icon: BluetoothOff, mendedInSettings: false },
   'location-off': { icon: BluetoothOff, mendedInSettings: false },
@@ -28,6 +29,10 @@ export function OutputScreen() {
     label: 'Open Settings',
     onPress: openSystemSettings,
   };
+  function actionFor(problem: keyof typeof PROBLEMS) {
+    if (problem === 'midi-not-asked') return { label: 'Try Again', onPress: outputs.discover };
+    return PROBLEMS[problem].mendedInSettings ? openSettings : undefined;
+  }
   useFocusEffect(
     useCallback(() => {
       outputs.discover();
@@ -42,7 +47,7 @@ export function OutputScreen() {
           key={problem}
           icon={PROBLEMS[problem].icon}
           text={wordingOf(problem)}
-          action={PROBLEMS[problem].mendedInSettings ? openSettings : undefined}
+          action={actionFor(problem)}
         />
       ))}
       <View role="radiogroup" aria-label="Output">

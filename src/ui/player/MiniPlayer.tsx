@@ -1,79 +1,73 @@
 import { View } from 'react-native';
-import { clamp } from '../../runtime/clamp';
-import { Artwork } from '../components/Artwork';
-import { Button } from '../components/Button';
-import { Tappable } from '../components/Tappable';
+import { Button } from '../components/controls/Button';
+import { Tappable } from '../components/controls/Tappable';
+import { Artwork } from '../components/songs/Artwork';
 import { Text } from '../components/Text';
-import { formatTitle } from '../format';
-import { useLargeText, useLayout } from '../layout';
+import { splitTitle } from '../format';
+import { useLargeText } from '../layout';
 import { size, space, themedStyles } from '../theme';
-import { useLostLinkOffer } from './LostLinkOffer';
-import { PlayButton } from './PlayButton';
-import { SkipButton } from './SkipButton';
-import { useCurrentSong, usePlayer } from './use-player';
-import { usePositionMs } from './use-position';
-import { useSeen } from './use-seen';
-import { useStatus } from './use-status';
+import { PlayButton } from './controls/PlayButton';
+import { SkipButton } from './controls/SkipButton';
+import { ProgressLine } from './ProgressLine';
+import { useLostLinkOffer } from './status/LostLinkOffer';
+import { useStatus } from './status/use-status';
+import { useCurrentSong } from './use-player';
 
 interface Props {
-  onOpen(): void;
+  /** What a tap on the title does, for a screen reader. */
+  action: string;
+  onPress(): void;
+  hasPrevious?: boolean;
 }
 
 const PROGRESS_HEIGHT = 3;
-const UPDATE_EVERY_MS = 1000;
 
 /** Takes no room while there is nothing to play. */
-export function MiniPlayer({ onOpen }: Props) {
+export function MiniPlayer({ action, onPress, hasPrevious }: Props) {
   const styles = useStyles();
   const song = useCurrentSong();
-  const { words, brass, color } = useStatus();
+  const { words, isReconnecting, color } = useStatus();
   const offer = useLostLinkOffer();
   const largeText = useLargeText();
-  const skips = useLayout() !== 'phone' && !brass;
   if (!song) return null;
+  const { work, name } = splitTitle(song.title);
+  const onBand = { filled: isReconnecting, style: isReconnecting && styles.onBand };
 
   return (
-    <View style={[styles.bar, brass && styles.band]}>
-      <Progress />
+    <View style={[styles.bar, isReconnecting && styles.band]}>
+      <ProgressLine height={PROGRESS_HEIGHT} />
       <View style={styles.row}>
         <Tappable
-          aria-label={`Open Now Playing: ${song.title}, ${words}`}
-          filled={brass}
-          onPress={onOpen}
-          style={[styles.song, brass && styles.onBand]}
+          aria-label={`${action}: ${song.title}, ${words}`}
+          filled={isReconnecting}
+          onPress={onPress}
+          style={[styles.song, isReconnecting && styles.onBand]}
         >
           {!largeText && <Artwork song={song} size={size.target} />}
           <View style={styles.words}>
+            {!!work && !largeText && (
+              <Text variant="tab" color={isReconnecting ? color : 'text'} numberOfLines={1}>
+                {work}
+              </Text>
+            )}
             <Text
               variant={largeText ? 'tab' : 'label'}
-              color={brass ? color : 'text'}
+              color={isReconnecting ? color : 'text'}
               numberOfLines={1}
               ellipsizeMode="middle"
             >
-              {formatTitle(song.title)}
+              {name}
             </Text>
-            <Text variant={largeText ? 'tab' : 'detail'} color={color} numberOfLines={1}>
+            <Text variant={largeText || work ? 'tab' : 'detail'} color={color} numberOfLines={1}>
               {words}
             </Text>
           </View>
         </Tappable>
-        {skips && <SkipButton to="previous" diameter={size.button} />}
-        <PlayButton diameter={size.target} style={brass && styles.onBand} />
-        {skips && <SkipButton to="next" diameter={size.button} />}
+        {hasPrevious && <SkipButton to="previous" diameter={size.button} {...onBand} />}
+        <PlayButton diameter={size.target} style={isReconnecting && styles.onBand} />
+        <SkipButton to="next" diameter={hasPrevious ? size.button : size.target} {...onBand} />
       </View>
       {offer && <Button kind="quiet" {...offer.action} style={styles.offer} />}
-    </View>
-  );
-}
-
-function Progress() {
-  const styles = useStyles();
-  const durationMs = usePlayer((now) => now.durationMs);
-  const positionMs = usePositionMs(UPDATE_EVERY_MS, useSeen());
-  const fraction = durationMs > 0 ? clamp(positionMs / durationMs, 0, 1) : 0;
-  return (
-    <View style={styles.track}>
-      <View style={[styles.done, { width: `${fraction * 100}%` }]} />
     </View>
   );
 }
@@ -82,9 +76,7 @@ const useStyles = themedStyles((colors) => ({
   bar: { backgroundColor: colors.surface },
   band: { backgroundColor: colors.accent },
   onBand: { outlineColor: colors.onAccent, outlineOffset: -3 },
-  track: { backgroundColor: colors.hairline },
-  done: { height: PROGRESS_HEIGHT, backgroundColor: colors.accent },
-  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.m },
+  row: { flexDirection: 'row', alignItems: 'center', paddingRight: space.xs },
   song: {
     flex: 1,
     minHeight: size.miniPlayer - PROGRESS_HEIGHT,

@@ -1,11 +1,12 @@
-import { useState } from 'react';
+import { use, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useDeferredMount } from '../components/use-deferred';
+import { useDeferredMount } from '../components/layout/use-deferred';
 import { DarkPalette, palettes } from '../theme';
-import { Deck, type DeckProps } from './Deck';
-import { Queue } from './Queue';
-import { StatusLine, type StatusLineProps } from './StatusLine';
-import { createScroll, ScrollContext } from './use-seen';
+import { MiniPlayer } from './MiniPlayer';
+import { PlayerHeader, type PlayerHeaderProps } from './PlayerHeader';
+import { Queue } from './queue/Queue';
+import { createScroll, ScrollContext, useTransportInView } from './scroll';
+import { StatusLine, type StatusLineProps } from './status/StatusLine';
 
 /** The phone's Now Playing screen, and the tablet's pane and slide-over. It fills its container. */
 export function NowPlaying(props: StatusLineProps) {
@@ -18,23 +19,33 @@ export function NowPlaying(props: StatusLineProps) {
           style={styles.fill}
           onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
         >
-          {height > 0 && <DeckAndQueue level={props.onClose ? 1 : 2} viewHeight={height} />}
+          {height > 0 && <HeaderAndQueue level={props.onClose ? 1 : 2} viewHeight={height} />}
         </View>
       </View>
     </DarkPalette>
   );
 }
 
-function DeckAndQueue(deck: DeckProps) {
+function HeaderAndQueue(header: PlayerHeaderProps) {
   const [scroll] = useState(createScroll);
   if (!useDeferredMount()) return null;
   return (
     <ScrollContext value={scroll}>
-      <Queue viewHeight={deck.viewHeight}>
-        <Deck {...deck} />
+      <Queue
+        viewHeight={header.viewHeight}
+        footer={<PinnedControls viewHeight={header.viewHeight} />}
+      >
+        <PlayerHeader {...header} />
       </Queue>
     </ScrollContext>
   );
+}
+
+/** Keeps Pause in sight while the player's own button is scrolled out of it. */
+function PinnedControls({ viewHeight }: { viewHeight: number }) {
+  const { returnToTop } = use(ScrollContext).getState();
+  if (useTransportInView(viewHeight)) return null;
+  return <MiniPlayer action="Back to the top" onPress={returnToTop} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,6 +1,6 @@
 import { useStore } from 'zustand';
 import type { PlayerState } from '../../application/app';
-import type { Song } from '../../storage/records';
+import type { Song } from '../../library/songs/song';
 import { useApp, useSong } from '../app-context';
 
 export function usePlayer<T>(read: (state: PlayerState) => T): T {

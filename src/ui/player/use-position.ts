@@ -1,19 +1,16 @@
 import { useLayoutEffect, useState } from 'react';
 import { useApp } from '../app-context';
-import { followPosition } from './follow-position';
+import { afterMs, followPosition } from './follow-position';
 
-/** The position, brought up to date every `periodMs` for as long as it is `seen`. */
-export function usePositionMs(periodMs: number, seen: boolean): number {
+/** The position, brought up to date every `periodMs` for as long as it is visible. */
+export function usePositionMs(periodMs: number, isVisible: boolean): number {
   const { player } = useApp();
   const [, redrawAt] = useState(() => player.positionMs());
   useLayoutEffect(() => {
-    if (!seen) return;
-    function wait(task: () => void) {
-      const timer = setTimeout(task, periodMs);
-      return () => clearTimeout(timer);
-    }
-    return followPosition(player, wait, (nowMs) => redrawAt(nowMs));
-  }, [player, periodMs, seen]);
-  // Not the one last reported: a seek is told of only once its first notes are out.
+    if (!isVisible) return;
+    return followPosition(player, afterMs(periodMs), (nowMs) => redrawAt(nowMs));
+  }, [player, periodMs, isVisible]);
+  // The position is read afresh, because a seek is reported only once its first notes have been
+  // sent.
   return player.positionMs();
 }

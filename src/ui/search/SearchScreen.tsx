@@ -1,20 +1,24 @@
 import { memo, useState } from 'react';
-import type { SearchResults } from '../../library/library';
-import { useLibraryLoaded } from '../app-context';
-import { Button } from '../components/Button';
-import { EmptyState } from '../components/EmptyState';
-import { OfflineBanner } from '../components/OfflineBanner';
-import { Screen } from '../components/Screen';
-import { SearchField } from '../components/SearchField';
-import { SectionHeading } from '../components/SectionHeading';
-import { SongList, type Insert } from '../components/SongList';
+import type { SearchResults } from '../../library/search/search';
+import { formatCount, formatNumber } from '../../runtime/counting';
+import { useNoCatalog } from '../catalog/use-no-catalog';
+import { Button } from '../components/controls/Button';
+import { SearchField } from '../components/controls/SearchField';
+import { Screen } from '../components/layout/Screen';
+import { SectionHeading } from '../components/layout/SectionHeading';
+import { useDeferred } from '../components/layout/use-deferred';
+import { SongList, type Insert } from '../components/songs/SongList';
+import { EmptyState } from '../components/status/EmptyState';
+import { OfflineBanner } from '../components/status/OfflineBanner';
 import { Text } from '../components/Text';
-import { useDeferred } from '../components/use-deferred';
-import { formatCount, formatNumber, formatTitle } from '../format';
 import { useImportedSongItems } from '../library/use-imported-song-items';
-import { useSearch } from './use-search';
+import { Suggestions } from './Suggestions';
+import { useRememberSearch, useSearch } from './use-search';
 
-/** While both groups have results, the first shows only so many, lest it bury the second. */
+/**
+ * While both groups have results, the first shows only this many, so that the second stays in
+ * sight.
+ */
 const CATALOG_PREVIEW = 3;
 
 export function SearchScreen() {
@@ -22,43 +26,46 @@ export function SearchScreen() {
   return (
     <Screen title="Search">
       <SearchField query={query} onChange={setQuery} />
-      <Outcome query={useDeferred(query)} />
+      <Outcome query={useDeferred(query)} onChoose={setQuery} />
     </Screen>
   );
 }
 
-const Outcome = memo(function Outcome({ query }: { query: string }) {
-  const loaded = useLibraryLoaded();
-  const results = useSearch(query);
-  if (!results) {
-    return (
-      <EmptyState
-        underField
-        text="Search the catalog and My MIDI"
-        hint={formatTitle('Type at least 2 characters, such as “Chopin” or “BWV 772”.')}
-      />
-    );
-  }
-  if (results.catalog.length + results.myMidi.length > 0)
+const Outcome = memo(function Outcome({
+  query,
+  onChoose,
+}: {
+  query: string;
+  onChoose(query: string): void;
+}) {
+  const noCatalog = useNoCatalog();
+  const results = useSearch()(query);
+  if (!results) return <Suggestions onChoose={onChoose} />;
+  if (results.catalog.length + results.myMidi.length > 0) {
     return <Groups query={query} {...results} />;
-  if (!loaded) return <EmptyState underField text="Loading…" />;
+  }
+  if (noCatalog) return <EmptyState underField {...noCatalog} />;
+  if (results.isIndexing) return <EmptyState underField text="Searching…" />;
   return (
     <EmptyState
       underField
       text={`Nothing matches “${query.trim()}”`}
-      hint="Try fewer or shorter words."
+      hint="Try the composer, or one word of the title."
     />
   );
 });
 
-function Groups({ query, catalog, myMidi }: SearchResults & { query: string }) {
+function Groups({ query, catalog, myMidi, isExact }: SearchResults & { query: string }) {
   const extraItems = useImportedSongItems();
   const [unfoldedFor, setUnfoldedFor] = useState<string>();
   const folded = unfoldedFor !== query && myMidi.length > 0 && catalog.length > CATALOG_PREVIEW + 1;
   const pieces = folded ? catalog.slice(0, CATALOG_PREVIEW) : catalog;
+  const songIds = pieces.concat(myMidi);
+  const noun = isExact ? 'result' : 'close result';
+  useRememberSearch(query, songIds);
 
   const inserts: Insert[] = [];
-  if (catalog.length > 0) inserts.push(heading('Catalog', 0, catalog.length));
+  if (catalog.length > 0) inserts.push(heading('Catalog', 0, formatCount(catalog.length, noun)));
   if (folded) {
     const label = `Show All ${formatNumber(catalog.length)}`;
     const element = (
@@ -66,25 +73,21 @@ function Groups({ query, catalog, myMidi }: SearchResults & { query: string }) {
     );
     inserts.push({ before: pieces.length, element });
   }
-  if (myMidi.length > 0) inserts.push(heading('My MIDI', pieces.length, myMidi.length));
+  if (myMidi.length > 0)
+    inserts.push(heading('My MIDI', pieces.length, formatCount(myMidi.length, noun)));
 
   return (
     <>
       {catalog.length > 0 && <OfflineBanner />}
-      <SongList
-        dataKey={query}
-        songIds={pieces.concat(myMidi)}
-        inserts={inserts}
-        extraItems={extraItems}
-      />
+      <SongList dataKey={query} songIds={songIds} inserts={inserts} extraItems={extraItems} />
     </>
   );
 }
 
-function heading(title: string, before: number, count: number): Insert {
+function heading(title: string, before: number, count: string): Insert {
   const counted = (
     <Text variant="detail" color="textSoft" aria-live="polite">
-      {formatCount(count, 'result')}
+      {count}
     </Text>
   );
   const element = <SectionHeading key={title} sticky title={title} action={counted} />;

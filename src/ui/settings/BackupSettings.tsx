@@ -1,14 +1,14 @@
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 import { useApp } from '../app-context';
-import { Button, ButtonRow } from '../components/Button';
-import { SectionHeading } from '../components/SectionHeading';
+import { Button, ButtonRow } from '../components/controls/Button';
+import { SectionHeading } from '../components/layout/SectionHeading';
 import { Text } from '../components/Text';
 import { space } from '../theme';
+import { BackUpButton, InstallButton, LastBackup, useStorageWarning } from './KeepLibrary';
 
 export function BackupSettings() {
   const { files } = useApp();
-  const exporting = useStore(files.state, (state) => state.exporting);
+  const warning = useStorageWarning();
   return (
     <>
       <SectionHeading title="Back Up and Restore" />
@@ -17,14 +17,19 @@ export function BackupSettings() {
           Your library lives only on this device. A backup is one zip of My MIDI, playlists,
           favorites and piano settings. Restoring it adds to what is here.
         </Text>
+        <LastBackup />
         <ButtonRow>
-          <Button
-            label={exporting ? 'Backing Up…' : 'Back Up'}
-            disabled={exporting}
-            onPress={files.exportBackup}
-          />
+          <BackUpButton />
           <Button label="Restore" onPress={files.pickAndImport} />
         </ButtonRow>
+        {warning !== undefined && (
+          <>
+            <Text variant="detail" color="textSoft">
+              {warning}
+            </Text>
+            <InstallButton />
+          </>
+        )}
       </View>
     </>
   );

@@ -1,17 +1,18 @@
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import { useMemo, useState } from 'react';
-import { Linking } from 'react-native';
-import { useApp, useLibrary, useSong } from '../app-context';
-import { IconButton } from '../components/IconButton';
-import { List } from '../components/List';
-import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
-import { SearchField } from '../components/SearchField';
-import { SectionHeading } from '../components/SectionHeading';
+import { formatCount } from '../../runtime/counting';
+import { useLibrary, useSong } from '../app-context';
+import { IconButton } from '../components/controls/IconButton';
+import { SearchField } from '../components/controls/SearchField';
+import { List } from '../components/layout/List';
+import { Row } from '../components/layout/Row';
+import { Screen } from '../components/layout/Screen';
+import { SectionHeading } from '../components/layout/SectionHeading';
 import { Text } from '../components/Text';
-import { formatCount, formatTitle } from '../format';
+import { formatTitle } from '../format';
 import { useSearch } from '../search/use-search';
 import { size } from '../theme';
+import { useOpenPage } from '../use-open-page';
 
 interface Credit {
   title: string;
@@ -28,6 +29,20 @@ const APP_CREDITS: readonly Credit[] = [
     attribution:
       'Samples by Alexander Holm, selected and shortened for both piano sounds. creativecommons.org/licenses/by/3.0',
     sourceUrl: 'https://archive.org/details/SalamanderGrandPianoV3',
+  },
+  {
+    title: 'Classical Piano MIDI Page',
+    license: 'CC BY-SA 3.0 DE',
+    attribution:
+      'The app’s expression was fitted to performances by Bernd Krueger. creativecommons.org/licenses/by-sa/3.0/de',
+    sourceUrl: 'http://www.piano-midi.de',
+  },
+  {
+    title: 'Vienna 4x22 Piano Corpus',
+    license: 'CC BY 4.0',
+    attribution:
+      'The app’s expression was also fitted to recordings collected by Werner Goebl. creativecommons.org/licenses/by/4.0',
+    sourceUrl: 'https://github.com/CPJKU/vienna4x22',
   },
   {
     title: 'Literata',
@@ -54,9 +69,14 @@ const renderPiece = ({ item }: { item: string }) => <PieceCredit songId={item} /
 
 export function LicensesScreen() {
   const [query, setQuery] = useState('');
-  const genres = useLibrary((library) => library.genres());
-  const found = useSearch(query)?.catalog;
-  const songIds = useMemo(() => found ?? genres.flatMap((genre) => genre.songIds), [found, genres]);
+  const { pieces, versions } = useLibrary((library) => library.browse());
+  const found = useSearch()(query)?.catalog;
+  // Each version of a piece has a license of its own.
+  const songIds = useMemo(
+    () =>
+      found ? [...new Set(found.flatMap((id) => versions.of(id)))] : pieces.map(({ id }) => id),
+    [found, pieces, versions],
+  );
   const header = (
     <>
       {!found && <AppCredits />}
@@ -95,11 +115,7 @@ function PieceCredit({ songId }: { songId: string }) {
 
 function CreditRow({ credit }: { credit: Credit }) {
   const { title, composer, license, attribution, sourceUrl } = credit;
-  const { notices } = useApp();
-  const open = (url: string) =>
-    Linking.openURL(url).catch(() =>
-      notices.post({ tone: 'error', text: "That page couldn't be opened" }),
-    );
+  const openPage = useOpenPage();
   return (
     <Row
       title={formatTitle(title)}
@@ -120,7 +136,7 @@ function CreditRow({ credit }: { credit: Credit }) {
             label={`Open the source of ${title}`}
             color="accent"
             iconSize={size.smallIcon}
-            onPress={() => void open(sourceUrl)}
+            onPress={() => openPage(sourceUrl)}
           />
         )
       }

@@ -1,15 +1,17 @@
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useApp } from '../app-context';
-import { Choice } from '../components/Choice';
-import { Row } from '../components/Row';
-import { Screen } from '../components/Screen';
-import { SectionHeading } from '../components/SectionHeading';
-import { SwitchRow } from '../components/SwitchRow';
+import { Choice } from '../components/controls/Choice';
+import { SwitchRow } from '../components/controls/SwitchRow';
+import { Row } from '../components/layout/Row';
+import { Screen } from '../components/layout/Screen';
+import { SectionHeading } from '../components/layout/SectionHeading';
 import { Text } from '../components/Text';
-import { PianoVolume } from '../player/PianoVolume';
+import { ExpressionChoice } from '../player/adjust/ExpressionChoice';
+import { PianoVolume } from '../player/controls/PianoVolume';
 import type { ScreenProps } from '../routes';
 import { space } from '../theme';
+import { AnalyticsSwitch } from './AnalyticsSwitch';
 import { BackupSettings } from './BackupSettings';
 import { StorageSettings } from './StorageSettings';
 
@@ -41,6 +43,20 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
 
       <SectionHeading title="Listening" />
       <View style={styles.setting}>
+        <ExpressionChoice
+          label="Default Expression"
+          hint="How much of a pianist’s dynamics, timing and pedal the app adds to pieces that lack them."
+          value={settings.defaultExpression}
+          onChange={(defaultExpression) => update({ defaultExpression })}
+        />
+      </View>
+      <SwitchRow
+        title="Add expression to My MIDI"
+        detail="Use it for your own files too. Recorded performances are never changed."
+        value={settings.performImports}
+        onChange={(performImports) => update({ performImports })}
+      />
+      <View style={styles.setting}>
         <Text variant="label">Pause between pieces</Text>
         <Choice
           chips
@@ -61,11 +77,12 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>) {
       <BackupSettings />
 
       <SectionHeading title="About" />
-      <SwitchRow
-        title="Share anonymous analytics"
-        detail="Sends a random install id and the name of an event when you play, import or connect. Never a title or a file name."
-        value={settings.analytics}
-        onChange={(analytics) => update({ analytics })}
+      <AnalyticsSwitch />
+      <Row
+        opens
+        title="Privacy"
+        detail="What stays on this device, and what is sent"
+        onPress={() => navigation.navigate('Privacy')}
       />
       <Row
         opens

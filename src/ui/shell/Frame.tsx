@@ -11,7 +11,9 @@ function browserTextScale(): number {
   return parseFloat(getComputedStyle(document.documentElement).fontSize) / 16;
 }
 
-/** The app's ground. It measures the room and the text size that all else adapts to. */
+/**
+ * The app's outermost view. It measures the size and the text scale that everything else adapts to.
+ */
 export function Frame({ children }: { children: ReactNode }) {
   const { page, outline } = usePalette();
   const { width, height, fontScale } = useWindowDimensions();

@@ -1,9 +1,10 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
-import { FocusScope } from '../components/FocusScope';
+import { FocusScope } from '../components/sheets/FocusScope';
 import { useLayout } from '../layout';
+import { useSoftestOffer } from '../output/setup/use-softest-offer';
 import type { TabRoutes } from '../routes';
-import { Dock, useDockHeight } from './Dock';
+import { BottomBar, useBottomBarHeight } from './BottomBar';
 import { PlayerPane } from './PlayerScreen';
 import { CatalogStack, LibraryStack, OutputStack, SearchStack, SettingsStack } from './Stacks';
 import { BottomTabs, Sidebar } from './Tabs';
@@ -11,10 +12,10 @@ import { BottomTabs, Sidebar } from './Tabs';
 const Tab = createBottomTabNavigator<TabRoutes>();
 
 const sidebar = (props: BottomTabBarProps) => <Sidebar {...props} />;
-const dockedTabs = (props: BottomTabBarProps) => (
-  <Dock>
+const bottomTabs = (props: BottomTabBarProps) => (
+  <BottomBar>
     <BottomTabs {...props} />
-  </Dock>
+  </BottomBar>
 );
 
 /**
@@ -24,18 +25,19 @@ const dockedTabs = (props: BottomTabBarProps) => (
 export function Home() {
   const layout = useLayout();
   const phone = layout === 'phone';
-  const underDock = useDockHeight((height) => (phone ? height : 0));
+  const barHeight = useBottomBarHeight((height) => (phone ? height : 0));
+  useSoftestOffer();
   return (
     <FocusScope style={styles.columns}>
       <View style={styles.lists}>
         <Tab.Navigator
           initialRouteName="CatalogTab"
           backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}
-          tabBar={phone ? dockedTabs : sidebar}
+          tabBar={phone ? bottomTabs : sidebar}
           screenOptions={{
             headerShown: false,
             tabBarPosition: phone ? 'top' : 'left',
-            sceneStyle: { marginBottom: underDock },
+            sceneStyle: { marginBottom: barHeight },
           }}
         >
           <Tab.Screen name="LibraryTab" component={LibraryStack} />
@@ -44,7 +46,7 @@ export function Home() {
           <Tab.Screen name="OutputTab" component={OutputStack} />
           <Tab.Screen name="SettingsTab" component={SettingsStack} />
         </Tab.Navigator>
-        {!phone && <Dock />}
+        {!phone && <BottomBar />}
       </View>
       {layout === 'tablet-landscape' && <PlayerPane />}
     </FocusScope>

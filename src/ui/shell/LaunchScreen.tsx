@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Launch } from '../../application/app';
-import { EmptyState, type EmptyStateProps } from '../components/EmptyState';
+import { EmptyState, type EmptyStateProps } from '../components/status/EmptyState';
 import { Text } from '../components/Text';
 import { space } from '../theme';
 import { APP_NAME } from './addresses';

@@ -1,9 +1,11 @@
+import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { FocusScope } from '../components/FocusScope';
-import { Overlay } from '../components/Overlay';
+import { FocusScope } from '../components/sheets/FocusScope';
+import { Overlay } from '../components/sheets/Overlay';
+import { useEscape } from '../components/sheets/use-escape';
 import { useLayout } from '../layout';
 import { NowPlaying } from '../player/NowPlaying';
 import { useOpenSection, useRootStack } from '../routes';
@@ -42,17 +44,17 @@ export function PlayerScreen() {
   const phone = layout === 'phone';
   const paneShown = layout === 'tablet-landscape';
   const close = () => root.goBack();
-  const escape: object | undefined = Platform.select({
-    web: { onKeyDown: ({ key }: KeyboardEvent) => key === 'Escape' && close() },
-  });
+  useEscape(close);
 
+  // A tablet that is turned while the room view is open must not close that instead.
+  const onTop = useIsFocused();
   useEffect(() => {
-    if (paneShown) root.goBack();
-  }, [paneShown, root]);
+    if (paneShown && onTop) root.goBack();
+  }, [paneShown, onTop, root]);
 
   if (paneShown) return null;
   return (
-    <FocusScope role="main" {...escape} style={styles.stage}>
+    <FocusScope role="main" style={styles.container}>
       <StatusBar style="light" />
       <Overlay
         role="region"
@@ -72,7 +74,7 @@ export function PlayerScreen() {
 }
 
 const styles = StyleSheet.create({
-  stage: { alignItems: 'flex-end' },
+  container: { alignItems: 'flex-end' },
   player: { backgroundColor: palettes.dark.page },
   beside: { borderLeftWidth: 1, borderColor: palettes.dark.hairline },
   pane: { width: '32%', minWidth: size.paneMin, maxWidth: size.paneMax, ...noFocusRing },

@@ -4,20 +4,29 @@ import { useMemo, type ReactNode } from 'react';
 import { enableScreens } from 'react-native-screens';
 import { useStore } from 'zustand';
 import { useApp } from '../app-context';
-import { DialogHost } from '../components/DialogHost';
-import { ImportSummarySheet } from '../library/ImportSummarySheet';
-import { usePlaybackKeys } from '../player/use-playback-keys';
+import { DialogHost } from '../components/sheets/DialogHost';
+import { FileReportSheet } from '../library/reports/FileReportSheet';
+import { usePlaybackKeys } from '../player/controls/use-playback-keys';
+import { RoomScreen } from '../room/RoomScreen';
 import type { RootRoutes } from '../routes';
 import { palettes, TRANSITION_MS, usePalette } from '../theme';
 import { documentTitle, linking } from './addresses';
 import { Home } from './Home';
+import { useNoticeToasts } from './notice-toasts';
 import { PlayerScreen } from './PlayerScreen';
-import { Toasts, useNoticeToasts } from './Toasts';
+import { Toasts } from './Toasts';
 
-// Off by default in browsers, where the keyboard could then reach the tabs that are out of sight.
+// Screens are off by default in browsers, where the keyboard could then reach tabs that are out of
+// sight.
 enableScreens();
 
 const Stack = createNativeStackNavigator<RootRoutes>();
+
+const OVER_THE_LISTS = {
+  presentation: 'transparentModal',
+  animation: 'fade',
+  animationDuration: TRANSITION_MS,
+} as const;
 
 export function Shell() {
   const colors = usePalette();
@@ -42,27 +51,24 @@ export function Shell() {
         <Stack.Screen
           name="NowPlaying"
           component={PlayerScreen}
-          options={{
-            title: 'Now Playing',
-            presentation: 'transparentModal',
-            animation: 'fade',
-            animationDuration: TRANSITION_MS,
-          }}
+          options={{ ...OVER_THE_LISTS, title: 'Now Playing' }}
+        />
+        <Stack.Screen
+          name="Room"
+          component={RoomScreen}
+          options={{ ...OVER_THE_LISTS, title: 'Room View', autoHideHomeIndicator: true }}
         />
       </Stack.Navigator>
     </NavigationContainer>
   );
 }
 
-/** Each of the two screens hosts its own dialogs, as iOS shows a modal only from the topmost. */
+/** Each screen hosts its own dialogs, as iOS shows a modal only from the topmost. */
 function WithDialogs({ children }: { children: ReactNode }) {
-  const summary = useStore(useApp().files.state, (files) => files.summary);
+  const report = useStore(useApp().files.state, (files) => files.report);
   const focused = useIsFocused();
   return (
-    <DialogHost
-      waiting={focused && summary && <ImportSummarySheet summary={summary} />}
-      overlay={Toasts}
-    >
+    <DialogHost waiting={focused && report && <FileReportSheet report={report} />} overlay={Toasts}>
       {children}
     </DialogHost>
   );

@@ -1,12 +1,15 @@
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
-import { Button } from '../components/Button';
+import { Button } from '../components/controls/Button';
 import { useLayout } from '../layout';
 import { space } from '../theme';
 
 export const SKIP_TARGET = { id: 'player-pane', tabIndex: -1 } as const;
 
-/** Spares a browser's Tab key the whole list on its way to the pane. Seen only while it has the focus. */
+/**
+ * Lets the keyboard skip the whole list on its way to the player. It shows only while it has the
+ * focus.
+ */
 export function SkipToPlayer() {
   const [focused, setFocused] = useState(false);
   if (useLayout() !== 'tablet-landscape' || Platform.OS !== 'web') return null;

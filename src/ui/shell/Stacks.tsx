@@ -1,19 +1,24 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { CatalogScreen } from '../catalog/CatalogScreen';
+import { ComposerScreen } from '../catalog/ComposerScreen';
+import { ComposersScreen } from '../catalog/ComposersScreen';
 import { GenreScreen } from '../catalog/GenreScreen';
+import { NeverPlayScreen } from '../catalog/NeverPlayScreen';
 import { DownloadedScreen } from '../library/DownloadedScreen';
 import { FavoritesScreen } from '../library/FavoritesScreen';
 import { LibraryScreen } from '../library/LibraryScreen';
 import { MyMidiScreen } from '../library/MyMidiScreen';
 import { PlaylistScreen } from '../library/PlaylistScreen';
 import { PlaylistsScreen } from '../library/PlaylistsScreen';
+import { RecentlyAddedScreen } from '../library/RecentlyAddedScreen';
 import { RecentlyPlayedScreen } from '../library/RecentlyPlayedScreen';
-import { InstrumentScreen } from '../output/InstrumentScreen';
+import { InstrumentScreen } from '../output/instrument/InstrumentScreen';
 import { OutputScreen } from '../output/OutputScreen';
-import { SetupScreen } from '../output/SetupScreen';
+import { SetupScreen } from '../output/setup/SetupScreen';
 import type { Routes } from '../routes';
 import { SearchScreen } from '../search/SearchScreen';
 import { LicensesScreen } from '../settings/LicensesScreen';
+import { PrivacyScreen } from '../settings/PrivacyScreen';
 import { SettingsScreen } from '../settings/SettingsScreen';
 
 const Stack = createNativeStackNavigator<Routes>();
@@ -32,6 +37,7 @@ export function LibraryStack() {
       <Stack.Screen name="Playlists" component={PlaylistsScreen} />
       <Stack.Screen name="Playlist" component={PlaylistScreen} />
       <Stack.Screen name="RecentlyPlayed" component={RecentlyPlayedScreen} />
+      <Stack.Screen name="RecentlyAdded" component={RecentlyAddedScreen} />
       <Stack.Screen name="Downloaded" component={DownloadedScreen} />
     </Stack.Navigator>
   );
@@ -42,6 +48,9 @@ export function CatalogStack() {
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Catalog" component={CatalogScreen} />
       <Stack.Screen name="Genre" component={GenreScreen} />
+      <Stack.Screen name="Composers" component={ComposersScreen} />
+      <Stack.Screen name="Composer" component={ComposerScreen} />
+      <Stack.Screen name="NeverPlay" component={NeverPlayScreen} />
     </Stack.Navigator>
   );
 }
@@ -68,6 +77,7 @@ export function SettingsStack() {
   return (
     <Stack.Navigator screenOptions={NO_HEADER}>
       <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="Privacy" component={PrivacyScreen} />
       <Stack.Screen name="Licenses" component={LicensesScreen} />
     </Stack.Navigator>
   );

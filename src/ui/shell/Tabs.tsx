@@ -8,7 +8,7 @@ import Settings from 'lucide-react-native/icons/settings';
 import { memo, type ComponentType } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { Icon } from '../components/Icon';
-import { Tappable } from '../components/Tappable';
+import { Tappable } from '../components/controls/Tappable';
 import { Text } from '../components/Text';
 import { useLargeText, useLowWindow } from '../layout';
 import type { Section, TabRoutes } from '../routes';

@@ -1,43 +1,48 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import X from 'lucide-react-native/icons/x';
+import { createContext, use } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Notice } from '../../application/app';
-import { Button } from '../components/Button';
+import { Button } from '../components/controls/Button';
 import { Icon } from '../components/Icon';
-import { IconButton } from '../components/IconButton';
+import { IconButton } from '../components/controls/IconButton';
+import { useMeasuredToast } from '../components/layout/toast-clearance';
 import { Text } from '../components/Text';
 import { DarkPalette, palettes, radius, size, space } from '../theme';
 
-export function Toast({
-  notice: { tone, text, action },
-  onDone,
-}: {
+/**
+ * At the top of the screen sonner-native spaces its toasts by one another's heights in the wrong
+ * order, so a tall one hides the next. A stack at the top is therefore a bottom one turned upside
+ * down, in which each toast turns itself upright again.
+ */
+export const UpsideDownContext = createContext(false);
+export const UPSIDE_DOWN = { transform: [{ scaleY: -1 }] };
+
+interface Props {
   notice: Notice;
-  onDone(): void;
-}) {
+  onAction(): void;
+  onDismiss(): void;
+}
+
+export function Toast({ notice: { tone, text, action }, onAction, onDismiss }: Props) {
+  const upsideDown = use(UpsideDownContext);
+  const onLayout = useMeasuredToast();
   return (
     <DarkPalette>
-      <View style={styles.toast}>
+      <View testID="toast" onLayout={onLayout} style={[styles.toast, upsideDown && UPSIDE_DOWN]}>
         {tone === 'error' && <Icon icon={CircleAlert} color="danger" size={size.smallIcon} />}
         <Text variant="detail" numberOfLines={6} style={styles.text}>
           {text}
         </Text>
         {action ? (
-          <Button
-            kind="quiet"
-            label={action.label}
-            onPress={() => {
-              onDone();
-              action.run();
-            }}
-          />
+          <Button kind="quiet" label={action.label} onPress={onAction} />
         ) : (
           <IconButton
             icon={X}
             label="Dismiss"
             color="textSoft"
             iconSize={size.smallIcon}
-            onPress={onDone}
+            onPress={onDismiss}
           />
         )}
       </View>
@@ -58,5 +63,6 @@ const styles = StyleSheet.create({
     borderColor: palettes.dark.outline,
     backgroundColor: palettes.dark.selected,
   },
-  text: { flex: 1, paddingVertical: space.s },
+  // Without a least width, a browser keeps a long word whole and pushes the button out.
+  text: { flex: 1, minWidth: 0, paddingVertical: space.s },
 });

@@ -2,21 +2,28 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import type { Progress } from '../../application/app';
+import { formatNumber } from '../../runtime/counting';
 import { useApp } from '../app-context';
-import { Button } from '../components/Button';
-import { ProgressBar } from '../components/ProgressBar';
+import { Button } from '../components/controls/Button';
+import { ProgressBar } from '../components/status/ProgressBar';
 import { Text } from '../components/Text';
-import { formatNumber } from '../format';
 import { space, themedStyles } from '../theme';
 
-/** An import or a Download All that is under way. `lowest`: nothing lies between it and the edge. */
+const JOB_VERBS = { saving: 'Saving', moving: 'Moving', deleting: 'Deleting' };
+
+/**
+ * Shows the long jobs that are under way. `lowest` means that nothing lies between it and the
+ * screen's edge.
+ */
 export function Transfers({ lowest }: { lowest?: boolean }) {
   const styles = useStyles();
-  const { files, downloadAll } = useApp();
+  const { files, library } = useApp();
+  const { downloadAll } = library;
   const { bottom, left, right } = useSafeAreaInsets();
   const importing = useStore(files.state, (state) => state.progress);
   const downloading = useStore(downloadAll.state, (state) => state.progress);
-  if (!importing && !downloading) return null;
+  const changing = useStore(library.jobs, (state) => state.progress);
+  if (!importing && !downloading && !changing) return null;
   const safeArea = { paddingLeft: left, paddingRight: right, paddingBottom: lowest ? bottom : 0 };
   return (
     <View role="region" aria-label="In progress" style={[styles.transfers, safeArea]}>
@@ -26,6 +33,7 @@ export function Transfers({ lowest }: { lowest?: boolean }) {
       {downloading && (
         <Transfer verb="Downloading" progress={downloading} onCancel={downloadAll.cancel} />
       )}
+      {changing && <Transfer verb={JOB_VERBS[changing.job]} progress={changing} />}
     </View>
   );
 }
@@ -33,25 +41,27 @@ export function Transfers({ lowest }: { lowest?: boolean }) {
 interface TransferProps {
   verb: string;
   progress: Progress;
-  onCancel(): void;
+  onCancel?(): void;
 }
 
 function Transfer({ verb, progress: { done, total }, onCancel }: TransferProps) {
   const styles = useStyles();
   return (
-    <View style={styles.transfer}>
+    <View style={[styles.transfer, !onCancel && styles.withoutButton]}>
       <View style={styles.progress}>
         <Text variant="detail">
           {total > 1 ? `${verb} ${formatNumber(done)} of ${formatNumber(total)}` : `${verb}…`}
         </Text>
         <ProgressBar label={verb} fraction={done / Math.max(1, total)} />
       </View>
-      <Button
-        kind="quiet"
-        label="Cancel"
-        aria-label={`Cancel ${verb.toLowerCase()}`}
-        onPress={onCancel}
-      />
+      {onCancel && (
+        <Button
+          kind="quiet"
+          label="Cancel"
+          aria-label={`Cancel ${verb.toLowerCase()}`}
+          onPress={onCancel}
+        />
+      )}
     </View>
   );
 }
@@ -66,5 +76,6 @@ const useStyles = themedStyles((colors) => ({
     paddingRight: space.s,
     paddingVertical: space.s,
   },
+  withoutButton: { paddingRight: space.margin },
   progress: { flex: 1, gap: space.xs, paddingBottom: space.xs },
 }));

@@ -92,8 +92,10 @@ export class AppPage {
     return expect(this.notices.getByText(text, { exact: true }).last()).toBeVisible();
   }
 
-  undo() {
-    return buttonIn(this.notices, 'Undo').click();
+  /** Where several toasts offer Undo, `text` says which. */
+  async undo(text = /./) {
+    const toast = this.notices.getByTestId('toast').filter({ hasText: text });
+    await buttonIn(toast, 'Undo').click();
   }
 
   /** Presses a button that opens the document picker, and picks `files` there. */

@@ -1,6 +1,6 @@
 // Runs in Chromium: the subjects of clock-and-controls.ports.spec.ts.
 import { browserClock } from '../../../src/platform/browser/clock';
-import { mediaSessionControls } from '../../../src/platform/browser/media-session';
+import { mediaSessionControls } from '../../../src/platform/browser/sound/media-session';
 import { clockContract } from '../../contracts/clock';
 import { mediaControlsContract } from '../../contracts/media-controls';
 import { noteMediaHandlers } from './media-keys';

@@ -5,8 +5,10 @@ import app.midipianoplayer.midi.MidiConnection
 import app.midipianoplayer.midi.MidiLink
 import app.midipianoplayer.midi.TimedQueue
 import app.midipianoplayer.midi.UdpPair
+import app.midipianoplayer.midi.waitAtMost
 import java.io.File
 import java.io.IOException
+import java.net.DatagramSocket
 import java.net.InetAddress
 import java.util.HexFormat
 import kotlin.concurrent.thread
@@ -30,11 +32,19 @@ class RecordingLink(private val sendWhenDue: Boolean) : MidiLink {
   override fun close() {}
 }
 
+/** Like `Network.bindSocket` on Android, this comes after slow calls and needs the socket's lock. */
+fun bindSlowly(socket: DatagramSocket) {
+  Thread.sleep(100)
+  var isBound = false
+  waitAtMost(5000) { isBound = !socket.reuseAddress }
+  check(isBound) { "The socket is locked" }
+}
+
 class LoopbackLink(private val controlPort: Int) : MidiLink {
   private lateinit var udp: UdpPair
 
   override fun open(listener: LinkListener) {
-    udp = UdpPair(InetAddress.getByName("127.0.0.1"), controlPort, listener::onDatagram)
+    udp = UdpPair(InetAddress.getByName("127.0.0.1"), controlPort, ::bindSlowly, listener::onDatagram)
     listener.onUp(true) { bytes, _ -> udp.send(1, bytes) }
   }
 

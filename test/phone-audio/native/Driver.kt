@@ -6,13 +6,19 @@ import java.nio.ByteBuffer
 import java.nio.ByteOrder
 import java.util.Base64
 
+private var lastMp3 = ByteArray(0)
+private var stopsHalfWay = false
+
 /**
  * Answers calls, one to a line with tabs between the words, through the real JNI glue. The mpg123
  * program stands for the system's decoder. The arguments are its path and the folder for banks.
  */
 fun main(arguments: Array<String>) {
   val decodeMp3 = { mp3: File ->
-    ProcessBuilder(arguments[0], "-q", "-s", "-e", "s16", mp3.path).start().inputStream.readBytes()
+    lastMp3 = mp3.readBytes()
+    val decoder = ProcessBuilder(arguments[0], "-q", "-s", "-e", "s16", mp3.path).start()
+    val decoded = decoder.inputStream.readBytes()
+    if (stopsHalfWay) decoded.copyOf(decoded.size / 2) else decoded
   }
   val banks = Banks(File(arguments[1]), decodeMp3)
   for (words in generateSequence(::readlnOrNull).map { it.split('\t') }) {
@@ -37,7 +43,23 @@ private fun answer(words: List<String>, banks: Banks): Any = when (words[0]) {
   "stopEngine" -> Mixer.reset()
   "render" -> render(words[1].toInt(), words[2].toInt())
   "resample" -> resample(Base64.getDecoder().decode(words[1]))
+  "lastMp3" -> lastMp3
+  "stopDecodingHalfWay" -> run { stopsHalfWay = true }
+  "startService" -> startService(words.drop(1))
   else -> error("Unknown call ${words[0]}")
+}
+
+/** Takes the steps `begin`, `started` and `limit`, and tells what each start was answered. */
+private fun startService(steps: List<String>): String {
+  val limits = ArrayDeque<Runnable>()
+  val answers = mutableListOf<String>()
+  val pending = PendingStart { _, task -> limits.add(task) }
+  for (step in steps) {
+    if (step == "begin") pending.begin { answers.add(if (it == null) "running" else "refused") }
+    if (step == "limit") limits.removeFirst().run()
+    if (step == "started" && !pending.settle(null)) answers.add("unwanted")
+  }
+  return answers.joinToString(" ")
 }
 
 private fun resample(bytes: ByteArray): ByteArray {

@@ -6,11 +6,12 @@ import {
   screen,
 } from '@testing-library/react-native';
 import { createElement } from 'react';
-import { AppRegistry, Dimensions } from 'react-native';
+import { AppRegistry, Dimensions, StyleSheet } from 'react-native';
 import { toast } from 'sonner-native';
 
-const PHONE = { width: 390, height: 844 };
+export const PHONE = { width: 390, height: 844 };
 export const TABLET = { width: 1280, height: 800 };
+const ROW_HEIGHT = 76;
 
 // So that each launch can run the entry afresh, without loading React Native anew.
 const reactNative = require('react-native');
@@ -38,6 +39,19 @@ function isControl(node, name) {
   return typeof name === 'string' ? label === name : name.test(label);
 }
 
+/** A rough stand-in for layout. A view as tall as its content takes half of the window. */
+function heightOf({ type, props }, windowHeight) {
+  if (props.index !== undefined) return ROW_HEIGHT;
+  const { flex, flexGrow, position } = StyleSheet.flatten(props.style) ?? {};
+  const fills = type !== 'View' || flex || flexGrow || position === 'absolute';
+  return fills ? windowHeight : windowHeight / 2;
+}
+
+function setWindow(size) {
+  const window = { ...size, scale: 2, fontScale: 1 };
+  Dimensions.set({ window, screen: window });
+}
+
 /** Someone who holds the phone. */
 export class Listener {
   laidOut = new WeakSet();
@@ -46,13 +60,18 @@ export class Listener {
     this.phone = phone;
   }
 
-  async launch({ links, backendUrl = 'https://backend.test', size = PHONE } = {}) {
+  async launch({
+    links,
+    backendUrl = 'https://backend.test',
+    analyticsUrl = '',
+    size = PHONE,
+  } = {}) {
     this.screens?.unmount();
     toast.dismiss();
     this.phone.startProcess(links);
     process.env.EXPO_PUBLIC_BACKEND_URL = backendUrl;
-    const window = { ...size, scale: 2, fontScale: 1 };
-    Dimensions.set({ window, screen: window });
+    process.env.EXPO_PUBLIC_ANALYTICS_URL = analyticsUrl;
+    setWindow(size);
     const register = jest.spyOn(AppRegistry, 'registerComponent');
     jest.isolateModules(() => require('../../../index'));
     this.App = register.mock.lastCall[1]();
@@ -73,6 +92,12 @@ export class Listener {
     }
   }
 
+  rotate() {
+    const { width, height } = Dimensions.get('window');
+    this.laidOut = new WeakSet();
+    return this.settle(() => setWindow({ width: height, height: width }));
+  }
+
   wait(spanMs) {
     return act(() => this.phone.clock.advance(spanMs));
   }
@@ -86,21 +111,34 @@ export class Listener {
     act(() => {
       for (const node of waiting) {
         this.laidOut.add(node);
-        const isRow = node.props.index !== undefined;
-        const layout = { x: 0, y: 0, width, height: isRow ? 76 : height };
+        const layout = { x: 0, y: 0, width, height: heightOf(node, height) };
         node.props.onLayout({ nativeEvent: { layout }, persist() {} });
       }
     });
   }
 
   /** The control with this label or text. Where a sheet is open, the one in the sheet. */
-  tap(name) {
+  control(name) {
     // Several times as fast as `getByRole`, which asks of every element whether it is hidden.
     const control = screen.UNSAFE_root.findAll((node) => isControl(node, name)).findLast(
       (node) => !isHiddenFromAccessibility(node),
     );
     if (!control) throw new Error(`There is no ${name} to tap`);
+    return control;
+  }
+
+  tap(name) {
+    const control = this.control(name);
     return this.settle(() => fireEvent.press(control));
+  }
+
+  /** A tap that also says where and when it lands: `{ pageX, pageY, timestamp }`. */
+  touch(name, nativeEvent) {
+    const control = this.control(name);
+    return this.settle(() => {
+      fireEvent(control, 'touchStart', { nativeEvent });
+      fireEvent.press(control, { nativeEvent });
+    });
   }
 
   async tapThrough(...names) {

@@ -1,4 +1,4 @@
-import { Directory, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { readDirectoryAsync } from 'expo-file-system/legacy';
 import { AppState, Linking, PermissionsAndroid, Platform } from 'react-native';
 import { ManualClock } from '../../../dev/simulation/manual-clock';
@@ -79,6 +79,29 @@ export class TestPhone {
     this.emitLink = emitterOf(Linking);
     AppState.currentState = 'active';
     Linking.getInitialURL = async () => links[0] ?? null;
+  }
+
+  /** No file can be written, nor the database, until the result is called. */
+  fillDisk() {
+    const message = Platform.select({
+      android: 'Unable to write to a file handle: No space left on device',
+      ios: 'The file couldn’t be saved because there isn’t enough space.',
+    });
+    const writeBytes = () => {
+      throw new Error(message);
+    };
+    const { open } = File.prototype;
+    const { getAllAsync } = this.database;
+    const spies = [
+      jest.spyOn(File.prototype, 'open').mockImplementation(function (mode) {
+        return Object.assign(open.call(this, mode), { writeBytes });
+      }),
+      jest.spyOn(this.database, 'getAllAsync').mockImplementation(async (source, params) => {
+        if (/^\s*SELECT/.test(source)) return getAllAsync(source, params);
+        throw new Error('Error code 13: database or disk is full');
+      }),
+    ];
+    return () => spies.forEach((spy) => spy.mockRestore());
   }
 
   setAppState(state) {

@@ -35,7 +35,17 @@ core.requireNativeModule = (name) =>
 // What Node has, and Hermes lacks or has less of.
 Object.assign(globalThis, require('abort-controller/dist/abort-controller'));
 delete Array.prototype.toSorted;
-for (const name of ['ListFormat', 'PluralRules', 'RelativeTimeFormat', 'Segmenter']) {
+delete Array.fromAsync;
+delete Map.groupBy;
+delete Object.groupBy;
+for (const name of [
+  'DisplayNames',
+  'ListFormat',
+  'Locale',
+  'PluralRules',
+  'RelativeTimeFormat',
+  'Segmenter',
+]) {
   Reflect.deleteProperty(Intl, name);
 }
 for (const name of ['crypto', 'BroadcastChannel', 'CompressionStream', 'DecompressionStream']) {

@@ -11,8 +11,14 @@ import {
   whiteKeyLeft,
 } from './key-layout';
 
+interface Size {
+  width: number;
+  height: number;
+}
+
 interface Props {
   width: number;
+  height?: number;
   keysDown: readonly number[];
 }
 
@@ -24,10 +30,9 @@ const BLACK_KEY_SHARE_OF_LENGTH = 0.62;
 export const keyboardHeight = (width: number): number =>
   Math.round(width * WHITE_KEY_WIDTH * WHITE_KEY_LENGTH_IN_WIDTHS);
 
-/** On whole pixels, or keys a few pixels wide would blur. */
-function boxOf(key: number, keyboardWidth: number) {
+/** Keys are placed on whole pixels, or those that are a few pixels wide would blur. */
+function boxOf(key: number, { width: keyboardWidth, height: length }: Size) {
   const at = (fraction: number) => PixelRatio.roundToNearestPixel(fraction * keyboardWidth);
-  const length = keyboardHeight(keyboardWidth);
   if (isBlack(key)) {
     const height = Math.round(length * BLACK_KEY_SHARE_OF_LENGTH);
     return { left: at(laneLeft(key)), width: at(LANE_WIDTH), height };
@@ -38,34 +43,35 @@ function boxOf(key: number, keyboardWidth: number) {
 }
 
 /** The 88 keys are drawn once. Only those that are down are views of their own. */
-export function Keyboard({ width, keysDown }: Props) {
-  const felt = (key: number) => <KeyDown key={key} pianoKey={key} width={width} />;
+export function Keyboard({ width, height = keyboardHeight(width), keysDown }: Props) {
+  const size = { width, height };
+  const felt = (key: number) => <KeyDown key={key} pianoKey={key} {...size} />;
   return (
-    <View style={[styles.bed, { width, height: keyboardHeight(width) }]}>
-      <Keys keys={WHITE_KEYS} color={materials.ivory} width={width} />
+    <View style={[styles.bed, size]}>
+      <Keys keys={WHITE_KEYS} color={materials.ivory} {...size} />
       {keysDown.filter((key) => !isBlack(key)).map(felt)}
-      <Keys keys={BLACK_KEYS} color={materials.ebony} width={width} />
+      <Keys keys={BLACK_KEYS} color={materials.ebony} {...size} />
       {keysDown.filter(isBlack).map(felt)}
     </View>
   );
 }
 
-const Keys = memo(function Keys(props: { keys: number[]; color: string; width: number }) {
+const Keys = memo(function Keys(props: Size & { keys: number[]; color: string }) {
   const outlines = props.keys.map((key) => {
-    const { left, width, height } = boxOf(key, props.width);
+    const { left, width, height } = boxOf(key, props);
     return `M${left} 0v${height - 1}q0 1 1 1h${width - 2}q1 0 1 -1V0z`;
   });
   return (
     <View style={StyleSheet.absoluteFill}>
-      <Svg width={props.width} height={keyboardHeight(props.width)}>
+      <Svg width={props.width} height={props.height}>
         <Path d={outlines.join('')} fill={props.color} />
       </Svg>
     </View>
   );
 });
 
-const KeyDown = memo(function KeyDown({ pianoKey, width }: { pianoKey: number; width: number }) {
-  return <View style={[styles.down, boxOf(pianoKey, width)]} />;
+const KeyDown = memo(function KeyDown({ pianoKey, ...size }: Size & { pianoKey: number }) {
+  return <View style={[styles.down, boxOf(pianoKey, size)]} />;
 });
 
 const styles = StyleSheet.create({

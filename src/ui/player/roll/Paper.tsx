@@ -5,11 +5,11 @@ import Svg, { Path } from 'react-native-svg';
 import type { Arrangement, Note } from '../../../music/arrangement';
 import { materials, palettes, radius } from '../../theme';
 import { LANE_WIDTH, laneLeft } from './key-layout';
-import { slotsIn, STRETCH_MS, STRETCHES_IN_VIEW } from './stretches';
+import { slotsIn, SEGMENT_MS, SEGMENTS_IN_VIEW } from './segments';
 
-/** One stretch of the paper, and its size on the screen. */
-interface Stretch {
-  stretch: number;
+/** One segment of the paper, and its size on the screen. */
+interface Segment {
+  segment: number;
   width: number;
   length: number;
 }
@@ -18,8 +18,8 @@ interface Props {
   arrangement: Arrangement;
   speed: number;
   positionMs: SharedValue<number>;
-  /** The stretch that is passing over the bar, and its slots that are sounding. */
-  stretch: number;
+  /** The segment that is passing over the bar, and its slots that are sounding. */
+  segment: number;
   sounding: readonly Note[];
   width: number;
   height: number;
@@ -28,51 +28,54 @@ interface Props {
 const SLOT_WIDTH = LANE_WIDTH * 0.92;
 /** Paper left between two strikes of one key. */
 const BRIDGE = 1.5;
-/** Stretches overlap by this much, or a seam would flicker across the slots that span two. */
+/** Segments overlap by this much, or a seam would flicker across the slots that span two. */
 const OVERLAP = 2;
 /** A sounding slot swells by this much on every side, so that it does not differ by colour alone. */
 const SWELL = 0.75;
 
-/** From the top of the stretch, where time is latest. A long slot is cut off out of sight. */
-function boxOf(slot: Note, { stretch, width, length }: Stretch) {
-  const yAt = (timeMs: number) => (stretch + 1 - timeMs / STRETCH_MS) * length;
+/**
+ * A slot's box, measured from the top of the segment, where time is latest. A long slot is cut off
+ * out of sight.
+ */
+function boxOf(slot: Note, { segment, width, length }: Segment) {
+  const yAt = (timeMs: number) => (segment + 1 - timeMs / SEGMENT_MS) * length;
   const across = SLOT_WIDTH * width;
   const bottom = Math.min(yAt(slot.startMs), 2 * length);
-  const top = Math.max(yAt(slot.endMs) + BRIDGE, -(STRETCHES_IN_VIEW + 1) * length);
+  const top = Math.max(yAt(slot.endMs) + BRIDGE, -(SEGMENTS_IN_VIEW + 1) * length);
   const centre = (laneLeft(slot.key) + LANE_WIDTH / 2) * width;
   return { centre, across, top: Math.min(top, bottom - across), bottom };
 }
 
 /** The punched slots, which run down to the bottom edge of their container. */
-export function Paper({ arrangement, speed, positionMs, stretch, sounding, width, height }: Props) {
-  const size = { width, length: Math.ceil(height / STRETCHES_IN_VIEW) };
+export function Paper({ arrangement, speed, positionMs, segment, sounding, width, height }: Props) {
+  const size = { width, length: Math.ceil(height / SEGMENTS_IN_VIEW) };
   return (
     <>
-      {Array.from({ length: STRETCHES_IN_VIEW + 1 }, (_, ahead) => (
-        <PunchedStretch
-          key={stretch + ahead}
-          stretch={stretch + ahead}
+      {Array.from({ length: SEGMENTS_IN_VIEW + 1 }, (_, ahead) => (
+        <PunchedSegment
+          key={segment + ahead}
+          segment={segment + ahead}
           arrangement={arrangement}
           speed={speed}
           positionMs={positionMs}
           {...size}
         />
       ))}
-      <Moving key={stretch} stretch={stretch} positionMs={positionMs} {...size}>
+      <Moving key={segment} segment={segment} positionMs={positionMs} {...size}>
         {sounding.map((slot) => (
-          <SoundingSlot key={slot.key} slot={slot} stretch={stretch} {...size} />
+          <SoundingSlot key={slot.key} slot={slot} segment={segment} {...size} />
         ))}
       </Moving>
     </>
   );
 }
 
-type MovingProps = Stretch & Pick<Props, 'positionMs'>;
+type MovingProps = Segment & Pick<Props, 'positionMs'>;
 
 function Moving(props: MovingProps & { children: ReactNode }) {
-  const { stretch, width, length, positionMs, children } = props;
+  const { segment, width, length, positionMs, children } = props;
   const travel = useAnimatedStyle(() => ({
-    transform: [{ translateY: (positionMs.get() / STRETCH_MS - stretch) * length }],
+    transform: [{ translateY: (positionMs.get() / SEGMENT_MS - segment) * length }],
   }));
   return (
     <Animated.View style={[styles.moving, { width, height: length + OVERLAP }, travel]}>
@@ -81,13 +84,13 @@ function Moving(props: MovingProps & { children: ReactNode }) {
   );
 }
 
-const PunchedStretch = memo(function PunchedStretch({
+const PunchedSegment = memo(function PunchedSegment({
   arrangement,
   speed,
   ...moving
 }: MovingProps & Pick<Props, 'arrangement' | 'speed'>) {
   const tenths = (value: number) => Math.round(value * 10) / 10;
-  const lines = slotsIn(arrangement, moving.stretch, speed).map((slot) => {
+  const lines = slotsIn(arrangement, moving.segment, speed).map((slot) => {
     const { centre, across, top, bottom } = boxOf(slot, moving);
     // Round caps make up the rest of the length. Not every renderer caps a line of no length.
     const length = Math.max(0.1, bottom - top - across);
@@ -109,8 +112,8 @@ const PunchedStretch = memo(function PunchedStretch({
   );
 });
 
-const SoundingSlot = memo(function SoundingSlot({ slot, ...stretch }: Stretch & { slot: Note }) {
-  const { centre, across, top, bottom } = boxOf(slot, stretch);
+const SoundingSlot = memo(function SoundingSlot({ slot, ...segment }: Segment & { slot: Note }) {
+  const { centre, across, top, bottom } = boxOf(slot, segment);
   const width = across + 2 * SWELL;
   const height = bottom - top + 2 * SWELL;
   return (
@@ -121,7 +124,8 @@ const SoundingSlot = memo(function SoundingSlot({ slot, ...stretch }: Stretch & 
 });
 
 const styles = StyleSheet.create({
-  // A hidden back face gets it a layer of its own in a browser, which then moves it unpainted.
+  // In a browser, a hidden back face gives the view a layer of its own, which moves without a
+  // repaint.
   moving: { position: 'absolute', left: 0, bottom: -OVERLAP, backfaceVisibility: 'hidden' },
   sounding: {
     position: 'absolute',

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { speedOf } from '../../../music/arrangement';
+import { speedOf } from '../../../music/adjustments';
 import { materials, palettes, radius } from '../../theme';
 import { usePlayer } from '../use-player';
 import { laneLeft, PIANO_KEYS } from './key-layout';
@@ -13,19 +13,22 @@ interface Props {
   width: number;
   height: number;
   /** While false, it stands still and does no work. */
-  seen: boolean;
+  isVisible: boolean;
 }
 
 const BAR_HEIGHT = 5;
 const GAP_UNDER_BAR = 2;
+/** On a wide, low roll the keys are shortened, so that most of the room goes to the paper. */
+const MOST_SHARE_FOR_KEYS = 0.28;
 const OCTAVE_STARTS = PIANO_KEYS.filter((key) => key % 12 === 0);
 
 /** What the instrument really plays: six seconds of paper running down to a brass bar and the keys. */
-export const Roll = memo(function Roll({ paperColor, width, height, seen }: Props) {
+export const Roll = memo(function Roll({ paperColor, width, height, isVisible }: Props) {
   const arrangement = usePlayer((now) => now.arrangement);
   const speed = usePlayer((now) => speedOf(now.adjustments));
-  const roll = useRoll(arrangement, speed, seen);
-  const paperHeight = height - BAR_HEIGHT - GAP_UNDER_BAR - keyboardHeight(width);
+  const roll = useRoll(arrangement, speed, isVisible);
+  const keysHeight = Math.min(keyboardHeight(width), Math.round(height * MOST_SHARE_FOR_KEYS));
+  const paperHeight = height - BAR_HEIGHT - GAP_UNDER_BAR - keysHeight;
   return (
     <View accessible role="img" aria-label="Piano roll and keyboard" style={styles.roll}>
       <View style={[styles.paper, { height: paperHeight, backgroundColor: paperColor }]}>
@@ -41,7 +44,7 @@ export const Roll = memo(function Roll({ paperColor, width, height, seen }: Prop
         )}
       </View>
       <View style={styles.bar} />
-      <Keyboard width={width} keysDown={roll.sounding.map(({ key }) => key)} />
+      <Keyboard width={width} height={keysHeight} keysDown={roll.sounding.map(({ key }) => key)} />
     </View>
   );
 });

@@ -1,0 +1,298 @@
+import fc from 'fast-check';
+import { describe, expect, test, vi } from 'vitest';
+import { songsToTakeBack } from '../../src/library/import/importer';
+import { seeded } from '../support/seeded';
+import {
+  bytesOf,
+  deleteForGood,
+  failure,
+  incoming,
+  launched,
+  livedIn,
+  tune,
+  zipOf,
+} from './install';
+import { expectWhole } from './whole';
+
+const everything = async (install) => ({
+  ...(await install.contents()),
+  plays: install.library.history.plays(),
+});
+
+describe('a playlist', () => {
+  test('removals undone in any order give its first order back', async () => {
+    const install = await launched();
+    const { library } = install;
+    const ids = await install.importTitles(...'ABCDEF');
+    const removal = fc.record({
+      places: fc.array(fc.nat(), { minLength: 1, maxLength: 3 }),
+      deletesTheSongs: fc.boolean(),
+      undoneAt: fc.nat(),
+    });
+    const property = fc.asyncProperty(
+      fc.array(fc.constantFrom(...ids), { minLength: 2, maxLength: 12, size: 'max' }),
+      fc.array(removal, { minLength: 2, maxLength: 6 }),
+      async (songIds, removals) => {
+        const { id } = await library.playlists.create('Evening', songIds);
+        const shown = () => library.playlists.all()[0].songIds;
+        const undos = [];
+        for (const { places, deletesTheSongs, undoneAt } of removals) {
+          const before = shown();
+          if (before.length === 0) break;
+          const indexes = places.map((place) => place % before.length);
+          const undo = deletesTheSongs
+            ? (await library.deleteSongs(indexes.map((index) => before[index]))).undo
+            : await library.playlists.removeAt(id, indexes);
+          expect(shown().length).toBeLessThan(before.length);
+          undos.push({ undo, undoneAt });
+        }
+        for (const { undo } of undos.sort((a, b) => a.undoneAt - b.undoneAt)) await undo();
+        expect(shown()).toEqual(songIds);
+        expect((await install.database.playlists.get(id)).songIds).toEqual(songIds);
+        await library.playlists.delete(id);
+      },
+    );
+    await fc.assert(property, seeded(100));
+  });
+
+  test('an Undo that cannot be saved can be tried again', async () => {
+    const install = await livedIn();
+    const { playlists } = install.library;
+    const { id, songIds } = playlists.all()[0];
+    const undo = await playlists.removeAt(id, [1, 2]);
+    install.beforeWrite = () => Promise.reject(new Error());
+    await expect(undo()).rejects.toEqual(failure('save-failed'));
+    install.beforeWrite = () => undefined;
+    await undo();
+    expect(playlists.all()[0].songIds).toEqual(songIds);
+  });
+
+  test('Undo of an addition takes out only the entries that it added', async () => {
+    const { library, air, etude } = await livedIn();
+    const { id, songIds } = library.playlists.all()[0];
+    const undo = await library.playlists.add(id, [air, etude]);
+    await library.playlists.move(id, 4, 1);
+    await undo();
+    expect(library.playlists.all()[0].songIds).toEqual(songIds);
+  });
+
+  test('comes back from a delete, without a song that has gone for good since', async () => {
+    const install = await livedIn();
+    const { library, air, etude } = install;
+    const undo = await library.playlists.delete(library.playlists.all()[0].id);
+    expect(library.playlists.all()).toMatchObject([{ name: 'Morning' }]);
+    await deleteForGood(library, air);
+    await undo();
+    await expectWhole(await install.launch());
+    expect(install.library.playlists.all()[0].songIds).toEqual(['catalog-study', etude]);
+  });
+});
+
+test('Undo puts favorites back in their places, and takes out only those that were new', async () => {
+  const { library, air, etude, twoStep } = await livedIn();
+  const { favorites } = library;
+  const before = favorites.songIds();
+  const undoAdding = await favorites.setAll([twoStep, air, 'catalog-study'], true);
+  expect(favorites.songIds()).toEqual([twoStep, 'catalog-study', ...before]);
+  const undoRemoving = await favorites.setAll([air, etude], false);
+  await undoAdding();
+  await undoRemoving();
+  expect(favorites.songIds()).toEqual(before);
+});
+
+test.each(['012', '021', '102', '120', '201', '210'])(
+  'three moves undone in the order %s give the first folder back',
+  async (order) => {
+    const { library, etude } = await livedIn();
+    const undos = [
+      await library.moveFolder('Rags', 'Ragtime'),
+      await library.moveSongs([etude], 'Studies'),
+      await library.moveFolder('Studies', 'Old/Studies'),
+    ];
+    for (const at of order) await undos[at]();
+    expect(library.song(etude).folder).toBe('Rags/Slow');
+  },
+);
+
+describe('deleted songs', () => {
+  async function afterDeleting() {
+    const install = await livedIn();
+    const before = await everything(install);
+    const deleted = await install.library.deleteSongs([
+      install.air,
+      install.twoStep,
+      'catalog-study',
+    ]);
+    return { install, before, ...deleted };
+  }
+
+  test('are out of every list at once, and their files stay until the delete is finished', async () => {
+    const { install, count, finish, undo } = await afterDeleting();
+    const { library, air, etude } = install;
+    expect(count).toBe(2);
+    expect(library.playlists.all().map(({ songIds }) => songIds)).toEqual([
+      ['catalog-study', etude],
+      [],
+    ]);
+    expect(library.favorites.has(air)).toBe(false);
+    expect(library.history.plays()).toMatchObject([{ songId: 'catalog-study' }]);
+    expect(library.search('air').myMidi).toEqual([]);
+    await expect(library.fetch(air)).rejects.toEqual(failure('no-longer-there'));
+    expect(await install.files.list('imports')).toHaveLength(3);
+    await finish();
+    await expectWhole(install);
+    await expect(undo()).rejects.toEqual(failure('no-longer-there'));
+  });
+
+  test('come back with Undo to every list, though the lists were saved meanwhile', async () => {
+    const { install, before, undo, finish } = await afterDeleting();
+    await install.library.playlists.rename(before.playlists[0].id, 'Evening');
+    await undo();
+    await finish();
+    const expected = {
+      ...before,
+      playlists: before.playlists.map((each) => ({ ...each, updatedAt: expect.any(String) })),
+    };
+    expect(await everything(install)).toEqual(expected);
+    expect(await everything(await install.launch())).toEqual(expected);
+  });
+
+  test.each(['arrivals', 'adjustments', 'favorites'])(
+    'come back at a second try if Undo could not write %s',
+    async (table) => {
+      const { install, before, undo } = await afterDeleting();
+      install.beforeWrite = (target) => target === table && Promise.reject(new Error());
+      await expect(undo()).rejects.toEqual(failure('save-failed'));
+      install.beforeWrite = () => undefined;
+      await undo();
+      expect(await everything(install)).toEqual(before);
+      expect(install.library.adjustments.of(install.air).tempoPct).toBe(80);
+    },
+  );
+
+  test('lose their files at the next launch if the app stops first', async () => {
+    const { install } = await afterDeleting();
+    await expectWhole(await install.launch());
+    expect(install.titles()).toEqual(['Étude 🎹']);
+    expect(await install.database.arrivals.all()).toMatchObject([{ id: 'arrivals' }]);
+  });
+
+  test('that version 1.1.0 had marked when it stopped are gone after the next launch', async () => {
+    const install = await livedIn();
+    const marked = (song) => (song.id === install.air ? { ...song, deleting: true } : song);
+    const pages = await install.database.songs.all();
+    await install.database.songs.put(
+      pages.map((page) => ({ ...page, songs: page.songs.map(marked) })),
+    );
+    await expectWhole(await install.launch());
+    expect(install.titles()).toEqual(['Étude 🎹', 'Two-Step "in F"']);
+  });
+
+  test.each([
+    ['the delete is finished', ({ finish }) => finish()],
+    ['the app stops', () => undefined],
+  ])('that are imported again stay, as new songs, when %s', async (_, end) => {
+    const deleted = await afterDeleting();
+    const { install } = deleted;
+    expect((await install.import(incoming('Air.mid', tune(0)))).newSongIds).toEqual([install.air]);
+    await end(deleted);
+    await expectWhole(await install.launch());
+    expect(install.titles()).toEqual(['Air', 'Étude 🎹']);
+    expect(install.library.favorites.has(install.air)).toBe(false);
+    expect(install.library.playlists.all()[1].songIds).toEqual([]);
+  });
+
+  test('that are imported again get their titles and places back from Undo', async () => {
+    const { install, before, undo } = await afterDeleting();
+    await install.import(zipOf({ 'Elsewhere/x.mid': tune(0), 'y.mid': tune(2, 'Two-Step') }));
+    await undo();
+    expect(await everything(await install.launch())).toEqual(before);
+  });
+
+  test('come back whole with Undo, whichever write of importing them again has failed', async () => {
+    for (let goodWrites = 0, isRefused = true; isRefused; goodWrites++) {
+      const { install, before, undo } = await afterDeleting();
+      let left = goodWrites;
+      install.beforeWrite = () => left-- <= 0 && Promise.reject(new Error());
+      isRefused = (await install.import(incoming('x.mid', tune(0)))).refused.length > 0;
+      install.beforeWrite = () => undefined;
+      await undo();
+      expect(await everything(await install.launch())).toEqual(before);
+    }
+  });
+
+  test.each(['in order', 'last first'])(
+    'that are imported and deleted again come back whole when both deletes are undone %s',
+    async (order) => {
+      const { install, before, undo } = await afterDeleting();
+      await install.import(incoming('x.mid', tune(0)));
+      const undos = [undo, (await install.library.deleteSongs([install.air])).undo];
+      for (const each of order === 'in order' ? undos : undos.reverse()) await each();
+      expect(await everything(await install.launch())).toEqual(before);
+    },
+  );
+
+  test('stay deleted when the Undo of an earlier delete is tried again', async () => {
+    const { install, undo } = await afterDeleting();
+    await undo();
+    await install.library.deleteSongs([install.etude]);
+    await undo();
+    expect((await install.launch()).titles()).toEqual(['Air', 'Two-Step "in F"']);
+  });
+
+  test('that are imported again, and then get their Undo, are spared by Undo Import', async () => {
+    const { install, undo } = await afterDeleting();
+    await install.files.remove(install.library.song(install.etude).fileUri);
+    const files = { 'Deleted.mid': tune(0), 'Mended.mid': tune(1), 'New.mid': tune(7) };
+    const summary = await install.import(zipOf(files));
+    await undo();
+    expect(summary.imported).toHaveLength(3);
+    expect(install.titles(songsToTakeBack(summary, install.library))).toEqual(['New']);
+  });
+
+  test('are in a backup that is asked for while their Undo is being saved', async () => {
+    const { install, before, undo } = await afterDeleting();
+    const [, backup] = await Promise.all([undo(), install.backup()]);
+    const fresh = await launched();
+    await fresh.import(backup);
+    expect(await everything(fresh)).toEqual({ ...before, plays: [] });
+  });
+
+  test('that a restore brings back are not listed twice after Undo', async () => {
+    const install = await livedIn();
+    const [before, backup] = [await install.contents(), await install.backup()];
+    const { undo } = await install.library.deleteSongs([install.air]);
+    await install.import(backup);
+    await undo();
+    const songIdsOf = ({ playlists }) => playlists.map(({ songIds }) => songIds);
+    expect(songIdsOf(await install.contents())).toEqual(songIdsOf(before));
+  });
+
+  test('are not in a backup that is made while Undo is on offer', async () => {
+    const { install, finish } = await afterDeleting();
+    const backup = await install.backup();
+    await finish();
+    const contents = await install.contents();
+    const fresh = await launched();
+    await fresh.import(backup);
+    expect(await fresh.contents()).toEqual(contents);
+  });
+
+  test('keep their files for a backup that had already listed them', async () => {
+    const install = await livedIn();
+    let goOn;
+    const slowDisk = new Promise((resolve) => (goOn = resolve));
+    const read = install.files.read.bind(install.files);
+    install.files.read = vi.fn((path) => slowDisk.then(() => read(path)));
+    const backup = install.exports.backup();
+    const writing = bytesOf(backup);
+    while (install.files.read.mock.calls.length === 0) await new Promise(setImmediate);
+    const finishing = (await install.library.deleteSongs([install.air])).finish();
+    await install.library.deleteSongs([]);
+    goOn();
+    const [bytes] = await Promise.all([writing, finishing]);
+    expect(backup.withoutFiles).toEqual([]);
+    await expectWhole(install);
+    expect((await (await launched()).import(incoming('a.zip', bytes))).imported).toHaveLength(3);
+  });
+});
