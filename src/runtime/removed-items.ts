@@ -23,7 +23,7 @@ export class RemovedItems<Item> {
   }
 
   /** Each removed item follows the nearest item that was before it and is still in the list. */
-  private withRemoved(items: readonly Item[]): Item[] {
+  withRemoved(items: readonly Item[]): Item[] {
     const runs = new Map(items.map((item) => [item, [item]]));
     const leading: Item[] = [];
     let run = leading;

@@ -79,6 +79,39 @@ describe.each([
     );
   });
 
+  test('of an Undo after the lists were saved without the songs, none loses its place', async () => {
+    const placesIn = ({ library }) => ({
+      playlists: library.playlists.all().map(({ songIds }) => songIds),
+      plays: library.history.plays().map(({ songId }) => songId),
+    });
+    await atEveryWrite(
+      async () => {
+        const install = await livedIn();
+        const { library, air, etude, twoStep } = install;
+        const [evening, morning] = library.playlists.all();
+        const { undo } = await library.deleteSongs([air, etude]);
+        await library.playlists.add(evening.id, [twoStep]);
+        await (
+          await library.playlists.delete(morning.id)
+        )();
+        await library.history.record(twoStep, 'usb');
+        return Object.assign(install, { undo });
+      },
+      ({ undo }) => undo(),
+      (install) => {
+        const { air, etude, twoStep } = install;
+        const isThere = (id) => install.library.song(id) !== undefined;
+        expect(placesIn(install)).toEqual({
+          playlists: [
+            [air, 'catalog-study', etude, air, twoStep].filter(isThere),
+            [twoStep, air].filter(isThere),
+          ],
+          plays: [twoStep, air, 'catalog-study', air].filter(isThere),
+        });
+      },
+    );
+  });
+
   test('of a download, the piece is kept whole or not at all', async () => {
     await atEveryWrite(
       livedIn,

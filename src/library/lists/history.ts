@@ -7,13 +7,19 @@ import { timestamp } from '../timestamp';
 
 const PLAYS_KEPT = 100;
 
+const newestFirst = (plays: readonly Play[]): Play[] =>
+  [...new Set(plays)].sort((a, b) => ascending(b.playedAt, a.playedAt));
+
 export async function openHistory(context: ListContext): Promise<Library['history'] & SongList> {
   const { database, songs, inTurn, changed } = context;
   let plays = (await database.history.get('history'))?.plays ?? [];
+  /** The plays of songs that are being deleted, until they are erased or put back. */
+  const unerased = new Set<Play>();
   let clearedAt = '';
 
   async function save(next: readonly Play[]): Promise<void> {
-    await database.history.put([{ id: 'history', plays: next }]);
+    const stored = unerased.size > 0 ? newestFirst([...next, ...unerased]) : next;
+    await database.history.put([{ id: 'history', plays: stored }]);
     plays = next;
     changed();
   }
@@ -29,22 +35,23 @@ export async function openHistory(context: ListContext): Promise<Library['histor
       }),
     clear: () =>
       inTurn(async () => {
+        unerased.clear();
         await save([]);
         clearedAt = timestamp();
       }),
     takeOut(songIds) {
       const taken = plays.filter(({ songId }) => songIds.has(songId));
       if (taken.length > 0) plays = plays.filter(({ songId }) => !songIds.has(songId));
+      for (const play of taken) unerased.add(play);
       return {
         async putBack() {
           const back = taken.filter((play) => play.playedAt > clearedAt && songs.get(play.songId));
           if (back.length === 0) return;
-          const all = [...new Set([...plays, ...back])].sort((a, b) =>
-            ascending(b.playedAt, a.playedAt),
-          );
-          await save(all.slice(0, PLAYS_KEPT));
+          await save(newestFirst([...plays, ...back]).slice(0, PLAYS_KEPT));
+          for (const play of back) unerased.delete(play);
         },
-        async erase() {
+        async erase(gone) {
+          for (const play of taken) if (gone.includes(play.songId)) unerased.delete(play);
           if (taken.length > 0) await save(plays);
         },
       };

@@ -25,7 +25,10 @@ export interface TakenOut {
 }
 
 export interface SongList {
-  /** Takes the songs out of the list in memory, and writes nothing. */
+  /**
+   * Takes the songs out of the list in memory. Their entries stay in storage until they are erased,
+   * also if the list is saved meanwhile, so an Undo that is cut off loses none of them.
+   */
   takeOut(songIds: ReadonlySet<string>): TakenOut;
 }
 

@@ -44,6 +44,8 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
   const lists = new Map((await table.all()).map((record) => [record.id, opened(record)]));
   /** Moves are shown before they are saved, or a dragged row would jump back for a moment. */
   const unsavedMoves = new Set<Move>();
+  /** For each removal that a delete has made, the songs whose entries are not erased yet. */
+  const unerased = new WeakMap<ReadonlySet<Entry>, ReadonlySet<string>>();
   let shown: readonly Playlist[] | undefined;
 
   function changed(): void {
@@ -62,7 +64,17 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
 
   const asShown = (list: OpenPlaylist) => [...unsavedMoves].reduce(withMove, list);
   const undeleted = (some: Iterable<OpenPlaylist>) => [...some].filter((list) => !list.isDeleted);
-  const write = (some: OpenPlaylist[]) => table.put(undeleted(some).map(({ record }) => record));
+  const write = (some: OpenPlaylist[]) => table.put(undeleted(some).map(asStored));
+
+  function asStored({ record, entries, removals, places }: OpenPlaylist): Playlist {
+    const gone = new Set(
+      removals.flatMap((removal) =>
+        [...removal].filter(({ songId }) => !unerased.get(removal)?.has(songId)),
+      ),
+    );
+    const stored = places.withRemoved(entries).filter((entry) => !gone.has(entry));
+    return { ...record, songIds: stored.map(({ songId }) => songId) };
+  }
 
   async function edit(list: OpenPlaylist, change: Change, fields?: Partial<Playlist>) {
     const next = withChange(list, change, { updatedAt: timestamp(), ...fields });
@@ -116,7 +128,7 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
         list.isDeleted = true;
         return () =>
           command(async () => {
-            await table.put([list.record]);
+            await table.put([asStored(list)]);
             list.isDeleted = false;
             lists.set(id, list);
           });
@@ -164,15 +176,16 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
       }),
     takeOut(songIds) {
       const removals = new Map<OpenPlaylist, Set<Entry>>();
+      const stillStored = new Set(songIds);
       for (const list of lists.values()) {
         const everyEntry = list.entries.concat(removedFrom(list));
         const removal = new Set(everyEntry.filter(({ songId }) => songIds.has(songId)));
         if (removal.size === 0) continue;
         removals.set(list, removal);
+        unerased.set(removal, stillStored);
         Object.assign(list, withChange(list, { removals: [...list.removals, removal] }));
         shown = undefined;
       }
-      let isWritten = false;
       return {
         async putBack() {
           for (const [list, removal] of removals) {
@@ -188,9 +201,9 @@ export async function openPlaylists(context: ListContext): Promise<Playlists> {
           changed();
           await write([...removals.keys()]);
         },
-        async erase() {
-          if (!isWritten) await write([...removals.keys()]);
-          isWritten = true;
+        erase(gone) {
+          for (const songId of gone) stillStored.delete(songId);
+          return write([...removals.keys()]);
         },
       };
     },
