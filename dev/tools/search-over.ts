@@ -11,7 +11,8 @@ export function searchOver(pieces: readonly ListedPiece[]): (query: string) => L
     versions: () => new Versions(pieces),
     imports: () => [],
     exists: (id: string) => byId.has(id),
-    downloadedWhileOffline: () => undefined,
+    isOffline: () => false,
+    isDownloaded: () => false,
   };
   const search = createSearch(sources, new ManualClock(), () => undefined);
   return (query) => (search(query)?.catalog ?? []).map((id) => byId.get(id)!);

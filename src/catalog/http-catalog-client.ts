@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import type { Clock } from '../runtime/clock';
 import { asFailure, Failure } from '../runtime/failure';
+import { watchdog } from '../runtime/watchdog';
 import { inSlices } from '../runtime/pacer';
 import { BACKEND_PATH, INDEX_PATH } from './backend-path';
 import {
@@ -120,7 +121,7 @@ export function httpCatalogClient(
     if (signal?.aborted) throw cancelled();
     const connection = new AbortController();
     const abort = (): void => connection.abort();
-    let stopWaiting = clock.after(SILENCE_LIMIT_MS, abort);
+    const silence = watchdog(clock, SILENCE_LIMIT_MS, abort);
     let answered = false;
     signal?.addEventListener('abort', abort);
     try {
@@ -144,8 +145,7 @@ export function httpCatalogClient(
         etag: headers.get('ETag') ?? undefined,
         isWebPage: /^text\/html/i.test(headers.get('Content-Type') ?? ''),
         async nextChunk() {
-          stopWaiting();
-          stopWaiting = clock.after(SILENCE_LIMIT_MS, abort);
+          silence.restart();
           return body && (await unlessCancelled(body.read(), connection.signal)).value;
         },
       });
@@ -155,7 +155,7 @@ export function httpCatalogClient(
       if (signal?.aborted) throw cancelled();
       throw asFailure(error, reachable ? 'download-damaged' : 'offline');
     } finally {
-      stopWaiting();
+      silence.cancel();
       signal?.removeEventListener('abort', abort);
     }
   }

@@ -113,13 +113,15 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
   void finishCutOffDeletes();
 
   const isOffline = (): boolean => catalog.state.getState().backend === 'offline';
+  const isDownloaded = (songId: string) => saved.get(songId)?.downloadState === 'downloaded';
   const search = createSearch(
     {
       pieces: () => catalogSongs.listed(),
       versions: () => catalogSongs.browse().versions,
       imports: () => myMidi.listed(),
       exists: (songId) => songs.get(songId) !== undefined,
-      downloadedWhileOffline: () => (isOffline() ? catalogSongs.downloaded().songIds : undefined),
+      isOffline,
+      isDownloaded,
     },
     clock,
     changed,
@@ -127,7 +129,7 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
 
   const access: Pick<Library, 'song' | 'isDownloaded' | 'browse' | 'fetch'> = {
     song: (songId) => songs.get(songId),
-    isDownloaded: (songId) => saved.get(songId)?.downloadState === 'downloaded',
+    isDownloaded,
     browse: () => catalogSongs.browse(),
     async fetch(songId, transfer = {}) {
       if (transfer.signal?.aborted) throw cancelled();
@@ -141,7 +143,7 @@ export async function openLibrary(ports: LibraryPorts): Promise<OpenLibrary> {
 
   const library: Library = {
     ...access,
-    isReachable: (songId) => !isOffline() || access.isDownloaded(songId),
+    isReachable: (songId) => !isOffline() || isDownloaded(songId),
     isGone: (songId) =>
       (!catalogIdOf(songId) || catalog.state.getState().entries.length > 0) && !songs.get(songId),
     stationPicker: createStationPicker({ ...access, neverPlay }, isOffline, database, stationPlays),

@@ -23,15 +23,14 @@ export interface SearchSources {
   versions(): Versions;
   imports(): readonly ListedImport[];
   exists(songId: string): boolean;
-  /** The pieces on the device, but only while no others can be played. */
-  downloadedWhileOffline(): readonly string[] | undefined;
+  isOffline(): boolean;
+  isDownloaded(songId: string): boolean;
 }
 
 /** A piece whose best version is not on the device shows as the version that is. */
-function playableFirst(ids: readonly string[], downloaded: readonly string[], versions: Versions) {
-  const onDevice = new Set(downloaded);
-  const isOnDevice = (id: string): boolean => onDevice.has(id);
-  const playable = ids.map((id) => versions.bestThat(id, isOnDevice));
+function playableFirst(ids: readonly string[], sources: SearchSources): string[] {
+  const versions = sources.versions();
+  const playable = ids.map((id) => versions.bestThat(id, sources.isDownloaded));
   return playable.filter((id) => id !== undefined).concat(ids.filter((_, at) => !playable[at]));
 }
 
@@ -57,11 +56,8 @@ export function createSearch(sources: SearchSources, clock: Clock, onBetterAnswe
       return isIndexing ? found.ids.filter(sources.exists) : found.ids;
     }
 
-    const downloaded = sources.downloadedWhileOffline();
     return {
-      catalog: downloaded
-        ? playableFirst(shown(inCatalog), downloaded, sources.versions())
-        : shown(inCatalog),
+      catalog: sources.isOffline() ? playableFirst(shown(inCatalog), sources) : shown(inCatalog),
       myMidi: shown(inMyMidi),
       isExact,
       isIndexing,

@@ -2,6 +2,7 @@ import pLimit from 'p-limit';
 import type { Catalog, DownloadedPiece } from '../../catalog/catalog';
 import { cancelled, type Transfer } from '../../catalog/catalog-client';
 import type { Clock } from '../../runtime/clock';
+import { watchdog } from '../../runtime/watchdog';
 import { Failure } from '../../runtime/failure';
 import { DOWNLOADS_FOLDER } from '../../storage/file-store';
 import { writeFailure } from '../../storage/write-failure';
@@ -100,14 +101,10 @@ export function createDownloads(context: SongFiles, catalog: Catalog, clock: Clo
     const attempt = new AbortController();
     const giveUp = (): void => attempt.abort();
     signal.addEventListener('abort', giveUp);
-    let stopWaiting = clock.after(UPDATE_WAIT_MS, giveUp);
-    function onProgress(): void {
-      stopWaiting();
-      stopWaiting = clock.after(UPDATE_WAIT_MS, giveUp);
-    }
-    return download(catalogId, { signal: attempt.signal, onProgress })
+    const silence = watchdog(clock, UPDATE_WAIT_MS, giveUp);
+    return download(catalogId, { signal: attempt.signal, onProgress: silence.restart })
       .catch(() => undefined)
-      .finally(() => stopWaiting());
+      .finally(silence.cancel);
   }
 
   async function obtain(
