@@ -3,16 +3,11 @@ import {
   mkdtempSync,
   readdirSync,
   readFileSync,
-  rmSync,
   statSync,
   writeFileSync,
 } from 'node:fs';
-import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { afterAll } from 'vitest';
-
-const root = mkdtempSync(path.join(tmpdir(), 'scratch-'));
-afterAll(() => rmSync(root, { recursive: true }));
+import { inject } from 'vitest';
 
 export function writeFiles(folder, files) {
   for (const [name, contents] of Object.entries(files)) {
@@ -21,9 +16,9 @@ export function writeFiles(folder, files) {
   }
 }
 
-/** A new folder with these files in it, which lasts until the test file ends. */
+/** A new folder with these files in it, which lasts until the run ends. */
 export function scratch(files = {}) {
-  const folder = mkdtempSync(path.join(root, 'scratch-'));
+  const folder = mkdtempSync(path.join(inject('scratchRoot'), 'scratch-'));
   writeFiles(folder, files);
   return folder;
 }
