@@ -170,6 +170,24 @@ describe('deleted songs', () => {
     },
   );
 
+  test.each(['adjustments', 'favorites', 'history', 'playlists'])(
+    'that are deleted again after Undo could not write %s can still be undone, or wholly removed',
+    async (table) => {
+      for (const end of ['undo', 'finish']) {
+        const { install, before, undo } = await afterDeleting();
+        install.beforeWrite = (target) => target === table && Promise.reject(new Error());
+        await expect(undo()).rejects.toEqual(failure('save-failed'));
+        install.beforeWrite = () => undefined;
+        const again = await install.library.deleteSongs([install.air]);
+        await undo();
+        await again[end]();
+        if (end === 'undo') expect(await everything(install)).toEqual(before);
+        await install.library.history.record(install.etude, 'usb');
+        await expectWhole(await install.launch());
+      }
+    },
+  );
+
   test('lose their files at the next launch if the app stops first', async () => {
     const { install } = await afterDeleting();
     await expectWhole(await install.launch());

@@ -60,7 +60,10 @@ export async function openAdjustments(context: ListContext): Promise<Adjustments
     takeOut(songIds) {
       const taken = extract(saved, songIds);
       return {
-        putBack: () => save(recordsIn(taken)),
+        putBack() {
+          for (const [id, adjustments] of taken) if (songs.get(id)) saved.set(id, adjustments);
+          return save(recordsIn(taken));
+        },
         erase: (gone) => table.remove(gone.filter((id) => taken.has(id))),
       };
     },

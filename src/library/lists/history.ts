@@ -47,8 +47,9 @@ export async function openHistory(context: ListContext): Promise<Library['histor
         async putBack() {
           const back = taken.filter((play) => play.playedAt > clearedAt && songs.get(play.songId));
           if (back.length === 0) return;
-          await save(newestFirst([...plays, ...back]).slice(0, PLAYS_KEPT));
+          plays = newestFirst([...plays, ...back]).slice(0, PLAYS_KEPT);
           for (const play of back) unerased.delete(play);
+          await save(plays);
         },
         async erase(gone) {
           for (const play of taken) if (gone.includes(play.songId)) unerased.delete(play);

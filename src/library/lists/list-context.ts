@@ -18,7 +18,10 @@ export interface ListContext {
 
 /** What a delete has taken out of one list. The caller of either method must hold `inTurn`. */
 export interface TakenOut {
-  /** Puts back the entries of those songs that are in the library again. */
+  /**
+   * Puts back the entries of those songs that are in the library again. They are back in memory even
+   * if the write fails, so that a later delete finds them.
+   */
   putBack(): Promise<void>;
   /** Removes the entries of these songs from storage too. */
   erase(songIds: readonly string[]): Promise<void>;
