@@ -3,13 +3,6 @@ import { chromiumLaunchOptions } from './test/support/system-tool';
 
 const NEEDS_NO_APP = ['**/*.ports.spec.ts', '**/sound.spec.ts'];
 const NEEDS_OUTSIDE_DATA = '**/*.corpus.spec.ts';
-const IN_THE_APP = {
-  testMatch: '**/*.spec.ts',
-  testIgnore: [...NEEDS_NO_APP, NEEDS_OUTSIDE_DATA],
-  dependencies: ['build'],
-};
-/** Of the tests in the built app, `npm test` has time for these. `.ci/run` runs the others too. */
-const MAIN_PATHS = /Acceptance \d+:|@main-path/;
 
 export default defineConfig({
   testDir: 'test/browser',
@@ -32,8 +25,12 @@ export default defineConfig({
   projects: [
     { name: 'ports', testMatch: NEEDS_NO_APP },
     { name: 'build', testMatch: 'support/build.setup.ts' },
-    { name: 'main-paths', ...IN_THE_APP, grep: MAIN_PATHS },
-    { name: 'app', ...IN_THE_APP, grepInvert: MAIN_PATHS },
+    {
+      name: 'app',
+      testMatch: '**/*.spec.ts',
+      testIgnore: [...NEEDS_NO_APP, NEEDS_OUTSIDE_DATA],
+      dependencies: ['build'],
+    },
     { name: 'corpus', testMatch: NEEDS_OUTSIDE_DATA, dependencies: ['build'], default: false },
   ],
 });

@@ -3,7 +3,10 @@ import { defineConfig } from 'vitest/config';
 /** Tests that need more than Node say so in their name: `reader.corpus.test.ts`. */
 const NEEDS = ['corpus', 'native', 'nginx', 'firefox', 'builds'];
 
-/** These replace modules or global timers, or leave a database open, so each runs in a new worker. */
+/**
+ * Each of these runs in a new worker. They replace modules or global timers, or they open other
+ * databases than the one in memory, and RxDB allows too few collections for two.
+ */
 const ISOLATED = [
   'test/{phone-audio,storage}/*.test.ts',
   'test/application/launch.test.ts',

@@ -7,7 +7,12 @@ const BANNER = 'Offline — showing downloaded pieces';
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('Acceptance 4: Online, not downloaded', async ({ app, page, site, setAirplaneMode }) => {
+  test('Acceptance 4: Online, not downloaded @main-path', async ({
+    app,
+    page,
+    site,
+    setAirplaneMode,
+  }) => {
     const finishDownload = site.holdDownload(PIECES[0], 0.45);
     await app.open();
     await app.enter('Baroque');
@@ -32,7 +37,7 @@ test.describe(() => {
   });
 });
 
-test('Acceptance 5: Offline', async ({ app, setAirplaneMode }) => {
+test('Acceptance 5: Offline @main-path', async ({ app, setAirplaneMode }) => {
   await app.open('/browse/Baroque');
   await app.songs.row(SARABANDE).click();
   await expect(app.player.miniPlayer).toContainText('Playing on');

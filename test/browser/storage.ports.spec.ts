@@ -126,7 +126,9 @@ for (const { name, file, expected } of storedLibraries()) {
   test.describe(() => {
     test.use({ storageState: file('browser.json') });
 
-    test(`a browser's database of ${name} opens with everything in it`, async ({ page }) => {
+    test(`a browser's database of ${name} opens with everything in it @main-path`, async ({
+      page,
+    }) => {
       const description = await page.evaluate(() =>
         subject.launchLibrary(subject.ports).then(subject.describeLibrary),
       );

@@ -1,7 +1,7 @@
 import { describe } from 'vitest';
 
-// Each test file gets a process of its own, and loading RxDB takes longer than most of these
-// suites. Run one of them with `-t`, as in `-t '^zips'`.
+// These share one worker, as loading RxDB takes longer than most of them. Run one with `-t`, as in
+// `-t '^zips'`.
 describe('importing', () => import('./importing.suite'));
 describe('zips', () => import('./zips.suite'));
 describe('lists', () => import('./lists.suite'));
