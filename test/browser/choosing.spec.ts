@@ -31,10 +31,7 @@ const pieces = [
 
 test.use({ catalog: { pieces } });
 
-test('dinner music is one tap, and the station outlasts a reload @main-path', async ({
-  app,
-  page,
-}) => {
+test('dinner music is one tap, and the station outlasts a reload', async ({ app, page }) => {
   await app.open();
   await app.button('Play Station: Dinner').dblclick();
   await expect(app.player.miniPlayer).toContainText('Playing on');

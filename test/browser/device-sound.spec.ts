@@ -35,7 +35,7 @@ function contrastOf(...notes) {
   return levelOf(differenceOf(one, other)) - levelOf(one);
 }
 
-test('Acceptance 9: Lock screen @main-path', async ({ app, page }) => {
+test('Acceptance 9: Lock screen @essential', async ({ app, page }) => {
   const microphone = await placeMicrophone(page);
   await page.addInitScript(`globalThis.mediaHandlers = (${noteMediaHandlers})()`);
   const press = (action, details) =>
@@ -88,7 +88,7 @@ test('the music pauses when the system takes the sound away, and Play brings it 
   expectPitch(await microphone.nextSound(), 'C5');
 });
 
-test('Acceptance 12: Concert Grand @main-path', async ({ app, page }) => {
+test('Acceptance 12: Concert Grand @essential', async ({ app, page }) => {
   const microphone = await placeMicrophone(page);
   async function noteOn(output) {
     await expect(app.radio(output)).toBeChecked();

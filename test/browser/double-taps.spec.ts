@@ -7,7 +7,7 @@ import { plugInPiano, USB_PIANO } from './support/usb-piano';
 
 test.use({ hasTouch: true });
 
-test('a double tap on Delete leaves the question open, and the keyboard is not held up @main-path', async ({
+test('a double tap on Delete leaves the question open, and the keyboard is not held up', async ({
   app,
   page,
   hasTouch,

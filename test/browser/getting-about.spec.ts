@@ -5,7 +5,7 @@ import { plugInPiano, USB_PIANO } from './support/usb-piano';
 
 test.use({ viewport: TABLET_LANDSCAPE });
 
-test('Acceptance 11: Tablet landscape @main-path', async ({ app, page }) => {
+test('Acceptance 11: Tablet landscape @essential', async ({ app, page }) => {
   const { player } = app;
   async function expectThreeColumns() {
     await player.expectSong(PRELUDE, `Playing on ${BUILT_IN}`);

@@ -9,7 +9,7 @@ const EMPTY_STATE = 'Import a .mid file from Files, Mail or Share';
 const NOT_MIDI = "This file isn't a valid MIDI file";
 const TEXT = Buffer.from('Ring the piano tuner on Tuesday.\n');
 
-test('Acceptance 1: Fresh install, empty library @main-path', async ({ app }) => {
+test('Acceptance 1: Fresh install, empty library @essential', async ({ app }) => {
   await app.open();
   await app.goTo('Library');
   await expect(app.button(/, None yet$/)).toHaveCount(6);
@@ -19,7 +19,7 @@ test('Acceptance 1: Fresh install, empty library @main-path', async ({ app }) =>
   await expect(app.songs.rows).toHaveCount(0);
 });
 
-test('Acceptance 2: Share an import @main-path', async ({ app }) => {
+test('Acceptance 2: Share an import @essential', async ({ app }) => {
   const file = songFile('Waltz for Anna', melody(Array(4550).fill('C4')));
   expect(Math.round(file.buffer.length / 1024)).toBe(40);
   await app.open();
@@ -34,7 +34,7 @@ test('Acceptance 2: Share an import @main-path', async ({ app }) => {
   await app.songs.expectTitles('Waltz for Anna');
 });
 
-test('Acceptance 3: Invalid import @main-path', async ({ app }) => {
+test('Acceptance 3: Invalid import @essential', async ({ app }) => {
   await app.open('/library/my-midi');
   await app.pick('Import', fileOf('reminder.mid', TEXT));
   await app.expectToast(NOT_MIDI);

@@ -14,7 +14,7 @@ async function cue(app, music) {
   await app.player.expectSong('Study', 'Paused on Virtual Piano');
 }
 
-test('Acceptance 6: MIDI monitor output @main-path', async ({ app, piano }) => {
+test('Acceptance 6: MIDI monitor output @essential', async ({ app, piano }) => {
   await cue(app, note('C4', { velocity: 100 }));
   for (let pct = 95; pct >= 50; pct -= 5) {
     await app.player.volume.press('ArrowLeft');
@@ -26,7 +26,7 @@ test('Acceptance 6: MIDI monitor output @main-path', async ({ app, piano }) => {
   await piano.expectNothingDown();
 });
 
-test('Acceptance 7: Pause on chord @main-path', async ({ app, piano }) => {
+test('Acceptance 7: Pause on chord @essential', async ({ app, piano }) => {
   await cue(app, HELD_CHORD);
   await app.player.press('Play');
   await piano.expectDown({ keys: 'C4, E4, G4', pedals: 'sustain' });
@@ -43,7 +43,7 @@ test('Acceptance 7: Pause on chord @main-path', async ({ app, piano }) => {
   ]);
 });
 
-test('Acceptance 8: Remembered device off @main-path', async ({ app, piano }) => {
+test('Acceptance 8: Remembered device off @essential', async ({ app, piano }) => {
   // Each note's velocity is one more than the second in which it is struck.
   const notes = Array.from({ length: 127 }, (_, atS) =>
     note('C4', { atMs: atS * 1000, velocity: atS + 1 }),

@@ -7,7 +7,7 @@ const WALTZ = 'My Waltz';
 test.describe(() => {
   test.use({ viewport: TABLET_LANDSCAPE });
 
-  test('Acceptance 10: Playlist with imported song @main-path', async ({ app }) => {
+  test('Acceptance 10: Playlist with imported song @essential', async ({ app }) => {
     await app.open('/library/my-midi');
     await app.pick('Import', songFile(WALTZ));
     await app.songs.choose(WALTZ, 'Favorite');

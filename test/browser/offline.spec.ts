@@ -7,7 +7,7 @@ const BANNER = 'Offline — showing downloaded pieces';
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('Acceptance 4: Online, not downloaded @main-path', async ({
+  test('Acceptance 4: Online, not downloaded @essential', async ({
     app,
     page,
     site,
@@ -37,7 +37,7 @@ test.describe(() => {
   });
 });
 
-test('Acceptance 5: Offline @main-path', async ({ app, setAirplaneMode }) => {
+test('Acceptance 5: Offline @essential', async ({ app, setAirplaneMode }) => {
   await app.open('/browse/Baroque');
   await app.songs.row(SARABANDE).click();
   await expect(app.player.miniPlayer).toContainText('Playing on');

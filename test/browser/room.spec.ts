@@ -34,7 +34,7 @@ function fakeWakeLock() {
   };
 }
 
-test('a carol shows its verse and its words, or the roll, in the player and the room @main-path', async ({
+test('a carol shows its verse and its words, or the roll, in the player and the room', async ({
   app,
   page,
 }) => {

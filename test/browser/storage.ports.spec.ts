@@ -126,7 +126,7 @@ for (const { name, file, expected } of storedLibraries()) {
   test.describe(() => {
     test.use({ storageState: file('browser.json') });
 
-    test(`a browser's database of ${name} opens with everything in it @main-path`, async ({
+    test(`a browser's database of ${name} opens with everything in it @essential`, async ({
       page,
     }) => {
       const description = await page.evaluate(() =>
