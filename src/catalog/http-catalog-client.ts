@@ -1,8 +1,8 @@
 import * as v from 'valibot';
 import type { Clock } from '../runtime/clock';
 import { asFailure, Failure } from '../runtime/failure';
-import { watchdog } from '../runtime/watchdog';
 import { inSlices } from '../runtime/pacer';
+import { watchdog } from '../runtime/watchdog';
 import { BACKEND_PATH, INDEX_PATH } from './backend-path';
 import {
   cancelled,
