@@ -7,7 +7,7 @@ import type { SavedSong, SongRecord, SongPage } from '../../storage/records';
  * Songs are stored this many to a row. A page is small enough that renaming one song writes little,
  * and large enough that a launch reads few rows.
  */
-const SONGS_A_PAGE = 128;
+export const SONGS_A_PAGE = 128;
 
 /** A hidden song counts as absent. */
 export interface SongChange {
