@@ -7,6 +7,7 @@ describe('zips', () => import('./zips.suite'));
 describe('lists', () => import('./lists.suite'));
 describe('my midi', () => import('./my-midi.suite'));
 describe('undoing', () => import('./undoing.suite'));
+describe('deleted songs', () => import('./deleted-songs.suite'));
 describe('search', () => import('./search.suite'));
 describe('downloads', () => import('./downloads.suite'));
 describe('backup', () => import('./backup.suite'));
